@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+// PostgreSQL stores neither NUL nor an unpaired surrogate.
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+
+export function removeUnstorableCharacters(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '');
+}
+
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .max(
+      maxLength,
+      `Use at most ${maxLength.toLocaleString('en-US')} characters.`,
+    )
+    .refine(
+      text => removeUnstorableCharacters(text) === text,
+      'Remove the invisible or incomplete character.',
+    );
+}
+
+/** A UTC instant in the format of `Date.toISOString`, so that text order equals time order. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine(text => text >= '1900', 'Use a date after 1900.')
+  .transform(text => new Date(text).toISOString());
+
+export const idSchema = z.uuid().toLowerCase();
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'Use at most 254 characters.')
+  .pipe(z.email('Enter an email address like name@company.com.'));
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+/** The body of every response with a 4xx or 5xx status. */
+export const errorResponseSchema = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    field: z.string().optional(),
+  }),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
