@@ -1,0 +1,38 @@
+import { DEFAULT_USER_SETTINGS, type Account } from '@afterdial/contracts';
+import { pick } from 'es-toolkit';
+import { getEntitlement } from '../billing/entitlement.ts';
+import type { Session } from './sessions.ts';
+
+/** Returns what the app may know of a session. Credentials never leave the server. */
+export function buildAccount(
+  { user, connection }: Session,
+  now: Date,
+): Account {
+  return {
+    user: {
+      id: user.id,
+      authProviderId: user.email,
+      crmType: connection?.crmType ?? null,
+      crmConnectionId: connection?.id ?? null,
+      createdAt: user.createdAt.toISOString(),
+      settings: { ...DEFAULT_USER_SETTINGS, ...user.settings },
+    },
+    connection: connection
+      ? {
+          ...pick(connection, [
+            'id',
+            'userId',
+            'crmType',
+            'instanceUrl',
+            'crmUserName',
+            'status',
+            'error',
+            'expectedContactCount',
+          ]),
+          lastSyncAt: connection.lastSyncAt?.toISOString() ?? null,
+        }
+      : null,
+    entitlement: getEntitlement(user, now),
+    serverTime: now.toISOString(),
+  };
+}

@@ -1,0 +1,14 @@
+import { createTransport } from 'nodemailer';
+import type { Mailer } from '../ServerContext.ts';
+
+export function createSmtpMailer(
+  smtpUrl: string,
+  senderAddress: string,
+): Mailer {
+  const transport = createTransport(smtpUrl, { from: senderAddress });
+  return {
+    async sendMail(message) {
+      await transport.sendMail(message);
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import compress from '@fastify/compress';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import { registerAccountRoutes } from './account/registerAccountRoutes.ts';
+import { registerAuthRoutes } from './account/registerAuthRoutes.ts';
+import { authenticateRequest } from './auth/sessions.ts';
+import { assertEntitled } from './billing/entitlement.ts';
+import { registerConnectionRoutes } from './connections/registerConnectionRoutes.ts';
+import { registerOAuthCallbackRoute } from './connections/registerOAuthCallbackRoute.ts';
+import { HttpError } from './http/HttpError.ts';
+import { sendErrorResponse } from './http/sendErrorResponse.ts';
+import { registerRecordRoutes } from './records/registerRecordRoutes.ts';
+import type { ServerContext } from './ServerContext.ts';
+import { registerSyncRoutes } from './sync/registerSyncRoutes.ts';
+
+const MAX_BODY_BYTES = 128 * 1024;
+
+export async function createHttpApi(
+  context: ServerContext,
+): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const api = Fastify({
+    loggerInstance,
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: context.trustedProxies,
+    frameworkErrors: sendErrorResponse,
+  });
+  api.setValidatorCompiler(validatorCompiler);
+  api.setErrorHandler(sendErrorResponse);
+  api.setNotFoundHandler(request => {
+    throw new HttpError(
+      404,
+      'notFound',
+      `No route matches this ${request.method} request.`,
+    );
+  });
+  await api.register(compress, { encodings: ['gzip'] });
+  await api.register(rateLimit, { global: false });
+
+  api.get('/health', { logLevel: 'warn' }, async () => {
+    await sql`select 1`.execute(context.database);
+    return { status: 'ok' };
+  });
+  registerAuthRoutes(api, context);
+  registerOAuthCallbackRoute(api, context);
+
+  await api.register(async signedInApi => {
+    signedInApi.decorateRequest('session');
+    signedInApi.addHook('onRequest', async request => {
+      request.session = await authenticateRequest(
+        context,
+        request.headers.authorization,
+      );
+    });
+    registerAccountRoutes(signedInApi, context);
+
+    await signedInApi.register(async entitledApi => {
+      entitledApi.addHook('onRequest', async request => {
+        assertEntitled(request.session.user, context.getNow());
+      });
+      registerConnectionRoutes(entitledApi, context);
+      registerRecordRoutes(entitledApi, context);
+      registerSyncRoutes(entitledApi, context);
+    });
+  });
+
+  return api;
+}

@@ -1,0 +1,40 @@
+import type { FastifyInstance } from 'fastify';
+import { revokeCredentials } from './connections/revokeCredentials.ts';
+import { createHttpApi } from './createHttpApi.ts';
+import { createDatabase } from './database/createDatabase.ts';
+import { migrateDatabase } from './database/migrateDatabase.ts';
+import { startJobWorker } from './database/startJobWorker.ts';
+import type { ServerContext, ServerOptions } from './ServerContext.ts';
+import { pullPage } from './sync/pullPage.ts';
+import { sendRecord } from './sync/sendRecord.ts';
+
+export interface Server {
+  http: FastifyInstance;
+  context: ServerContext;
+  /** Finishes the requests and jobs in progress, then releases every connection. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database and starts the job worker. The caller makes `http` listen. */
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const database = createDatabase(options.databaseUrl, options.logger);
+  await migrateDatabase(database);
+  const context = { ...options, database };
+
+  const jobWorker = await startJobWorker(options, {
+    sendRecord: payload => sendRecord(context, payload),
+    pullPage: payload => pullPage(context, payload),
+    revokeCredentials: payload => revokeCredentials(context, payload),
+  });
+  const http = await createHttpApi(context);
+
+  return {
+    http,
+    context,
+    async close() {
+      await http.close();
+      await jobWorker.stop();
+      await database.destroy();
+    },
+  };
+}

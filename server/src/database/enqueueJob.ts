@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import type { Database, StoredConnection } from './schema.ts';
+
+export interface JobPayloads {
+  sendRecord: { connectionId: string; recordId: string };
+  pullPage: { connectionId: string };
+  /** Carries the credentials because it runs after the connection has been deleted. */
+  revokeCredentials: { connectionId: string } & Pick<
+    StoredConnection,
+    'crmType' | 'encryptedCredentials'
+  >;
+}
+
+// A lower number runs first, so a first sync never holds up a call.
+const JOB_PRIORITIES: Record<keyof JobPayloads, number> = {
+  sendRecord: 0,
+  revokeCredentials: 0,
+  pullPage: 1,
+};
+
+/** Adds a job to its connection's serial queue, as part of `transaction`. */
+export async function enqueueJob<Name extends keyof JobPayloads>(
+  transaction: Database,
+  name: Name,
+  payload: JobPayloads[Name],
+  delayMs = 0,
+): Promise<void> {
+  await sql`
+    select 1 from graphile_worker.add_job(
+      ${name},
+      ${JSON.stringify(payload)}::json,
+      queue_name => ${`connection:${payload.connectionId}`},
+      run_at => now() + ${delayMs} * interval '1 millisecond',
+      priority => ${JOB_PRIORITIES[name]}
+    )
+  `.execute(transaction);
+}

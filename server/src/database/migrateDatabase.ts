@@ -1,0 +1,27 @@
+import { Migrator, sql } from 'kysely';
+import { mapValues } from 'es-toolkit';
+import { ACCOUNTS_MIGRATION } from './migrations/0001_accounts.ts';
+import { RECORDS_MIGRATION } from './migrations/0002_records.ts';
+import type { Database } from './schema.ts';
+
+const MIGRATIONS = {
+  '0001_accounts': ACCOUNTS_MIGRATION,
+  '0002_records': RECORDS_MIGRATION,
+};
+
+/** Applies the missing migrations. Concurrent processes wait for each other. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrations = mapValues(MIGRATIONS, statements => ({
+    async up(transaction: Database) {
+      await sql.raw(statements).execute(transaction);
+    },
+  }));
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: async () => migrations },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) {
+    throw new Error('Database migration failed', { cause: error });
+  }
+}

@@ -1,0 +1,126 @@
+import type {
+  CountryCode,
+  CrmConnection,
+  CrmType,
+  FieldsByRecordType,
+  RecordEdit,
+  RecordFields,
+  RecordNotice,
+  RecordType,
+  UserSettings,
+} from '@afterdial/contracts';
+import type { Generated, Kysely, Selectable } from 'kysely';
+
+interface UsersTable {
+  id: Generated<string>;
+  email: string;
+  createdAt: Date;
+  trialEndsAt: Date;
+  /** Only the settings that the user has changed. */
+  settings: Generated<Partial<UserSettings>>;
+}
+
+interface SignInCodesTable {
+  email: string;
+  /** Null once the code has been used. */
+  codeHash: string | null;
+  expiresAt: Date;
+  attemptCount: number;
+  windowStartedAt: Date;
+  requestCount: number;
+}
+
+interface SessionsTable {
+  tokenHash: string;
+  userId: string;
+  expiresAt: Date;
+}
+
+interface AuthorizationsTable {
+  state: string;
+  userId: string;
+  crmType: CrmType;
+  loginHost: string | null;
+  returnUrl: string;
+  /** The PKCE verifier, and after the code exchange the grant, encrypted. */
+  encryptedProgress: string;
+  expiresAt: Date;
+}
+
+interface ConnectionsTable {
+  id: Generated<string>;
+  userId: string;
+  crmType: CrmType;
+  instanceUrl: string;
+  organizationId: string;
+  crmUserId: string;
+  crmUserName: string;
+  regionCode: CountryCode;
+  timeZone: string;
+  encryptedCredentials: string;
+  /** Incremented by each reconnect, so that a job with the old credentials changes nothing. */
+  credentialsRevision: Generated<number>;
+  /** What the connector has learned about the organization's schema. */
+  metadata: object | null;
+  status: CrmConnection['status'];
+  error: string | null;
+  rateLimitedUntil: Date | null;
+  pullCursor: object | null;
+  isPulling: Generated<boolean>;
+  lastSyncAt: Date | null;
+  expectedContactCount: number | null;
+  /** The highest `version` given to a record of this connection. */
+  lastVersion: Generated<number>;
+}
+
+/** A create request that was committed before it was sent, so its outcome can be looked up. */
+export interface CreateAttempt<Fields> {
+  firstSentAt: string;
+  /** As sent: `contactId` is the CRM's id. */
+  crmFields: Fields;
+  /** The edit that `crmFields` already includes. */
+  edit: RecordEdit<Fields> | null;
+  /** Until when the CRM may still be processing the request; null once it has answered. */
+  inFlightUntil: string | null;
+}
+
+export interface StoredRecord<Fields = RecordFields> {
+  connectionId: string;
+  id: string;
+  type: RecordType;
+  version: number;
+  crmId: string | null;
+  /** The CRM's values with `unsentEdit` applied. */
+  fields: Fields;
+  updatedAt: Date;
+  deleted: boolean;
+  mergedIntoId: string | null;
+  notice: RecordNotice | null;
+  logState: 'queued' | 'logged' | 'failed';
+  error: string | null;
+  attempts: number;
+  nextAttemptAt: Date | null;
+  createAttempt: CreateAttempt<Fields> | null;
+  unsentEdit: RecordEdit<Fields> | null;
+  /** The last value that the app sent for each field, and its time. */
+  acceptedEdit: RecordEdit<Fields> | null;
+}
+
+/** A stored record whose `type` narrows its `fields`. */
+export type TypedStoredRecord = {
+  [Type in RecordType]: StoredRecord<FieldsByRecordType[Type]> & { type: Type };
+}[RecordType];
+
+export interface DatabaseSchema {
+  users: UsersTable;
+  signInCodes: SignInCodesTable;
+  sessions: SessionsTable;
+  authorizations: AuthorizationsTable;
+  connections: ConnectionsTable;
+  records: StoredRecord;
+}
+
+/** The connection pool or a transaction. */
+export type Database = Kysely<DatabaseSchema>;
+export type StoredUser = Selectable<UsersTable>;
+export type StoredConnection = Selectable<ConnectionsTable>;

@@ -1,0 +1,48 @@
+import { createSmtpMailer } from './auth/createSmtpMailer.ts';
+import { createSalesforceProvider } from './connectors/salesforce/createSalesforceProvider.ts';
+import { createServer } from './createServer.ts';
+import { createLogger } from './http/createLogger.ts';
+import { ConfigError, readConfig } from './readConfig.ts';
+
+async function startServer(): Promise<void> {
+  const config = readConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+
+  function exitWithError(error: unknown): void {
+    logger.fatal(error);
+    process.exit(1);
+  }
+
+  const server = await createServer({
+    databaseUrl: config.DATABASE_URL,
+    publicUrl: config.PUBLIC_URL,
+    appReturnUrls: ['afterdial://crm-callback'],
+    encryptionKey: config.ENCRYPTION_KEY,
+    trustedProxies: config.TRUSTED_PROXIES,
+    logger,
+    getNow: () => new Date(),
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    crmProviders: {
+      sfCloud: createSalesforceProvider({
+        clientId: config.SALESFORCE_CLIENT_ID,
+        clientSecret: config.SALESFORCE_CLIENT_SECRET,
+        getOrigin: host => `https://${host}`,
+      }),
+    },
+    onFatalError: exitWithError,
+  });
+  await server.http.listen({ host: config.HOST, port: config.PORT });
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      server.close().catch(exitWithError);
+    });
+  }
+}
+
+try {
+  await startServer();
+} catch (error) {
+  console.error(error instanceof ConfigError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,23 @@
+import { readConfig } from './readConfig.ts';
+
+it.each([
+  'DATABASE_URL',
+  'PUBLIC_URL',
+  'ENCRYPTION_KEY',
+  'SMTP_URL',
+  'MAIL_FROM',
+])('names the missing variable %s', variableName => {
+  expect(() => readConfig({})).toThrow(`${variableName} is missing`);
+});
+
+it('says what is wrong with an invalid variable', () => {
+  expect(() =>
+    readConfig({ DATABASE_URL: 'mysql://localhost/afterdial' }),
+  ).toThrow('DATABASE_URL must be a URL that starts with postgres://');
+});
+
+it('does not repeat an invalid value, which may be a secret', () => {
+  expect(() => readConfig({ ENCRYPTION_KEY: 'too-short' })).not.toThrow(
+    'too-short',
+  );
+});

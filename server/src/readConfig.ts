@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+export class ConfigError extends Error {}
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'must be a URL that starts with postgres://',
+  }),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https$/,
+      error: 'must be a URL that starts with https://',
+    })
+    .transform(url => url.replace(/\/+$/, '')),
+  ENCRYPTION_KEY: z
+    .string()
+    .regex(
+      /^[A-Za-z0-9+/]{43}=$/,
+      'must be 32 bytes in base64 (openssl rand -base64 32)',
+    )
+    .transform(key => Buffer.from(key, 'base64')),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'must be a URL that starts with smtp:// or smtps://',
+  }),
+  MAIL_FROM: z.string().includes('@', 'must contain an email address'),
+  SALESFORCE_CLIENT_ID: z.string().min(1),
+  SALESFORCE_CLIENT_SECRET: z.string().min(1),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce
+    .number('must be a port number')
+    .int()
+    .min(0)
+    .max(65535)
+    .default(3000),
+  TRUSTED_PROXIES: z.string().optional(),
+  LOG_LEVEL: z
+    .enum(
+      ['debug', 'info', 'warn', 'error'],
+      'must be debug, info, warn or error',
+    )
+    .default('info'),
+});
+
+/** Throws a ConfigError that names every missing or invalid variable. Values are secrets and are omitted. */
+export function readConfig(
+  environment: NodeJS.ProcessEnv,
+): z.infer<typeof configSchema> {
+  const result = configSchema.safeParse(environment);
+  if (result.success) {
+    return result.data;
+  }
+  const problems = result.error.issues.map(issue => {
+    const variableName = String(issue.path[0]);
+    return `  ${variableName} ${environment[variableName] ? issue.message : 'is missing'}`;
+  });
+  throw new ConfigError(['Invalid configuration:', ...problems].join('\n'));
+}

@@ -1,0 +1,113 @@
+import { sql } from 'kysely';
+import type {
+  Database,
+  StoredRecord,
+  TypedStoredRecord,
+} from '../database/schema.ts';
+
+export interface RecordKey {
+  connectionId: string;
+  id: string;
+}
+
+/** The state that no write has touched, for a record that is new to the server. */
+export const INITIAL_RECORD_STATE = {
+  deleted: false,
+  mergedIntoId: null,
+  notice: null,
+  createAttempt: null,
+  unsentEdit: null,
+  acceptedEdit: null,
+} as const;
+
+/**
+ * Reserves `versionCount` versions and returns the first. The connection's row stays locked until
+ * `transaction` ends, so versions commit in order and no other writer changes its records meanwhile.
+ */
+export async function allocateVersions(
+  transaction: Database,
+  connectionId: string,
+  versionCount: number,
+): Promise<number> {
+  const { lastVersion } = await transaction
+    .updateTable('connections')
+    .set({ lastVersion: sql`last_version + ${versionCount}` })
+    .where('id', '=', connectionId)
+    .returning('lastVersion')
+    .executeTakeFirstOrThrow();
+  return lastVersion - versionCount + 1;
+}
+
+export function findRecord(
+  database: Database,
+  { connectionId, id }: RecordKey,
+): Promise<TypedStoredRecord | undefined> {
+  return database
+    .selectFrom('records')
+    .selectAll()
+    .where('connectionId', '=', connectionId)
+    .where('id', '=', id)
+    .$castTo<TypedStoredRecord>()
+    .executeTakeFirst();
+}
+
+export async function findRecordsByCrmId(
+  database: Database,
+  connectionId: string,
+  crmIds: string[],
+): Promise<Map<string | null, StoredRecord>> {
+  const records = await database
+    .selectFrom('records')
+    .selectAll()
+    .where('connectionId', '=', connectionId)
+    .where('crmId', '=', sql<string>`any(${crmIds})`)
+    .execute();
+  return new Map(records.map(record => [record.crmId, record]));
+}
+
+export function listRecordsByContactId(
+  database: Database,
+  connectionId: string,
+  contactId: string,
+): Promise<StoredRecord[]> {
+  return database
+    .selectFrom('records')
+    .selectAll()
+    .where('connectionId', '=', connectionId)
+    .where(sql`fields ->> 'contactId'`, '=', contactId)
+    .orderBy('version')
+    .execute();
+}
+
+/** Sets `values` without a new version, so the app is not told. */
+export async function setRecordValues(
+  database: Database,
+  { connectionId, id }: RecordKey,
+  values: Partial<StoredRecord>,
+): Promise<void> {
+  await database
+    .updateTable('records')
+    .set(values)
+    .where('connectionId', '=', connectionId)
+    .where('id', '=', id)
+    .execute();
+}
+
+/**
+ * Changes a record from its current state and gives it a new version, so the app pulls it again.
+ * Returns the changed record, or undefined when it does not exist.
+ */
+export async function updateRecord(
+  transaction: Database,
+  key: RecordKey,
+  getNewValues: (record: StoredRecord) => Partial<StoredRecord>,
+): Promise<StoredRecord | undefined> {
+  const version = await allocateVersions(transaction, key.connectionId, 1);
+  const record: StoredRecord | undefined = await findRecord(transaction, key);
+  if (!record) {
+    return undefined;
+  }
+  const values = { ...getNewValues(record), version };
+  await setRecordValues(transaction, key, values);
+  return { ...record, ...values };
+}

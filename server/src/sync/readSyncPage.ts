@@ -1,0 +1,100 @@
+import type { SyncedRecordMetadata, SyncPage } from '@afterdial/contracts';
+import type {
+  Database,
+  StoredConnection,
+  StoredRecord,
+  TypedStoredRecord,
+} from '../database/schema.ts';
+
+const PAGE_SIZE = 1000;
+
+type RecordPage = Omit<SyncPage, 'account'>;
+
+export const EMPTY_PAGE: RecordPage = {
+  activities: [],
+  contacts: [],
+  tasks: [],
+  events: [],
+  cursor: 0,
+  hasMore: false,
+  isCrmBusy: false,
+};
+
+function serializeRecord<Fields>(
+  record: StoredRecord<Fields>,
+): Fields & SyncedRecordMetadata {
+  return {
+    ...record.fields,
+    id: record.id,
+    crmId: record.crmId,
+    updatedAt: record.updatedAt.toISOString(),
+    deleted: record.deleted,
+    mergedIntoId: record.mergedIntoId,
+    notice: record.notice,
+    logState: record.logState,
+    error: record.error,
+    attempts: record.attempts,
+    nextAttemptAt: record.nextAttemptAt?.toISOString() ?? null,
+  };
+}
+
+async function hasDueWrite(
+  database: Database,
+  connectionId: string,
+  now: Date,
+): Promise<boolean> {
+  const record = await database
+    .selectFrom('records')
+    .select('id')
+    .where('connectionId', '=', connectionId)
+    .where('logState', '<>', 'logged')
+    .where(where =>
+      where('nextAttemptAt', '<=', now).or(
+        where('logState', '=', 'queued').and('nextAttemptAt', 'is', null),
+      ),
+    )
+    .limit(1)
+    .executeTakeFirst();
+  return record !== undefined;
+}
+
+/** Returns the records whose version is above `since`, oldest change first. */
+export async function readSyncPage(
+  database: Database,
+  connection: StoredConnection,
+  since: number,
+  now: Date,
+): Promise<RecordPage> {
+  // Read before the records, so that `isCrmBusy: false` means that the page has every result.
+  const isCrmBusy =
+    connection.isPulling ||
+    (connection.status === 'connected' &&
+      (await hasDueWrite(database, connection.id, now)));
+  const records = await database
+    .selectFrom('records')
+    .selectAll()
+    .where('connectionId', '=', connection.id)
+    .where('version', '>', since)
+    .orderBy('version')
+    .limit(PAGE_SIZE)
+    .$castTo<TypedStoredRecord>()
+    .execute();
+
+  return {
+    activities: records
+      .filter(record => record.type === 'activity')
+      .map(serializeRecord),
+    contacts: records
+      .filter(record => record.type === 'contact')
+      .map(serializeRecord),
+    tasks: records
+      .filter(record => record.type === 'task')
+      .map(serializeRecord),
+    events: records
+      .filter(record => record.type === 'event')
+      .map(serializeRecord),
+    cursor: records.at(-1)?.version ?? since,
+    hasMore: records.length === PAGE_SIZE,
+    isCrmBusy,
+  };
+}
