@@ -1,0 +1,16 @@
+// Provides `crypto.getRandomValues`, which uuid needs.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { NATIVE_COMPONENTS } from './src/native/nativeComponents';
+import type { DeviceServices } from './src/services/DeviceServices';
+import { createAppLoader } from './src/usecases/app/createAppLoader';
+
+/** Registers the app with React Native. The release and debug entry points differ only in the arguments. */
+export function registerApp(services: DeviceServices, apiUrl: string): void {
+  const loadApp = createAppLoader(services, { baseURL: apiUrl });
+  AppRegistry.registerComponent(appName, () => () => (
+    <App loadApp={loadApp} components={NATIVE_COMPONENTS} />
+  ));
+}

@@ -1,0 +1,103 @@
+import {
+  accountSchema,
+  authorizeResponseSchema,
+  connectResponseSchema,
+  RECORD_PATHS,
+  syncPageSchema,
+  verifyResponseSchema,
+  type Account,
+  type AuthorizeRequest,
+  type CodeRequest,
+  type ConnectRequest,
+  type ConnectResponse,
+  type RecordEdit,
+  type RecordFields,
+  type RecordOf,
+  type RecordType,
+  type RetryRequest,
+  type SyncPage,
+  type UserSettings,
+  type VerifyRequest,
+  type VerifyResponse,
+} from '@afterdial/contracts';
+import type { z } from 'zod';
+import { createHttpClient, type HttpClientOptions } from './createHttpClient';
+
+// The connection test waits for several CRM requests.
+const CONNECT_TIMEOUT_MS = 60_000;
+
+/** Every method rejects with a BackendError when the request fails. */
+export interface BackendClient {
+  requestSignInCode(request: CodeRequest): Promise<void>;
+  verifySignInCode(request: VerifyRequest): Promise<VerifyResponse>;
+  deleteSession(): Promise<void>;
+  getAccount(): Promise<Account>;
+  updateSettings(settings: Partial<UserSettings>): Promise<Account>;
+  authorizeCrm(
+    request: AuthorizeRequest,
+  ): Promise<{ authorizationUrl: string }>;
+  connectCrm(request: ConnectRequest): Promise<ConnectResponse>;
+  disconnectCrm(): Promise<void>;
+  requestCrmPull(): Promise<void>;
+  getSyncPage(since: number): Promise<SyncPage>;
+  createRecord(
+    crmConnectionId: string,
+    type: RecordType,
+    record: RecordOf<RecordType>,
+  ): Promise<void>;
+  updateRecord(
+    crmConnectionId: string,
+    type: RecordType,
+    id: string,
+    edit: RecordEdit<RecordFields>,
+  ): Promise<void>;
+  deleteRecord(
+    crmConnectionId: string,
+    type: RecordType,
+    id: string,
+  ): Promise<void>;
+  retryWrites(request: RetryRequest): Promise<void>;
+}
+
+async function parseBody<Body>(
+  schema: z.ZodType<Body>,
+  response: Promise<{ data: unknown }>,
+): Promise<Body> {
+  return schema.parse((await response).data);
+}
+
+export function createBackendClient(options: HttpClientOptions): BackendClient {
+  const http = createHttpClient(options);
+  return {
+    requestSignInCode: request => http.post('/auth/code', request),
+    verifySignInCode: request =>
+      parseBody(verifyResponseSchema, http.post('/auth/verify', request)),
+    deleteSession: () => http.delete('/auth/session'),
+    getAccount: () => parseBody(accountSchema, http.get('/account')),
+    updateSettings: settings =>
+      parseBody(accountSchema, http.patch('/account/settings', settings)),
+    authorizeCrm: request =>
+      parseBody(authorizeResponseSchema, http.post('/crm/authorize', request)),
+    connectCrm: request =>
+      parseBody(
+        connectResponseSchema,
+        http.post('/crm/connect', request, { timeout: CONNECT_TIMEOUT_MS }),
+      ),
+    disconnectCrm: () => http.delete('/crm/connection'),
+    requestCrmPull: () => http.post('/crm/pull', {}),
+    getSyncPage: since =>
+      parseBody(syncPageSchema, http.get('/sync', { params: { since } })),
+    createRecord: (crmConnectionId, type, record) =>
+      http.post(RECORD_PATHS[type].create, { ...record, crmConnectionId }),
+    updateRecord: (crmConnectionId, type, id, edit) =>
+      http.patch(`${RECORD_PATHS[type].update}/${id}`, {
+        ...edit,
+        crmConnectionId,
+      }),
+    deleteRecord: (crmConnectionId, type, id) =>
+      http.delete(`${RECORD_PATHS[type].delete}/${id}`, {
+        params: { crmConnectionId },
+      }),
+    retryWrites: request => http.post('/retry', request),
+  };
+}

@@ -1,0 +1,70 @@
+import { memo, type ReactNode } from 'react';
+import { joinDetails, type Formatter } from '../../domain/createFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { FeedActivity } from '../../types/LocalActivity';
+import { RetryFooter } from '../sync/RetryFooter';
+import { AppText } from '../ui/AppText';
+import { IconText } from '../ui/IconText';
+import { Column } from '../ui/Stack';
+import { describeActivity } from './activityAppearance';
+import { ActivityCard } from './ActivityCard';
+import { PendingCallFooter } from './PendingCallFooter';
+
+function getTitle(
+  { contactName, kind, phone, recipients, subject }: FeedActivity,
+  { formatPhone }: Formatter,
+): string {
+  if (kind === 'call' && !contactName) {
+    return phone ? formatPhone(phone) : 'Unknown number';
+  }
+  return contactName ?? recipients[0] ?? subject;
+}
+
+function renderFooter(activity: FeedActivity): ReactNode {
+  if (activity.logState === 'failed') {
+    return <RetryFooter recordId={activity.id} error={activity.error} />;
+  }
+  return (
+    activity.logState === 'pending' && <PendingCallFooter call={activity} />
+  );
+}
+
+export const FeedCard = memo(function FeedCardContent({
+  activity,
+}: {
+  activity: FeedActivity;
+}): ReactNode {
+  const formatter = useFormatter();
+  const { kind, contactCompany, subject, body, startedAt } = activity;
+  return (
+    <ActivityCard
+      activity={activity}
+      title={getTitle(activity, formatter)}
+      footer={renderFooter(activity)}
+    >
+      {contactCompany ? (
+        <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+          {contactCompany}
+        </AppText>
+      ) : null}
+      <Column gap="xs">
+        <AppText variant="detail" color="textMuted" numberOfLines={2}>
+          {joinDetails([
+            describeActivity(activity),
+            kind === 'email' && subject,
+            formatter.formatTime(startedAt),
+          ])}
+        </AppText>
+        {body && kind !== 'email' ? (
+          <IconText
+            icon="document-text-outline"
+            variant="detail"
+            color="textSecondary"
+            numberOfLines={1}
+            text={body}
+          />
+        ) : null}
+      </Column>
+    </ActivityCard>
+  );
+});

@@ -1,0 +1,90 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+import {
+  FeedbackContext,
+  type ConfirmationRequest,
+  type Feedback,
+  type MessageAction,
+} from '../../hooks/useFeedback';
+import { FONTS, RADIUS, SIZE } from '../../theme/tokens';
+import { AppDialog } from '../ui/AppDialog';
+import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
+
+const MESSAGE_DURATION_MS = 5000;
+
+interface OpenConfirmation {
+  request: ConfirmationRequest;
+  resolve: (isConfirmed: boolean) => void;
+}
+
+/** Hosts the confirmation dialog, the snackbar and every portal. */
+export function FeedbackProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const [confirmations, setConfirmations] = useState<OpenConfirmation[]>([]);
+  const [message, setMessage] = useState<{
+    text: string;
+    action?: MessageAction;
+  } | null>(null);
+  const [confirmation] = confirmations;
+
+  const feedback = useMemo<Feedback>(
+    () => ({
+      askConfirmation: request =>
+        new Promise(resolve =>
+          setConfirmations(queue => [...queue, { request, resolve }]),
+        ),
+      showMessage: (text, action) => setMessage({ text, action }),
+    }),
+    [],
+  );
+
+  function answerConfirmation(isConfirmed: boolean): void {
+    confirmation?.resolve(isConfirmed);
+    setConfirmations(queue => queue.filter(entry => entry !== confirmation));
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      <Portal.Host>
+        {children}
+        {confirmation && (
+          <AppDialog
+            {...confirmation.request}
+            onConfirm={() => answerConfirmation(true)}
+            onCancel={() => answerConfirmation(false)}
+            onDismiss={() => answerConfirmation(false)}
+          />
+        )}
+      </Portal.Host>
+      {message && (
+        <Snackbar
+          key={message.text}
+          visible
+          duration={MESSAGE_DURATION_MS}
+          onDismiss={() => setMessage(null)}
+          action={
+            message.action && {
+              ...message.action,
+              labelStyle: styles.actionLabel,
+            }
+          }
+          wrapperStyle={styles.snackbarWrapper}
+          style={styles.snackbar}
+        >
+          {message.text}
+        </Snackbar>
+      )}
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Above the tab bar, the floating button and any screen's footer.
+  snackbarWrapper: { bottom: SIZE.button + FLOATING_BUTTON_CLEARANCE },
+  snackbar: { borderRadius: RADIUS.md },
+  actionLabel: { fontFamily: FONTS.bold },
+});

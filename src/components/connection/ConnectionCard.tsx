@@ -1,0 +1,88 @@
+import { CRM_NAMES, type CrmConnection } from '@afterdial/contracts';
+import type { ReactNode } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useConnectionLossConfirmation } from '../../hooks/useConnectionLossConfirmation';
+import { useDependencies } from '../../hooks/useDependencies';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { SPACING } from '../../theme/tokens';
+import { disconnectCrm } from '../../usecases/connection/disconnectCrm';
+import { AppText } from '../ui/AppText';
+import { Badge, type BadgeProps } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Notice } from '../ui/Notice';
+import { Column, Row } from '../ui/Stack';
+import { TextButton } from '../ui/TextButton';
+import { CRM_APPEARANCE } from './crmAppearance';
+
+const STATUS_BADGES: Record<CrmConnection['status'], BadgeProps> = {
+  connected: { label: 'Connected', tone: 'success' },
+  needsReauth: { label: 'Signed out', tone: 'error' },
+  error: { label: 'Paused', tone: 'error' },
+};
+
+export function ConnectionCard({
+  connection,
+}: {
+  connection: CrmConnection;
+}): ReactNode {
+  const styles = useStyles();
+  const dependencies = useDependencies();
+  const navigation = useAppNavigation();
+  const confirmConnectionLoss = useConnectionLossConfirmation();
+  const { title, icon } = CRM_APPEARANCE[connection.crmType];
+
+  const disconnect = useAction(async () => {
+    if (
+      await confirmConnectionLoss(
+        `Disconnect ${CRM_NAMES[connection.crmType]}?`,
+        'Disconnect',
+      )
+    ) {
+      await disconnectCrm(dependencies);
+    }
+  });
+
+  return (
+    <Card>
+      <Column gap="md" style={styles.summary}>
+        <Row gap="md">
+          <IconTile icon={icon} tone="primary" />
+          <Column isFlexible>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="detail" color="textMuted" numberOfLines={1}>
+              {connection.instanceUrl.replace('https://', '')}
+            </AppText>
+          </Column>
+          <Badge {...STATUS_BADGES[connection.status]} />
+        </Row>
+        {connection.error !== null && (
+          <Notice tone="error" text={connection.error} />
+        )}
+      </Column>
+      <Row style={styles.actions}>
+        <Column isFlexible>
+          <TextButton
+            label="Reconnect"
+            onPress={() => navigation.navigate('ReconnectCrm')}
+          />
+        </Column>
+        <Column isFlexible style={styles.secondAction}>
+          <TextButton
+            label="Disconnect"
+            color="textSecondary"
+            onPress={disconnect.run}
+            isDisabled={disconnect.isRunning}
+          />
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  summary: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  actions: { borderTopWidth: 1, borderColor: colors.border },
+  secondAction: { borderLeftWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,103 @@
+import { salesforceLoginHostSchema } from '@afterdial/contracts';
+import { useState, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { z } from 'zod';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { SIZE, SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { ChoiceChips } from '../ui/ChoiceChips';
+import { FormTextField } from '../ui/FormTextField';
+import { Icon } from '../ui/Icon';
+import { Column } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+
+const HOST_KIND_OPTIONS = [
+  { value: 'production', label: 'Production' },
+  { value: 'sandbox', label: 'Sandbox' },
+  { value: 'custom', label: 'Custom domain' },
+] as const;
+
+const STANDARD_HOSTS = {
+  production: 'login.salesforce.com',
+  sandbox: 'test.salesforce.com',
+};
+
+export const salesforceHostFormSchema = z
+  .object({
+    hostKind: z.enum(['production', 'sandbox', 'custom']),
+    loginHost: z.string(),
+  })
+  .transform(({ hostKind, loginHost }) => ({
+    loginHost: hostKind === 'custom' ? loginHost : STANDARD_HOSTS[hostKind],
+  }))
+  .pipe(z.object({ loginHost: salesforceLoginHostSchema }));
+
+type HostFormControl = Control<
+  z.input<typeof salesforceHostFormSchema>,
+  unknown,
+  z.output<typeof salesforceHostFormSchema>
+>;
+
+export function SalesforceHostFields({
+  control,
+}: {
+  control: HostFormControl;
+}): ReactNode {
+  const styles = useStyles();
+  const { field: hostKind } = useController({ control, name: 'hostKind' });
+  const [isExpanded, setIsExpanded] = useState(hostKind.value !== 'production');
+
+  if (!isExpanded) {
+    return (
+      <Touchable onPress={() => setIsExpanded(true)} style={styles.link}>
+        <AppText
+          variant="detailMedium"
+          color="primary"
+          style={styles.linkLabel}
+        >
+          Sandbox or custom domain
+        </AppText>
+        <Icon name="chevron-forward" size={16} color="primary" />
+      </Touchable>
+    );
+  }
+  return (
+    <Column gap="lg" style={styles.fields}>
+      <ChoiceChips
+        options={HOST_KIND_OPTIONS}
+        columnCount={2}
+        selectedValue={hostKind.value}
+        onSelect={hostKind.onChange}
+      />
+      {hostKind.value === 'custom' && (
+        <FormTextField
+          control={control}
+          name="loginHost"
+          label="Salesforce address"
+          placeholder="yourcompany.my.salesforce.com"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  link: {
+    minHeight: SIZE.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: SPACING.lg + SPACING.xxxl + SPACING.md,
+    paddingRight: SPACING.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  linkLabel: { flex: 1 },
+  fields: {
+    padding: SPACING.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,32 @@
+import { getFullName, type Contact } from '@afterdial/contracts';
+import type { ReactNode } from 'react';
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { IconText } from '../ui/IconText';
+import { Column, Row } from '../ui/Stack';
+
+export function ContactHeading({ contact }: { contact: Contact }): ReactNode {
+  const name = getFullName(contact);
+  return (
+    <Row gap="lg">
+      <Avatar name={name} size="extraLarge" />
+      <Column gap="xxs" isFlexible>
+        <AppText role="heading" variant="title">
+          {name}
+        </AppText>
+        {contact.title ? (
+          <AppText variant="label" color="textSecondary">
+            {contact.title}
+          </AppText>
+        ) : null}
+        {contact.company ? (
+          <IconText
+            icon="business-outline"
+            variant="label"
+            text={contact.company}
+          />
+        ) : null}
+      </Column>
+    </Row>
+  );
+}

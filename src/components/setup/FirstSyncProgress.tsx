@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAccount, useCrmName } from '../../hooks/useAccount';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useFormatter } from '../../hooks/useFormatter';
+import { getAccountState } from '../../repositories/accountStateRepository';
+import { countContacts } from '../../repositories/contactRepository';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADIUS } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Stack';
+
+export function FirstSyncProgress(): ReactNode {
+  const styles = useStyles();
+  const crmName = useCrmName();
+  const { formatNumber } = useFormatter();
+  const expectedCount = useAccount()?.connection?.expectedContactCount;
+  const contactCount = useDatabaseQuery(countContacts).data ?? 0;
+  const isComplete = Boolean(
+    useDatabaseQuery(getAccountState).data?.lastSyncedAt,
+  );
+  const percent = isComplete
+    ? 100
+    : Math.min(
+        100,
+        Math.round((100 * contactCount) / (expectedCount || Infinity)),
+      );
+  const totalText =
+    expectedCount && !isComplete ? ` of ${formatNumber(expectedCount)}` : '';
+
+  return (
+    <Card isPadded>
+      <Row gap="sm" style={styles.labels}>
+        <Icon
+          name={isComplete ? 'checkmark-circle' : 'sync'}
+          size={18}
+          color={isComplete ? 'success' : 'primary'}
+        />
+        <AppText variant="labelStrong" style={styles.title}>
+          {isComplete ? `${crmName} connected` : `Syncing ${crmName}`}
+        </AppText>
+        <AppText
+          variant="detail"
+          color="textMuted"
+        >{`${formatNumber(contactCount)}${totalText} ${contactCount === 1 && !totalText ? 'contact' : 'contacts'}`}</AppText>
+      </Row>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="First sync"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View style={[styles.fill, { width: `${percent}%` }]} />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  labels: { flexWrap: 'wrap' },
+  title: { flexGrow: 1 },
+  track: { borderRadius: RADIUS.full, backgroundColor: colors.border },
+  fill: {
+    height: 6,
+    borderRadius: RADIUS.full,
+    backgroundColor: tones.primary.accent,
+  },
+}));

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import type { IconName } from '../../types/IconName';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
+import { SectionTitle } from './Section';
+import { Column } from './Stack';
+import { Touchable } from './Touchable';
+
+export interface SheetAction {
+  icon: IconName;
+  label: string;
+  description?: string;
+  onPress: () => void;
+}
+
+interface ActionSheetProps {
+  title: string;
+  actions: SheetAction[];
+  onClose: () => void;
+}
+
+export function ActionSheet({
+  title,
+  actions,
+  onClose,
+}: ActionSheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay
+      label={title}
+      position="bottom"
+      onDismiss={onClose}
+      style={[styles.sheet, { paddingBottom: insets.bottom }]}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <SectionTitle title={title} />
+        {actions.map(({ icon, label, description, onPress }) => (
+          <Touchable
+            key={label}
+            style={styles.action}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          >
+            <IconTile icon={icon} tone="primary" size={44} />
+            <Column isFlexible>
+              <AppText variant="bodyStrong">{label}</AppText>
+              {description ? (
+                <AppText variant="detail" color="textMuted">
+                  {description}
+                </AppText>
+              ) : null}
+            </Column>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    maxHeight: '85%',
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+  },
+  content: {
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingVertical: SPACING.xl,
+  },
+  action: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import type { ConfirmationRequest } from '../../hooks/useFeedback';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
+import { Column, Row } from './Stack';
+
+interface AppDialogProps extends ConfirmationRequest {
+  onConfirm: () => void;
+  onCancel: () => void;
+  /** A tap outside the dialog, or Android's back button. */
+  onDismiss: () => void;
+}
+
+export function AppDialog({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  onConfirm,
+  onCancel,
+  onDismiss,
+}: AppDialogProps): ReactNode {
+  return (
+    <Overlay
+      label={title}
+      onDismiss={onDismiss}
+      position="center"
+      style={styles.dialog}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        {icon && (
+          <IconTile
+            icon={icon}
+            size={44}
+            tone={isDestructive ? 'error' : 'primary'}
+          />
+        )}
+        <Column gap="sm">
+          <AppText role="heading" variant="subtitle">
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{message}</AppText>
+        </Column>
+        <Row gap="md">
+          <Column isFlexible>
+            <Button label={cancelLabel} variant="outlined" onPress={onCancel} />
+          </Column>
+          <Column isFlexible>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              onPress={onConfirm}
+            />
+          </Column>
+        </Row>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    maxHeight: '85%',
+    marginHorizontal: SPACING.xl,
+    borderRadius: RADIUS.lg,
+  },
+  content: { gap: SPACING.lg, padding: SPACING.lg + SPACING.xs },
+});

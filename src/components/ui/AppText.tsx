@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import {
+  getContentColor,
+  TYPOGRAPHY,
+  type ContentColor,
+} from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ContentColor;
+  textAlign?: 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  textAlign,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const theme = useAppTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: getContentColor(theme, color), textAlign },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { RADIUS, SIZE, SPACING, type ToneName } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
+import type { IconName } from '../../types/IconName';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { TextButton } from './TextButton';
+
+interface NoticeProps {
+  text: string;
+  tone?: ToneName;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A tinted message inside a screen's content. */
+export function Notice({
+  text,
+  tone = 'warning',
+  icon,
+  action,
+}: NoticeProps): ReactNode {
+  const { tint } = useAppTheme().tones[tone];
+  return (
+    <Row gap="sm" style={[styles.notice, { backgroundColor: tint }]}>
+      <Icon
+        name={
+          icon ??
+          (tone === 'error'
+            ? 'alert-circle-outline'
+            : 'information-circle-outline')
+        }
+        size={18}
+        color={tone}
+      />
+      <AppText
+        role="alert"
+        variant="detailMedium"
+        color={tone}
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+      {action && <TextButton {...action} color={tone} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: SIZE.chip,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.sm,
+  },
+  text: { flex: 1, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,94 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, Keyboard, RefreshControl, StyleSheet } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useDependencies } from '../../hooks/useDependencies';
+import type { PagedQueryResult } from '../../hooks/usePagedQuery';
+import { SPACING } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { runSyncCycle } from '../../usecases/sync/runSyncCycle';
+import { EmptyState, ErrorState, type EmptyStateProps } from './EmptyState';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { ListSkeleton } from './ListSkeleton';
+
+/** Where a row is among the adjacent rows that have the same group key. */
+export interface GroupPosition {
+  groupKey: string;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+interface PagedListProps<Row> {
+  query: PagedQueryResult<Row>;
+  getRowKey: (row: Row) => string;
+  getGroupKey?: (row: Row) => string;
+  renderRow: (row: Row, position: GroupPosition) => ReactElement;
+  header?: ReactElement;
+  emptyState: EmptyStateProps;
+}
+
+/** A virtualized list with paging, pull to refresh, and its loading, empty and error states. */
+export function PagedList<Row>({
+  query,
+  getRowKey,
+  getGroupKey = () => '',
+  renderRow,
+  header,
+  emptyState,
+}: PagedListProps<Row>): ReactNode {
+  const dependencies = useDependencies();
+  const { colors, tones } = useAppTheme();
+  const refresh = useAction(() => runSyncCycle(dependencies));
+  const isFocused = useIsFocused();
+  const rows = query.hasFailed ? [] : (query.data ?? []);
+  const groupKeys = rows.map(getGroupKey);
+
+  function renderPlaceholder(): ReactElement {
+    if (query.hasFailed) {
+      return <ErrorState onRetry={query.retry} />;
+    }
+    return query.data ? <EmptyState {...emptyState} /> : <ListSkeleton />;
+  }
+
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={({ item, index }) => {
+        const groupKey = groupKeys[index] ?? '';
+        return renderRow(item, {
+          groupKey,
+          isFirst: groupKeys[index - 1] !== groupKey,
+          isLast: groupKeys[index + 1] !== groupKey,
+        });
+      }}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={renderPlaceholder()}
+      // A covered list has no height, so it always appears to be at its end.
+      onEndReached={isFocused ? query.loadMore : undefined}
+      refreshControl={
+        <RefreshControl
+          refreshing={refresh.isRunning}
+          onRefresh={refresh.run}
+          tintColor={colors.textMuted}
+          colors={[tones.primary.accent]}
+          progressBackgroundColor={colors.surfaceRaised}
+        />
+      }
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+  header: { marginBottom: SPACING.md },
+});

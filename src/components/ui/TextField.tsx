@@ -1,0 +1,112 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { Field, type FieldProps } from './Field';
+
+export interface TextFieldProps
+  extends Omit<FieldProps, 'children'>, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  /** For a `multiline` field. */
+  minHeight?: number;
+  /** Shown inside the border, under the text. */
+  footer?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isRequired,
+  error,
+  hint,
+  counter,
+  minHeight,
+  footer,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field
+      label={label}
+      isRequired={isRequired}
+      error={error}
+      hint={hint}
+      counter={counter}
+    >
+      <InputFrame isFocused={isFocused} hasError={Boolean(error)}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textMuted}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            inputProps.editable === false && styles.readOnlyInput,
+            { minHeight },
+          ]}
+        />
+        {footer}
+      </InputFrame>
+    </Field>
+  );
+}
+
+interface InputFrameProps {
+  children: ReactNode;
+  isFocused?: boolean;
+  hasError?: boolean;
+}
+
+/** The border of a text field, for controls that should look like one. */
+export function InputFrame({
+  children,
+  isFocused,
+  hasError,
+}: InputFrameProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.frame,
+        isFocused && styles.focusedFrame,
+        hasError && styles.invalidFrame,
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  frame: {
+    minHeight: SIZE.input,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.background,
+  },
+  focusedFrame: {
+    borderColor: tones.primary.accent,
+    boxShadow: `0 0 0 1px ${tones.primary.accent}`,
+  },
+  invalidFrame: {
+    borderColor: tones.error.text,
+    boxShadow: `0 0 0 1px ${tones.error.text}`,
+  },
+  input: { ...TYPOGRAPHY.body, padding: SPACING.md, color: colors.text },
+  multilineInput: { textAlignVertical: 'top' },
+  readOnlyInput: { color: colors.textMuted },
+}));

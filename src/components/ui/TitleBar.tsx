@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+
+export interface TitleBarProps {
+  title: string;
+  /** A form or a picker has a cross in place of the back arrow. */
+  isModal?: boolean;
+  action?: ReactNode;
+  onClose: () => void;
+}
+
+export function TitleBar({
+  title,
+  isModal,
+  action,
+  onClose,
+}: TitleBarProps): ReactNode {
+  return (
+    <Row gap="xs" style={styles.bar}>
+      <IconButton
+        icon={isModal ? 'close' : 'chevron-back'}
+        accessibilityLabel={isModal ? 'Close' : 'Back'}
+        onPress={onClose}
+      />
+      <AppText
+        role="heading"
+        variant="header"
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingVertical: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.lg,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

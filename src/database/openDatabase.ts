@@ -1,0 +1,30 @@
+import type { Sqlite } from '../services/Sqlite';
+import { createDatabase } from './createDatabase';
+import type { Database } from './Database';
+import { RECORDS_MIGRATION } from './migrations/records';
+import { SYNC_MIGRATION } from './migrations/sync';
+
+/** A migration's version is its index plus one. After a release, only append to this list. */
+const MIGRATIONS = [RECORDS_MIGRATION, SYNC_MIGRATION];
+
+/** Opens the database and applies the missing migrations. A failure never deletes the file. */
+export async function openDatabase(sqlite: Sqlite): Promise<Database> {
+  const connection = await sqlite.openConnection();
+  await connection.execute('PRAGMA journal_mode = WAL', []);
+  const database = createDatabase(connection);
+
+  const [{ userVersion } = { userVersion: 0 }] = await database.query<{
+    userVersion: number;
+  }>('PRAGMA user_version');
+  for (const [index, statements] of MIGRATIONS.entries()) {
+    if (index >= userVersion) {
+      await database.runTransaction(async transaction => {
+        for (const statement of statements) {
+          await transaction.execute(statement);
+        }
+        await transaction.execute(`PRAGMA user_version = ${index + 1}`);
+      });
+    }
+  }
+  return database;
+}

@@ -1,0 +1,48 @@
+import type { ContactFields } from '@afterdial/contracts';
+import { deburr } from 'es-toolkit';
+
+const IGNORED_PUNCTUATION = /[()+.,/'’\-‐-―\u200E\u202A-\u202E]/g;
+const MIN_FULL_NUMBER_DIGITS = 7;
+
+function normalizeText(text: string): string {
+  return deburr(text).toLowerCase().replace(IGNORED_PUNCTUATION, '');
+}
+
+export function buildSearchText({
+  firstName,
+  lastName,
+  company,
+  phones,
+}: ContactFields): string {
+  const numbers = phones.map(phone =>
+    (phone.e164 ?? phone.text).replace(/\D/g, ''),
+  );
+  return `${normalizeText(`${firstName} ${lastName} ${company ?? ''}`)} ${numbers.join(' ')}`;
+}
+
+/** Returns the strings that must all occur in a contact's search text. */
+export function parseSearchTerms(query: string): string[] {
+  const words = normalizeText(query)
+    .split(/\s+/)
+    .filter(word => word !== '');
+  const digits = words.join('');
+  if (!/^\d+$/.test(digits)) {
+    return words;
+  }
+  // E.164 has neither the trunk prefix 0 nor the international prefix 00.
+  return [
+    digits.length >= MIN_FULL_NUMBER_DIGITS
+      ? digits.replace(/^00?/, '')
+      : digits,
+  ];
+}
+
+export function buildSortKey({ firstName, lastName }: ContactFields): string {
+  return normalizeText(`${lastName} ${firstName}`).trim();
+}
+
+/** Returns the heading under which the contact list shows `contact`. */
+export function getSortInitial(contact: ContactFields): string {
+  const [initial = ''] = buildSortKey(contact);
+  return initial >= 'a' ? initial.toUpperCase() : '#';
+}

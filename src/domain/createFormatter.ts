@@ -1,0 +1,109 @@
+import { formatPhoneNumber, type CountryCode } from '@afterdial/contracts';
+import {
+  differenceInCalendarDays,
+  differenceInMinutes,
+  isSameYear,
+  parseISO,
+} from 'date-fns';
+import { compact } from 'es-toolkit';
+
+const RELATIVE_DAY_NAMES: Record<number, string> = {
+  [-1]: 'Yesterday',
+  0: 'Today',
+  1: 'Tomorrow',
+};
+
+/** Formats values for the screen in the device's locale. */
+export interface Formatter {
+  /** "11:36 AM" */
+  formatTime(time: Date | string): string;
+  /** "Today" or "Tue, Jan 12" */
+  formatDay(time: Date | string, now: Date): string;
+  /** "Today, 11:36 AM" */
+  formatDayAndTime(time: Date | string, now: Date): string;
+  /** "just now" or "2 min ago" */
+  formatAge(time: Date | string, now: Date): string;
+  formatNumber(value: number): string;
+  formatPhone(phone: string): string;
+}
+
+/** "45 s", "4 min 12 s" or "1 h 5 min" */
+export function formatDuration(durationSec: number): string {
+  const hours = Math.floor(durationSec / 3600);
+  const minutes = Math.floor(durationSec / 60) % 60;
+  const seconds = hours > 0 ? 0 : durationSec % 60;
+  return (
+    compact([
+      hours && `${hours} h`,
+      minutes && `${minutes} min`,
+      seconds && `${seconds} s`,
+    ]).join(' ') || '0 s'
+  );
+}
+
+/** "1 call" or "3 calls" */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(
+  parts: (string | null | undefined | false)[],
+): string {
+  return compact(parts).join(' · ');
+}
+
+export function createFormatter(
+  languageTag: string,
+  regionCode: CountryCode,
+  uses24HourClock: boolean,
+): Formatter {
+  const dayOptions = {
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+  } as const;
+  const timeFormat = new Intl.DateTimeFormat(languageTag, {
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: uses24HourClock ? 'h23' : 'h12',
+  });
+  const dayFormat = new Intl.DateTimeFormat(languageTag, dayOptions);
+  const dayWithYearFormat = new Intl.DateTimeFormat(languageTag, {
+    ...dayOptions,
+    year: 'numeric',
+  });
+  const numberFormat = new Intl.NumberFormat(languageTag);
+
+  function formatTime(time: Date | string): string {
+    return timeFormat.format(new Date(time));
+  }
+
+  function formatDay(time: Date | string, now: Date): string {
+    // Unlike `new Date`, `parseISO` reads a calendar date in the local time zone.
+    const day = typeof time === 'string' ? parseISO(time) : time;
+    return (
+      RELATIVE_DAY_NAMES[differenceInCalendarDays(day, now)] ??
+      (isSameYear(day, now) ? dayFormat : dayWithYearFormat).format(day)
+    );
+  }
+
+  return {
+    formatTime,
+    formatDay,
+    formatDayAndTime: (time, now) =>
+      `${formatDay(time, now)}, ${formatTime(time)}`,
+    formatAge(time, now) {
+      const ageMinutes = differenceInMinutes(now, time);
+      const ageHours = Math.floor(ageMinutes / 60);
+      if (ageMinutes < 60) {
+        return ageMinutes < 1 ? 'just now' : `${ageMinutes} min ago`;
+      }
+      return ageHours < 24
+        ? `${ageHours} h ago`
+        : `${formatCount(Math.floor(ageHours / 24), 'day')} ago`;
+    },
+    formatNumber: value => numberFormat.format(value),
+    formatPhone: phone => formatPhoneNumber(phone, regionCode),
+  };
+}

@@ -1,0 +1,31 @@
+import { formatCount } from '../domain/createFormatter';
+import { countUnsentItems } from '../repositories/unsentItemRepository';
+import { useCrmName } from './useAccount';
+import { useDependencies } from './useDependencies';
+import { useFeedback } from './useFeedback';
+
+/** Returns a function that says what ending the current CRM connection discards, and asks to confirm. */
+export function useConnectionLossConfirmation(): (
+  title: string,
+  confirmLabel: string,
+) => Promise<boolean> {
+  const { database } = useDependencies();
+  const { askConfirmation } = useFeedback();
+  const crmName = useCrmName();
+
+  return async (title, confirmLabel) => {
+    const { unsentCount, pendingCount } = await countUnsentItems(database);
+    const lostCount = unsentCount + pendingCount;
+    const consequence =
+      lostCount > 0
+        ? `${formatCount(lostCount, 'unsent item')} will be deleted.`
+        : 'Its records are removed from this phone.';
+    return askConfirmation({
+      icon: 'unlink-outline',
+      title,
+      message: `${consequence} What is already in ${crmName} stays there.`,
+      confirmLabel,
+      isDestructive: true,
+    });
+  };
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import type { SqlReader } from '../database/Database';
+import { useDatabaseQuery, type QueryResult } from './useDatabaseQuery';
+
+const PAGE_SIZE = 50;
+
+export interface PagedQueryResult<Row> extends QueryResult<Row[]> {
+  loadMore: () => void;
+}
+
+/** Like `useDatabaseQuery`, with a row limit that grows by `loadMore` and resets when `filter` changes. */
+export function usePagedQuery<Filter, Row>(
+  query: (database: SqlReader, filter: Filter, limit: number) => Promise<Row[]>,
+  filter: Filter,
+): PagedQueryResult<Row> {
+  const filterKey = JSON.stringify(filter);
+  const [paging, setPaging] = useState({ filterKey, limit: PAGE_SIZE });
+  const limit = paging.filterKey === filterKey ? paging.limit : PAGE_SIZE;
+  const result = useDatabaseQuery(query, filter, limit);
+
+  function loadMore(): void {
+    if (result.data?.length === limit) {
+      setPaging({ filterKey, limit: limit + PAGE_SIZE });
+    }
+  }
+
+  return { ...result, loadMore };
+}

@@ -1,0 +1,30 @@
+import { formatCount } from '../domain/createFormatter';
+import { prepareSignOut, signOut } from '../usecases/account/signOut';
+import { useCrmName } from './useAccount';
+import { useAction, type Action } from './useAction';
+import { useDependencies } from './useDependencies';
+import { useFeedback } from './useFeedback';
+
+/** Sends what it can, says what would be lost, and signs out once the user confirms. */
+export function useSignOut(): Action<[]> {
+  const dependencies = useDependencies();
+  const { askConfirmation } = useFeedback();
+  const crmName = useCrmName();
+
+  return useAction(async () => {
+    const unsentCount = await prepareSignOut(dependencies);
+    const isConfirmed = await askConfirmation({
+      icon: 'log-out-outline',
+      title: 'Sign out?',
+      message:
+        unsentCount > 0
+          ? `${formatCount(unsentCount, 'item')} on this phone will be deleted without reaching ${crmName}.`
+          : 'Calls stop logging, and Afterdial’s data is removed from this phone.',
+      confirmLabel: 'Sign out',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await signOut(dependencies);
+    }
+  });
+}

@@ -1,0 +1,72 @@
+import { useStore } from 'zustand';
+import { formatCount } from '../domain/createFormatter';
+import { getAccountState } from '../repositories/accountStateRepository';
+import { countUnsentItems } from '../repositories/unsentItemRepository';
+import { useAccount, useCrmName } from './useAccount';
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDependencies } from './useDependencies';
+import { useFormatter } from './useFormatter';
+import { useNow } from './useNow';
+
+export interface SyncAlert {
+  tone: 'warning' | 'error';
+  text: string;
+  action?: { label: string; routeName: 'ReconnectCrm' | 'SyncStatus' };
+}
+
+export type SyncSummary = SyncAlert | { tone: 'quiet'; text: string };
+
+/** Returns the one thing about syncing that the user most needs to know. */
+export function useSyncSummary(): SyncSummary {
+  const { syncStore } = useDependencies();
+  const isOffline = useStore(
+    syncStore,
+    ({ isOnline, failure }) => !isOnline || failure === 'unreachable',
+  );
+  const hasFailed = useStore(syncStore, ({ failure }) => failure === 'error');
+  const connection = useAccount()?.connection;
+  const crmName = useCrmName();
+  const { unsentCount = 0, stoppedCount = 0 } =
+    useDatabaseQuery(countUnsentItems).data ?? {};
+  const lastSyncedAt = useDatabaseQuery(getAccountState).data?.lastSyncedAt;
+  const { formatAge } = useFormatter();
+  const now = useNow();
+  const showDetails = { label: 'Details', routeName: 'SyncStatus' } as const;
+
+  if (isOffline) {
+    return {
+      tone: 'warning',
+      text: unsentCount > 0 ? `Offline — ${unsentCount} pending` : 'Offline',
+    };
+  }
+  if (connection?.status === 'needsReauth') {
+    return {
+      tone: 'error',
+      text: 'Logging is paused',
+      action: { label: `Reconnect ${crmName}`, routeName: 'ReconnectCrm' },
+    };
+  }
+  if (connection?.status === 'error') {
+    return { tone: 'error', text: 'Logging is paused', action: showDetails };
+  }
+  if (stoppedCount > 0) {
+    return {
+      tone: 'error',
+      text: `${formatCount(stoppedCount, 'item')} didn’t reach ${crmName}`,
+      action: showDetails,
+    };
+  }
+  if (hasFailed || connection?.error) {
+    return {
+      tone: 'error',
+      text: 'The last sync didn’t finish',
+      action: showDetails,
+    };
+  }
+  return {
+    tone: 'quiet',
+    text: lastSyncedAt
+      ? `Synced ${formatAge(lastSyncedAt, now)}`
+      : `Syncing ${crmName}…`,
+  };
+}

@@ -1,0 +1,86 @@
+import { Platform } from 'react-native';
+import {
+  checkMultiple,
+  checkNotifications,
+  openSettings,
+  PERMISSIONS,
+  requestMultiple,
+  requestNotifications,
+  type Permission,
+  type PermissionStatus,
+} from 'react-native-permissions';
+import type {
+  PermissionName,
+  Permissions,
+  PermissionState,
+} from '../services/Permissions';
+
+const { ANDROID, IOS } = PERMISSIONS;
+
+const SYSTEM_PERMISSIONS: Record<
+  Exclude<PermissionName, 'notifications'>,
+  Record<'android' | 'ios', Permission[]>
+> = {
+  callLog: {
+    android: [ANDROID.READ_CALL_LOG, ANDROID.READ_PHONE_STATE],
+    ios: [],
+  },
+  contacts: {
+    android: [ANDROID.READ_CONTACTS, ANDROID.WRITE_CONTACTS],
+    ios: [IOS.CONTACTS],
+  },
+  calendar: {
+    android: [ANDROID.READ_CALENDAR, ANDROID.WRITE_CALENDAR],
+    ios: [IOS.CALENDARS],
+  },
+  microphone: {
+    android: [ANDROID.RECORD_AUDIO],
+    ios: [IOS.MICROPHONE, IOS.SPEECH_RECOGNITION],
+  },
+  camera: { android: [ANDROID.CAMERA], ios: [IOS.CAMERA] },
+  location: {
+    android: [ANDROID.ACCESS_COARSE_LOCATION, ANDROID.ACCESS_FINE_LOCATION],
+    ios: [IOS.LOCATION_WHEN_IN_USE],
+  },
+  backgroundLocation: {
+    android: [ANDROID.ACCESS_BACKGROUND_LOCATION],
+    ios: [IOS.LOCATION_ALWAYS],
+  },
+};
+
+/** A feature's state is the worst state among the system permissions that it needs. */
+function combineStatuses(statuses: PermissionStatus[]): PermissionState {
+  if (statuses.length === 0) {
+    return 'unavailable';
+  }
+  return (
+    (['unavailable', 'blocked', 'denied'] as const).find(state =>
+      statuses.includes(state),
+    ) ?? 'granted'
+  );
+}
+
+export function createNativePermissions(): Permissions {
+  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  return {
+    async checkPermission(name) {
+      return combineStatuses(
+        name === 'notifications'
+          ? [(await checkNotifications()).status]
+          : Object.values(
+              await checkMultiple(SYSTEM_PERMISSIONS[name][platform]),
+            ),
+      );
+    },
+    async requestPermission(name) {
+      return combineStatuses(
+        name === 'notifications'
+          ? [(await requestNotifications(['alert', 'sound'])).status]
+          : Object.values(
+              await requestMultiple(SYSTEM_PERMISSIONS[name][platform]),
+            ),
+      );
+    },
+    openSystemSettings: () => openSettings(),
+  };
+}

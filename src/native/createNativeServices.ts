@@ -1,0 +1,33 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import type { DeviceServices } from '../services/DeviceServices';
+import { createNativeBrowser } from './createNativeBrowser';
+import { createNativeCallLog } from './createNativeCallLog';
+import { createNativeClock } from './createNativeClock';
+import { createNativeDialer } from './createNativeDialer';
+import { createNativeLifecycle } from './createNativeLifecycle';
+import { createNativeLocale } from './createNativeLocale';
+import { createNativeNetwork } from './createNativeNetwork';
+import { createNativeNotifications } from './createNativeNotifications';
+import { createNativePermissions } from './createNativePermissions';
+import { createNativeSqlite } from './createNativeSqlite';
+import { createNativeTokenStorage } from './createNativeTokenStorage';
+
+export function createNativeServices(): DeviceServices {
+  return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    browser: createNativeBrowser(),
+    callLog: createNativeCallLog(),
+    clock: createNativeClock(),
+    dialer: createNativeDialer(),
+    lifecycle: createNativeLifecycle(),
+    locale: createNativeLocale(),
+    network: createNativeNetwork(),
+    notifications: createNativeNotifications(),
+    permissions: createNativePermissions(),
+    settingsStorage: createAsyncStorage('afterdial'),
+    sqlite: createNativeSqlite(),
+    tokenStorage: createNativeTokenStorage(),
+    reportError: error => console.error(error),
+  };
+}

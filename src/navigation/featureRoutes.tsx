@@ -1,0 +1,26 @@
+import { ActivityDetailScreen } from '../screens/activities/ActivityDetailScreen';
+import { PostCallScreen } from '../screens/activities/PostCallScreen';
+import { ContactDetailScreen } from '../screens/contacts/ContactDetailScreen';
+import { SyncStatusScreen } from '../screens/more/SyncStatusScreen';
+import { ReconnectCrmScreen } from '../screens/setup/ReconnectCrmScreen';
+import { HomeTabs } from './HomeTabs';
+import { Stack } from './Stack';
+
+export const FEATURE_ROUTES = (
+  <>
+    <Stack.Screen name="Home" component={HomeTabs} />
+    <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
+    <Stack.Screen name="ContactDetail" component={ContactDetailScreen} />
+    <Stack.Screen name="ReconnectCrm" component={ReconnectCrmScreen} />
+    <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+
+    {/* Forms slide up but are not native modals, which on iOS would cover dialogs and snackbars. */}
+    <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+      <Stack.Screen
+        name="PostCall"
+        component={PostCallScreen}
+        getId={({ params }) => params.activityId}
+      />
+    </Stack.Group>
+  </>
+);

@@ -1,0 +1,43 @@
+import { accountSchema, type Account } from '@afterdial/contracts';
+import { snakeCase } from 'es-toolkit';
+import type { SqlReader, SqlWriter } from '../database/Database';
+
+/** The one row that says whose data the database holds and how current it is. */
+export interface AccountState {
+  account: Account | null;
+  clockOffsetMs: number;
+  cursor: number;
+  /** Null until the first sync has delivered every record. */
+  lastSyncedAt: string | null;
+  /** Calls from before this time are never imported. */
+  captureEnabledAt: string | null;
+  lastCallScanAt: string | null;
+}
+
+export async function getAccountState(
+  database: SqlReader,
+): Promise<AccountState> {
+  const [row] = await database.query<
+    Omit<AccountState, 'account'> & { account: string | null }
+  >('SELECT * FROM account_state');
+  if (!row) {
+    throw new Error('Table account_state has no row');
+  }
+  return {
+    ...row,
+    account: row.account ? accountSchema.parse(JSON.parse(row.account)) : null,
+  };
+}
+
+export async function updateAccountState(
+  database: SqlWriter,
+  { account, ...values }: Partial<AccountState>,
+): Promise<void> {
+  const entries = Object.entries(
+    account ? { ...values, account: JSON.stringify(account) } : values,
+  );
+  await database.execute(
+    `UPDATE account_state SET ${entries.map(([name]) => `${snakeCase(name)} = ?`).join()}`,
+    entries.map(([, value]) => value),
+  );
+}

@@ -1,0 +1,132 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KIND_APPEARANCE } from '../../components/activities/activityAppearance';
+import { ActivityFacts } from '../../components/activities/ActivityFacts';
+import { DeliveryCard } from '../../components/activities/DeliveryCard';
+import { ContactRow } from '../../components/contacts/ContactRow';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { PushedScreen } from '../../components/ui/PushedScreen';
+import { RecordPlaceholder } from '../../components/ui/RecordPlaceholder';
+import { Section } from '../../components/ui/Section';
+import { Column, Row } from '../../components/ui/Stack';
+import { TextButton } from '../../components/ui/TextButton';
+import { Touchable } from '../../components/ui/Touchable';
+import { useCrmName } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useFeedback } from '../../hooks/useFeedback';
+import { findActivity } from '../../repositories/activityRepository';
+import { findContact } from '../../repositories/contactRepository';
+import { SPACING } from '../../theme/tokens';
+import type { ScreenProps } from '../../types/navigation';
+import { deleteActivity } from '../../usecases/activities/deleteActivity';
+import { retryWrite } from '../../usecases/sync/retryWrites';
+
+export function ActivityDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ActivityDetail'>): ReactNode {
+  const { activityId } = route.params;
+  const dependencies = useDependencies();
+  const { askConfirmation } = useFeedback();
+  const crmName = useCrmName();
+  const query = useDatabaseQuery(findActivity, activityId);
+  const activity = query.data;
+  const contact = useDatabaseQuery(
+    findContact,
+    activity?.contactId ?? null,
+  ).data;
+
+  const retry = useAction(() => retryWrite(dependencies, activityId));
+  const remove = useAction(async () => {
+    if (
+      await askConfirmation({
+        icon: 'trash-outline',
+        title: 'Delete this activity?',
+        message: `It won’t be logged to ${crmName}.`,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      })
+    ) {
+      await deleteActivity(dependencies, activityId);
+      navigation.goBack();
+    }
+  });
+
+  if (!activity) {
+    return (
+      <RecordPlaceholder
+        title="Activity"
+        query={query}
+        missingMessage="This activity was deleted."
+      />
+    );
+  }
+  return (
+    <PushedScreen
+      title={KIND_APPEARANCE[activity.kind].label}
+      action={
+        activity.crmId === null && (
+          <TextButton label="Delete" color="error" onPress={remove.run} />
+        )
+      }
+      footer={
+        <Row gap="md">
+          <Column isFlexible>
+            <Button
+              label="Edit"
+              icon="create-outline"
+              variant="tonal"
+              onPress={() => navigation.navigate('PostCall', { activityId })}
+            />
+          </Column>
+          {activity.logState === 'failed' && (
+            <Column isFlexible>
+              <Button
+                label="Retry"
+                icon="refresh"
+                onPress={retry.run}
+                isLoading={retry.isRunning}
+              />
+            </Column>
+          )}
+        </Row>
+      }
+    >
+      <DeliveryCard activity={activity} />
+      {contact && (
+        <Card>
+          <Touchable
+            onPress={() =>
+              navigation.navigate('ContactDetail', { contactId: contact.id })
+            }
+            style={styles.contact}
+          >
+            <ContactRow
+              contact={contact}
+              trailing={
+                <Icon name="chevron-forward" size={16} color="textMuted" />
+              }
+            />
+          </Touchable>
+        </Card>
+      )}
+      <ActivityFacts activity={activity} />
+      {activity.body ? (
+        <Section title={activity.kind === 'email' ? 'Message' : 'Note'}>
+          <Card isPadded>
+            <AppText selectable>{activity.body}</AppText>
+          </Card>
+        </Section>
+      ) : null}
+    </PushedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  contact: { paddingHorizontal: SPACING.lg },
+});

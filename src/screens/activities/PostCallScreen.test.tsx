@@ -1,0 +1,78 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildContact } from '../../../dev/testing/builders';
+import { captureTestCall } from '../../../dev/testing/captureTestCall';
+import { createTestApp } from '../../../dev/testing/createTestApp';
+import { renderTestApp } from '../../../dev/testing/renderTestApp';
+
+const OWN_NUMBER = '+12025550142';
+const SHARED_NUMBER = '+12025550110';
+const noor = buildContact({
+  firstName: 'Noor',
+  lastName: 'Haddad',
+  phone: SHARED_NUMBER,
+});
+const contacts = [
+  buildContact({ phone: OWN_NUMBER }),
+  noor,
+  buildContact({ firstName: 'Wesley', lastName: 'Tran', phone: SHARED_NUMBER }),
+];
+
+/** Opens the prompt as a press on its notification does when the app is not running. */
+async function openPrompt(phone) {
+  const testApp = await createTestApp({ contacts });
+  await captureTestCall(testApp, { phone });
+  testApp.notifications.pressNotification(
+    testApp.notifications.store.getState().shown[0],
+  );
+  await renderTestApp(testApp);
+  await screen.findByRole('button', { name: 'Change' });
+  return testApp;
+}
+
+async function pressSave(testApp) {
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('Logged');
+  await act(() => testApp.waitUntilSynced());
+}
+
+it('logs the call with the chosen outcome and the typed note', async () => {
+  const testApp = await openPrompt(OWN_NUMBER);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Left voicemail' }));
+  fireEvent.changeText(screen.getByLabelText('Note'), ' Call back Friday ');
+  await pressSave(testApp);
+
+  expect(testApp.account.listRecords('activity')).toMatchObject([
+    { outcome: 'Left voicemail', body: 'Call back Friday' },
+  ]);
+});
+
+it('logs a shared number on the chosen contact only', async () => {
+  const testApp = await openPrompt(SHARED_NUMBER);
+
+  fireEvent.press(screen.getByRole('radio', { name: /Noor Haddad/ }));
+  await pressSave(testApp);
+
+  expect(testApp.account.listRecords('activity')).toMatchObject([
+    { contactId: noor.id, subject: 'Call with Noor Haddad' },
+  ]);
+});
+
+it('asks for a contact before saving a shared number', async () => {
+  await openPrompt(SHARED_NUMBER);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(
+    await screen.findByText('Choose who this call was with.'),
+  ).toBeOnTheScreen();
+});
+
+it('asks before closing with an unsaved note', async () => {
+  await openPrompt(OWN_NUMBER);
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Unsaved');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

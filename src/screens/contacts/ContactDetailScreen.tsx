@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ContactAction } from '../../components/contacts/ContactAction';
+import { ContactHeading } from '../../components/contacts/ContactHeading';
+import {
+  formatContactPhone,
+  PHONE_APPEARANCE,
+} from '../../components/contacts/phoneAppearance';
+import { RecentActivities } from '../../components/contacts/RecentActivities';
+import {
+  listDialablePhones,
+  useContactCall,
+} from '../../components/contacts/useContactCall';
+import { ListRow } from '../../components/ui/ListRow';
+import { PushedScreen } from '../../components/ui/PushedScreen';
+import { RecordPlaceholder } from '../../components/ui/RecordPlaceholder';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Row } from '../../components/ui/Stack';
+import { useCrmName } from '../../hooks/useAccount';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useFormatter } from '../../hooks/useFormatter';
+import { findContact } from '../../repositories/contactRepository';
+import { SPACING } from '../../theme/tokens';
+import type { ScreenProps } from '../../types/navigation';
+
+export function ContactDetailScreen({
+  route,
+}: ScreenProps<'ContactDetail'>): ReactNode {
+  const { contactId } = route.params;
+  const query = useDatabaseQuery(findContact, contactId);
+  const crmName = useCrmName();
+  const formatter = useFormatter();
+  const { callContact, dialPhone, numberSheet } = useContactCall();
+  const contact = query.data;
+  if (!contact) {
+    return (
+      <RecordPlaceholder
+        title="Contact"
+        query={query}
+        missingMessage={`This contact is no longer in ${crmName}.`}
+      />
+    );
+  }
+
+  const dialablePhones = listDialablePhones(contact);
+  return (
+    <PushedScreen
+      title={contact.crmKind === 'lead' ? 'Lead' : 'Contact'}
+      contentStyle={styles.content}
+      footer={
+        <Row gap="sm">
+          <ContactAction
+            icon="call"
+            label="Call"
+            isPrimary
+            isDisabled={dialablePhones.length === 0}
+            onPress={() => callContact(contact)}
+          />
+        </Row>
+      }
+    >
+      <ContactHeading contact={contact} />
+      <RowGroup>
+        {contact.phones.map((phone, index) => (
+          <ListRow
+            key={index}
+            {...PHONE_APPEARANCE[phone.label]}
+            title={formatContactPhone(phone, formatter)}
+            trailing={null}
+            onPress={
+              dialablePhones.includes(phone)
+                ? () => dialPhone(contact, phone)
+                : undefined
+            }
+          />
+        ))}
+        {contact.emails.map(email => (
+          <ListRow
+            key={email}
+            icon="mail-outline"
+            label="Email"
+            title={email}
+          />
+        ))}
+        {contact.address ? (
+          <ListRow
+            icon="location-outline"
+            label="Address"
+            title={contact.address}
+          />
+        ) : null}
+      </RowGroup>
+      <RecentActivities contactId={contactId} />
+      {numberSheet}
+    </PushedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xl, paddingTop: SPACING.xl },
+});

@@ -1,0 +1,92 @@
+import type { UserSettings } from '@afterdial/contracts';
+import { addMilliseconds } from 'date-fns';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { ConnectionCard } from '../../components/connection/ConnectionCard';
+import { TabScreen } from '../../components/sync/TabScreen';
+import { AppText } from '../../components/ui/AppText';
+import { Avatar } from '../../components/ui/Avatar';
+import { Button } from '../../components/ui/Button';
+import { ListRow } from '../../components/ui/ListRow';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Column, Row } from '../../components/ui/Stack';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { APP_VERSION } from '../../config/appConfig';
+import { formatCount } from '../../domain/createFormatter';
+import { getTrialDaysLeft } from '../../domain/getTrialDaysLeft';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useNow } from '../../hooks/useNow';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useUserSettings } from '../../hooks/useUserSettings';
+import { SPACING } from '../../theme/tokens';
+import { updateUserSettings } from '../../usecases/settings/updateUserSettings';
+
+export function MoreScreen(): ReactNode {
+  const dependencies = useDependencies();
+  const navigation = useAppNavigation();
+  const { account, clockOffsetMs } = useStore(dependencies.authStore);
+  const serverNow = addMilliseconds(useNow(), clockOffsetMs);
+  const settings = useUserSettings();
+  const changeSettings = useAction((changes: Partial<UserSettings>) =>
+    updateUserSettings(dependencies, changes),
+  );
+  const signOut = useSignOut();
+  if (!account?.connection) {
+    return null;
+  }
+
+  const { user, connection, entitlement } = account;
+  return (
+    <TabScreen title="More" contentStyle={styles.content}>
+      <Row gap="md">
+        <Avatar name={connection.crmUserName} size="large" />
+        <Column isFlexible>
+          <AppText variant="subtitle">{connection.crmUserName}</AppText>
+          <AppText variant="detail" color="textMuted">
+            {user.authProviderId}
+          </AppText>
+        </Column>
+      </Row>
+      <ConnectionCard connection={connection} />
+      <RowGroup>
+        <ListRow
+          icon="card-outline"
+          title="Subscription"
+          value={`Trial · ${formatCount(getTrialDaysLeft(entitlement, serverNow), 'day')} left`}
+        />
+      </RowGroup>
+      <RowGroup>
+        <SwitchRow
+          icon="call-outline"
+          title="Log calls automatically"
+          isOn={settings.autoLogCalls}
+          onChange={autoLogCalls => changeSettings.run({ autoLogCalls })}
+        />
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          icon="sync-outline"
+          title="Sync status"
+          onPress={() => navigation.navigate('SyncStatus')}
+        />
+      </RowGroup>
+      <Button
+        label="Sign out"
+        icon="log-out-outline"
+        variant="destructive"
+        onPress={signOut.run}
+        isLoading={signOut.isRunning}
+      />
+      <AppText variant="caption" color="textMuted" textAlign="center">
+        Afterdial {APP_VERSION}
+      </AppText>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingBottom: SPACING.lg },
+});

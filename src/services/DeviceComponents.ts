@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+
+/** The picker is open while it is mounted. */
+export interface DateTimePickerProps {
+  label: string;
+  mode: 'date' | 'time';
+  value: Date;
+  /** Receives `value` with its date or its time replaced. */
+  onPick: (value: Date) => void;
+  onCancel: () => void;
+}
+
+/** The views that only a phone can draw. An entry point passes them in. */
+export interface DeviceComponents {
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

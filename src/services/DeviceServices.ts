@@ -1,0 +1,31 @@
+import type { AppLifecycle } from './AppLifecycle';
+import type { Browser } from './Browser';
+import type { CallLog } from './CallLog';
+import type { Clock } from './Clock';
+import type { DeviceLocale } from './DeviceLocale';
+import type { Dialer } from './Dialer';
+import type { Network } from './Network';
+import type { Notifications } from './Notifications';
+import type { Permissions } from './Permissions';
+import type { SettingsStorage } from './SettingsStorage';
+import type { Sqlite } from './Sqlite';
+import type { TokenStorage } from './TokenStorage';
+
+/** Everything that the app needs from the phone. An entry point passes in one implementation. */
+export interface DeviceServices {
+  platform: 'android' | 'ios';
+  browser: Browser;
+  callLog: CallLog;
+  clock: Clock;
+  dialer: Dialer;
+  lifecycle: AppLifecycle;
+  locale: DeviceLocale;
+  network: Network;
+  notifications: Notifications;
+  permissions: Permissions;
+  settingsStorage: SettingsStorage;
+  sqlite: Sqlite;
+  tokenStorage: TokenStorage;
+  /** Records a failure that no screen can show. */
+  reportError: (error: unknown) => void;
+}

@@ -1,0 +1,47 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Activity: undefined;
+  Contacts: undefined;
+  Tasks: undefined;
+  Calendar: undefined;
+  More: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  SignIn: undefined;
+  Paywall: undefined;
+  ConnectCrm: undefined;
+  Permissions: undefined;
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+
+  PostCall: { activityId: string };
+  LogCall: { contactId: string };
+  ActivityDetail: { activityId: string };
+  EditActivity: { activityId: string };
+  /** `activityId` opens a pending email. */
+  ComposeEmail: { contactId?: string; to?: string; activityId?: string };
+  DictateNote: { contactId?: string };
+
+  ContactDetail: { contactId: string };
+  /** `activityId` is an unknown call that the new lead takes over. */
+  NewLead: { cardScanId?: string; activityId?: string };
+  EditContact: { contactId: string };
+  ScanCard: undefined;
+
+  TaskForm: { taskId?: string; contactId?: string };
+  EventForm: { eventId?: string; start?: string };
+  VisitsMap: { contactId?: string };
+
+  ReconnectCrm: undefined;
+  Subscription: undefined;
+  CallerId: undefined;
+  ExcludedNumbers: undefined;
+  WorkHours: undefined;
+  SyncStatus: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;

@@ -1,0 +1,27 @@
+import type { AppDependencies } from '../AppDependencies';
+import { isAppReady } from './isAppReady';
+
+async function clearUnreachableNotifications(
+  dependencies: AppDependencies,
+): Promise<void> {
+  if (!isAppReady(dependencies)) {
+    await dependencies.notifications.cancelAllNotifications();
+  }
+}
+
+/** Each is idempotent and cheap when nothing has changed, and undoes its work when its feature is off. */
+const INTEGRATION_UPDATERS = [clearUnreachableNotifications];
+
+/**
+ * Makes everything outside the app's database agree with the current records, settings, permissions
+ * and session. It runs after each sync, and one updater's failure does not stop the others.
+ */
+export function updateDeviceIntegrations(
+  dependencies: AppDependencies,
+): Promise<void> {
+  return dependencies.runWithIntegrationLock(async () => {
+    for (const updateIntegration of INTEGRATION_UPDATERS) {
+      await updateIntegration(dependencies).catch(dependencies.reportError);
+    }
+  });
+}

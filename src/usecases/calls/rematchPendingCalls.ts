@@ -1,0 +1,47 @@
+import { subDays } from 'date-fns';
+import { getAccountState } from '../../repositories/accountStateRepository';
+import {
+  listPendingCalls,
+  saveActivities,
+} from '../../repositories/activityRepository';
+import { findContact } from '../../repositories/contactRepository';
+import type { AppDependencies } from '../AppDependencies';
+import { findSingleMatch, listCallCandidates } from './listCallCandidates';
+
+const UNKNOWN_CALL_LIFETIME_DAYS = 7;
+
+/**
+ * Matches the pending calls that have no contact, or whose contact was deleted, against the current
+ * contacts. They still wait for a tap. A call that matches nobody for seven days is skipped.
+ */
+export function rematchPendingCalls({
+  database,
+  clock,
+}: AppDependencies): Promise<void> {
+  const expiredBefore = subDays(
+    clock.getNow(),
+    UNKNOWN_CALL_LIFETIME_DAYS,
+  ).toISOString();
+  return database.runTransaction(async transaction => {
+    if (!(await getAccountState(transaction)).lastSyncedAt) {
+      return;
+    }
+    for (const call of await listPendingCalls(transaction)) {
+      if (await findContact(transaction, call.contactId)) {
+        continue;
+      }
+      const contactId = (await findSingleMatch(transaction, call))?.id ?? null;
+      if (contactId !== call.contactId) {
+        await saveActivities(transaction, [
+          { ...call, contactId, autoLogAt: null },
+        ]);
+      } else if (
+        call.promptedAt &&
+        call.promptedAt <= expiredBefore &&
+        (await listCallCandidates(transaction, call.phone)).length === 0
+      ) {
+        await saveActivities(transaction, [{ ...call, logState: 'skipped' }]);
+      }
+    }
+  });
+}

@@ -1,0 +1,114 @@
+import type { SyncPage } from '@afterdial/contracts';
+import { BackendError, hasBackendErrorKind } from '../../api/BackendError';
+import { pullChanges } from '../../sync/pullChanges';
+import { pushQueuedWrites } from '../../sync/pushQueuedWrites';
+import { pushUserSettings } from '../../sync/pushUserSettings';
+import { storeAccount } from '../../sync/storeAccount';
+import { updateDeviceIntegrations } from '../app/updateDeviceIntegrations';
+import type { AppDependencies } from '../AppDependencies';
+import { rematchPendingCalls } from '../calls/rematchPendingCalls';
+
+const FIRST_POLL_DELAY_MS = 250;
+const MAX_POLL_DELAY_MS = 8000;
+
+type Progress = Pick<SyncPage, 'hasMore' | 'isCrmBusy'>;
+const NO_MORE_WORK: Progress = { hasMore: false, isCrmBusy: false };
+
+async function pushThenPullPage(
+  dependencies: AppDependencies,
+): Promise<Progress> {
+  const { authStore, backend, syncStore } = dependencies;
+  if (!authStore.getState().token) {
+    return NO_MORE_WORK;
+  }
+  try {
+    const connection = authStore.getState().account?.connection;
+    if (connection) {
+      await pushQueuedWrites(dependencies, connection.id);
+    }
+    await pushUserSettings(dependencies);
+    if (syncStore.getState().isCrmPullRequested) {
+      await backend.requestCrmPull();
+      syncStore.setState({ isCrmPullRequested: false });
+    }
+    return await pullChanges(dependencies);
+  } catch (error) {
+    if (!hasBackendErrorKind(error, ['notEntitled', 'connectionMismatch'])) {
+      throw error;
+    }
+    const wasCleared = await storeAccount(
+      dependencies,
+      await backend.getAccount(),
+    );
+    return { hasMore: wasCleared, isCrmBusy: false };
+  }
+}
+
+/** Releases the lock between pages and pushes before each, so a first sync never holds up a call. */
+async function exchangeUntilIdle(dependencies: AppDependencies): Promise<void> {
+  const { clock, lifecycle, syncStore } = dependencies;
+  let pollDelayMs = FIRST_POLL_DELAY_MS;
+  while (true) {
+    const { hasMore, isCrmBusy } = await dependencies.runWithSyncLock(() =>
+      pushThenPullPage(dependencies),
+    );
+    syncStore.setState({ failure: null });
+    if (hasMore) {
+      pollDelayMs = FIRST_POLL_DELAY_MS;
+      continue;
+    }
+    // One poller is enough, and only a user who is looking needs one.
+    if (
+      !isCrmBusy ||
+      syncStore.getState().isPollScheduled ||
+      lifecycle.getState() !== 'active'
+    ) {
+      return;
+    }
+    syncStore.setState({ isPollScheduled: true });
+    await new Promise<void>(resolve => clock.setTimeout(resolve, pollDelayMs));
+    syncStore.setState({ isPollScheduled: false });
+    pollDelayMs = Math.min(pollDelayMs * 2, MAX_POLL_DELAY_MS);
+  }
+}
+
+/** Pushes, then pulls what the server has, at no cost to the CRM's allowance. Failures go to the sync store. */
+export async function syncWithServer(
+  dependencies: AppDependencies,
+): Promise<void> {
+  const { clock, network, syncStore } = dependencies;
+  syncStore.setState(({ runningSyncCount }) => ({
+    runningSyncCount: runningSyncCount + 1,
+    lastSyncStartedAt: clock.getNow(),
+  }));
+  try {
+    const isOnline = await network.isOnline();
+    syncStore.setState({ isOnline });
+    if (isOnline) {
+      await exchangeUntilIdle(dependencies);
+    }
+    await rematchPendingCalls(dependencies);
+  } catch (error) {
+    syncStore.setState({
+      failure: hasBackendErrorKind(error, ['unreachable'])
+        ? 'unreachable'
+        : 'error',
+    });
+    if (!(error instanceof BackendError)) {
+      dependencies.reportError(error);
+    }
+  }
+  await updateDeviceIntegrations(dependencies);
+  syncStore.setState(({ runningSyncCount }) => ({
+    runningSyncCount: runningSyncCount - 1,
+  }));
+}
+
+/** Syncs with the server and also has it pull the CRM's changes. */
+export function runSyncCycle(dependencies: AppDependencies): Promise<void> {
+  dependencies.syncStore.setState({
+    isCrmPullRequested: true,
+    lastCycleStartedAt: dependencies.clock.getNow(),
+  });
+  return syncWithServer(dependencies);
+}
