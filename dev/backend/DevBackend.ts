@@ -1,0 +1,15 @@
+import type { Server } from '../../server/src/createServer.ts';
+import type { FakeCrms } from '../crm/startFakeCrms.ts';
+import type { MailInbox } from '../mail/startMailInbox.ts';
+
+export interface DevBackend {
+  apiUrl: string;
+  server: Server;
+  crms: FakeCrms;
+  inbox: MailInbox;
+  getNow: () => Date;
+  getClockOffsetMs(): number;
+  /** Moves the clock of the server and the fake CRMs, and makes the jobs of that period due. */
+  advanceClock(durationMs: number): Promise<void>;
+  close(): Promise<void>;
+}

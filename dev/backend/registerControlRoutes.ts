@@ -1,0 +1,63 @@
+import { getFieldNames } from '@afterdial/contracts';
+import { mapValues } from 'es-toolkit';
+import { z } from 'zod';
+import type { HttpApi } from '../../server/src/http/HttpApi.ts';
+import { rowValuesSchema, type ControlStatus } from './control.schema.ts';
+import type { DevBackend } from './DevBackend.ts';
+
+const MAX_LISTED_COUNT = 100;
+
+/** The routes behind the preview's control panel. Only the dev backend has them. */
+export function registerControlRoutes(api: HttpApi, backend: DevBackend): void {
+  const { crms } = backend;
+  const crmParameters = z.object({ crmType: z.enum(getFieldNames(crms)) });
+  const rowParameters = crmParameters.extend({ id: z.string() });
+
+  api.get('/dev/status', (): ControlStatus => ({
+    clockOffsetMs: backend.getClockOffsetMs(),
+    messages: backend.inbox.messages.slice(-MAX_LISTED_COUNT).reverse(),
+    tableNamesByCrmType: mapValues(crms, crm => crm.tableNames),
+  }));
+
+  api.post(
+    '/dev/clock',
+    { schema: { body: z.object({ durationMs: z.int().positive() }) } },
+    async ({ body }) => {
+      await backend.advanceClock(body.durationMs);
+    },
+  );
+
+  api.post(
+    '/dev/crms/:crmType/revoke',
+    { schema: { params: crmParameters } },
+    async ({ params }) => {
+      crms[params.crmType].revokeAccess();
+    },
+  );
+
+  api.get(
+    '/dev/crms/:crmType/tables/:tableName',
+    { schema: { params: crmParameters.extend({ tableName: z.string() }) } },
+    ({ params }) =>
+      crms[params.crmType]
+        .listRows(params.tableName)
+        .slice(-MAX_LISTED_COUNT)
+        .reverse(),
+  );
+
+  api.patch(
+    '/dev/crms/:crmType/rows/:id',
+    { schema: { params: rowParameters, body: rowValuesSchema } },
+    async ({ params, body }) => {
+      crms[params.crmType].updateRow(params.id, body);
+    },
+  );
+
+  api.delete(
+    '/dev/crms/:crmType/rows/:id',
+    { schema: { params: rowParameters } },
+    async ({ params }) => {
+      crms[params.crmType].deleteRow(params.id);
+    },
+  );
+}

@@ -1,0 +1,93 @@
+import { sql } from 'kysely';
+import type { Logger } from 'pino';
+import { createSmtpMailer } from '../../server/src/auth/createSmtpMailer.ts';
+import { createServer } from '../../server/src/createServer.ts';
+import {
+  createDevCrmProviders,
+  startFakeCrms,
+  type FakeCrms,
+  type FakeCrmStates,
+} from '../crm/startFakeCrms.ts';
+import { startMailInbox, type InboxMessage } from '../mail/startMailInbox.ts';
+import { exitWithError } from '../prerequisites/PrerequisiteError.ts';
+import type { DevBackend } from './DevBackend.ts';
+import { registerControlRoutes } from './registerControlRoutes.ts';
+
+const DEV_ENCRYPTION_KEY = Buffer.alloc(32, 'dev');
+
+/** What the fakes keep between two runs of `npm run dev`. */
+export interface DevBackendState {
+  clockOffsetMs: number;
+  crms: FakeCrmStates;
+}
+
+export interface DevBackendOptions {
+  databaseUrl: string;
+  logger: Logger;
+  /** Ephemeral where absent. */
+  ports?: { api: number } & Record<keyof FakeCrms, number>;
+  savedState?: DevBackendState;
+  onMail?: (message: InboxMessage) => void;
+}
+
+/** Starts the real server with the fake CRMs and a mail inbox, all on loopback. */
+export async function startDevBackend({
+  databaseUrl,
+  logger,
+  ports,
+  savedState,
+  onMail,
+}: DevBackendOptions): Promise<DevBackend> {
+  let clockOffsetMs = savedState?.clockOffsetMs ?? 0;
+  const getNow = (): Date => new Date(Date.now() + clockOffsetMs);
+
+  const inbox = await startMailInbox(onMail);
+  const crms = await startFakeCrms({ getNow, ports, states: savedState?.crms });
+  const server = await createServer({
+    databaseUrl,
+    // Replaced below, once the port is known.
+    publicUrl: '',
+    appReturnUrls: ['afterdial://crm-callback'],
+    encryptionKey: DEV_ENCRYPTION_KEY,
+    // Lets tests give each simulated user an address of their own.
+    trustedProxies: '127.0.0.1',
+    logger,
+    getNow,
+    mailer: createSmtpMailer(
+      inbox.smtpUrl,
+      'Afterdial <sign-in@afterdial.example>',
+    ),
+    crmProviders: createDevCrmProviders(crms),
+    onFatalError: exitWithError,
+  });
+
+  const backend: DevBackend = {
+    apiUrl: '',
+    server,
+    crms,
+    inbox,
+    getNow,
+    getClockOffsetMs: () => clockOffsetMs,
+    async advanceClock(durationMs) {
+      clockOffsetMs += durationMs;
+      // Jobs run on PostgreSQL's clock, which cannot be moved.
+      await sql`
+        select graphile_worker.reschedule_jobs(array[id], run_at => run_at - ${durationMs} * interval '1 millisecond')
+        from graphile_worker.jobs where run_at > now()
+      `.execute(server.context.database);
+    },
+    async close() {
+      await server.close();
+      await Promise.all(
+        [inbox, ...Object.values(crms)].map(fake => fake.close()),
+      );
+    },
+  };
+  registerControlRoutes(server.http, backend);
+  backend.apiUrl = await server.http.listen({
+    host: '127.0.0.1',
+    port: ports?.api ?? 0,
+  });
+  server.context.publicUrl = backend.apiUrl;
+  return backend;
+}

@@ -1,0 +1,78 @@
+import type { Browser } from '../../src/services/Browser';
+import type { DeviceServices } from '../../src/services/DeviceServices';
+import type { PermissionState } from '../../src/services/Permissions';
+import { createFakeCallLog, type FakeCallLog } from './createFakeCallLog';
+import type { FakeClock } from './createFakeClock';
+import { createFakeDialer, type FakeDialer } from './createFakeDialer';
+import { createFakeLifecycle, type FakeLifecycle } from './createFakeLifecycle';
+import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
+import {
+  createFakeNotifications,
+  type FakeNotifications,
+} from './createFakeNotifications';
+import {
+  createFakePermissions,
+  type FakePermissions,
+} from './createFakePermissions';
+import type { FakeStorage } from './createFakeStore';
+
+export interface FakeDevice extends DeviceServices {
+  callLog: FakeCallLog;
+  clock: FakeClock;
+  dialer: FakeDialer;
+  lifecycle: FakeLifecycle;
+  network: FakeNetwork;
+  notifications: FakeNotifications;
+  permissions: FakePermissions;
+}
+
+/** What differs between the preview and tests. */
+interface FakeDeviceOptions extends Pick<
+  DeviceServices,
+  'platform' | 'sqlite' | 'reportError'
+> {
+  storage: FakeStorage;
+  browser: Browser;
+  clock: FakeClock;
+  initialPermissionState: PermissionState;
+}
+
+export function createFakeDevice({
+  storage,
+  initialPermissionState,
+  ...services
+}: FakeDeviceOptions): FakeDevice {
+  const { clock, platform } = services;
+  const network = createFakeNetwork(storage);
+  const lifecycle = createFakeLifecycle();
+  const permissions = createFakePermissions(
+    storage,
+    platform,
+    initialPermissionState,
+  );
+  return {
+    ...services,
+    callLog: createFakeCallLog(storage, clock, permissions),
+    dialer: createFakeDialer(),
+    lifecycle,
+    locale: {
+      getLanguageTag: () => 'en-US',
+      getRegionCode: () => 'US',
+      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+      uses24HourClock: () => false,
+      usesMetricSystem: () => false,
+    },
+    network,
+    notifications: createFakeNotifications(storage),
+    permissions,
+    settingsStorage: {
+      getItem: async key => storage.getItem(key),
+      setItem: async (key, value) => storage.setItem(key, value),
+    },
+    tokenStorage: {
+      getToken: async () => storage.getItem('token') || null,
+      setToken: async token => storage.setItem('token', token),
+      clearToken: async () => storage.setItem('token', ''),
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import type { StoreApi } from 'zustand';
+import type { Network } from '../../src/services/Network';
+import { createFakeStore, type FakeStorage } from './createFakeStore';
+
+export interface FakeNetwork extends Network {
+  store: StoreApi<{ isOnline: boolean }>;
+  setOnline(isOnline: boolean): void;
+}
+
+export function createFakeNetwork(storage: FakeStorage): FakeNetwork {
+  const store = createFakeStore(storage, 'network', { isOnline: true });
+  return {
+    store,
+    setOnline: isOnline => store.setState({ isOnline }),
+    isOnline: async () => store.getState().isOnline,
+    subscribe: listener => store.subscribe(state => listener(state.isOnline)),
+  };
+}

@@ -1,0 +1,50 @@
+import type { StoreApi } from 'zustand';
+import type {
+  LocalNotification,
+  Notifications,
+} from '../../src/services/Notifications';
+import { createFakeStore, type FakeStorage } from './createFakeStore';
+
+export interface FakeNotifications extends Notifications {
+  store: StoreApi<{ shown: LocalNotification[] }>;
+  pressNotification(notification: LocalNotification): void;
+}
+
+export function createFakeNotifications(
+  storage: FakeStorage,
+): FakeNotifications {
+  const store = createFakeStore<{ shown: LocalNotification[] }>(
+    storage,
+    'notifications',
+    { shown: [] },
+  );
+  let pressListener: ((activityId: string | null) => void) | undefined;
+  let undeliveredPress: LocalNotification | undefined;
+
+  const listOthers = (id: string): LocalNotification[] =>
+    store.getState().shown.filter(notification => notification.id !== id);
+
+  function pressNotification(notification: LocalNotification): void {
+    store.setState({ shown: listOthers(notification.id) });
+    undeliveredPress = pressListener ? undefined : notification;
+    pressListener?.(notification.activityId);
+  }
+
+  return {
+    store,
+    pressNotification,
+    showNotification: async notification =>
+      store.setState({ shown: [notification, ...listOthers(notification.id)] }),
+    cancelNotification: async id => store.setState({ shown: listOthers(id) }),
+    cancelAllNotifications: async () => store.setState({ shown: [] }),
+    subscribeToPresses(listener) {
+      pressListener = listener;
+      if (undeliveredPress) {
+        pressNotification(undeliveredPress);
+      }
+      return () => {
+        pressListener = undefined;
+      };
+    },
+  };
+}

@@ -1,0 +1,2 @@
+/** The loopback ports of `npm run dev`. */
+export const DEV_PORTS = { preview: 5173, api: 3000, sfCloud: 3001 };

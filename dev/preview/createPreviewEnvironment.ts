@@ -1,0 +1,73 @@
+import axios, { AxiosError, getAdapter, type AxiosInstance } from 'axios';
+import {
+  createAppLoader,
+  type AppLoader,
+} from '../../src/usecases/app/createAppLoader';
+import {
+  controlStatusSchema,
+  type ControlStatus,
+} from '../backend/control.schema';
+import { createFakeClock } from '../device/createFakeClock';
+import { createFakeDevice, type FakeDevice } from '../device/createFakeDevice';
+import { createBrowserSqlite } from './createBrowserSqlite';
+import { createPopupBrowser } from './createPopupBrowser';
+
+export const PLATFORM_STORAGE_KEY = 'fake:platform';
+const TIMER_RESOLUTION_MS = 50;
+
+/** What the app and the control panel share. */
+export interface PreviewEnvironment {
+  device: FakeDevice;
+  loadApp: AppLoader;
+  /** The dev backend's control routes. */
+  control: AxiosInstance;
+  getControlStatus: () => Promise<ControlStatus>;
+  /** Moves the clocks of the device, the server and the fake CRMs together. */
+  advanceClocks: (durationMs: number) => Promise<void>;
+}
+
+export async function createPreviewEnvironment(): Promise<PreviewEnvironment> {
+  const control = axios.create({ baseURL: '/backend/dev' });
+  const getControlStatus = async (): Promise<ControlStatus> =>
+    controlStatusSchema.parse((await control.get('/status')).data);
+
+  const clock = createFakeClock(Date.now);
+  clock.advance((await getControlStatus()).clockOffsetMs);
+  setInterval(() => clock.advance(0), TIMER_RESOLUTION_MS);
+
+  const device = createFakeDevice({
+    platform:
+      localStorage.getItem(PLATFORM_STORAGE_KEY) === 'ios' ? 'ios' : 'android',
+    storage: localStorage,
+    initialPermissionState: 'denied',
+    clock,
+    sqlite: createBrowserSqlite(),
+    browser: createPopupBrowser(),
+    reportError: error => console.error(error),
+  });
+
+  const loadApp = createAppLoader(device, {
+    baseURL: '/backend',
+    async adapter(config) {
+      if (!(await device.network.isOnline())) {
+        throw new AxiosError(
+          'Airplane mode is on',
+          AxiosError.ERR_NETWORK,
+          config,
+        );
+      }
+      return getAdapter('xhr')(config);
+    },
+  });
+
+  return {
+    device,
+    loadApp,
+    control,
+    getControlStatus,
+    async advanceClocks(durationMs) {
+      await control.post('/clock', { durationMs });
+      clock.advance(durationMs);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { useState, type ReactNode } from 'react';
+import type { PreviewEnvironment } from '../createPreviewEnvironment';
+import { CallSection } from './CallSection';
+import { ClockSection } from './ClockSection';
+import { CrmSection } from './CrmSection';
+import { DeviceSection } from './DeviceSection';
+import { InboxSection } from './InboxSection';
+import { NotificationSection } from './NotificationSection';
+
+export function ControlPanel(environment: PreviewEnvironment): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <aside
+        className={isOpen ? 'panel open' : 'panel'}
+        aria-label="Control panel"
+      >
+        <div className="panel-sections">
+          <InboxSection {...environment} />
+          <CallSection {...environment} />
+          <NotificationSection {...environment} />
+          <CrmSection {...environment} />
+          <DeviceSection {...environment} />
+          <ClockSection {...environment} />
+        </div>
+      </aside>
+      <button className="panel-toggle" onClick={() => setIsOpen(!isOpen)}>
+        Controls
+      </button>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import initializeSqlite from '@sqlite.org/sqlite-wasm';
+import type { SqlValue } from '../../src/services/Sqlite';
+import { executeWasmSql } from '../device/executeWasmSql';
+
+const openedDatabase = initializeSqlite()
+  .then(sqlite => sqlite.installOpfsSAHPoolVfs({}))
+  .then(pool => new pool.OpfsSAHPoolDb('/afterdial.sqlite'));
+
+addEventListener(
+  'message',
+  ({
+    data,
+    ports: [replyPort],
+  }: MessageEvent<{ sql: string; parameters: SqlValue[] }>) => {
+    openedDatabase
+      .then(database =>
+        replyPort?.postMessage(
+          executeWasmSql(database, data.sql, data.parameters),
+        ),
+      )
+      .catch((error: Error) =>
+        replyPort?.postMessage(new Error(error.message)),
+      );
+  },
+);

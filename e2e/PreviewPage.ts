@@ -1,0 +1,83 @@
+import { expect } from '@playwright/test';
+
+const EMAIL = 'dana.whitlock@example.com';
+
+/** Drives the app as its user, and the control panel as the world around the phone. */
+export class PreviewPage {
+  constructor(page, backend) {
+    this.page = page;
+    this.backend = backend;
+    this.phone = page.getByTestId('phone');
+    this.panel = page.getByLabel('Control panel');
+  }
+
+  /** Ignores the screens that are covered by the current one. */
+  getText(text) {
+    return this.phone.getByText(text).filter({ visible: true });
+  }
+
+  getField(name) {
+    return this.phone.getByRole('textbox', { name, exact: true });
+  }
+
+  pressButton(name) {
+    return this.phone.getByRole('button', { name, exact: true }).last().click();
+  }
+
+  openTab(name) {
+    return this.phone.getByRole('tab', { name, exact: true }).last().click();
+  }
+
+  /** Waits until the panel has carried out the button's action. */
+  async pressPanelButton(name) {
+    await this.panel.getByRole('button', { name }).click();
+    await expect(
+      this.panel.getByRole('button', { name, disabled: true }),
+    ).toHaveCount(0);
+  }
+
+  async signIn(email = EMAIL) {
+    await this.pressButton('Sign in');
+    await this.getField('Work email').fill(email);
+    await this.pressButton('Send code');
+    await expect(this.getText('Check your email')).toBeVisible();
+    await this.getField('Code').fill(this.backend.inbox.getSignInCode(email));
+  }
+
+  async connectCrm() {
+    const [popup] = await Promise.all([
+      this.page.waitForEvent('popup'),
+      this.pressButton('Connect Salesforce'),
+    ]);
+    await Promise.all([
+      popup.waitForEvent('close'),
+      popup.getByRole('link', { name: 'Allow' }).dispatchEvent('click'),
+    ]);
+  }
+
+  async allowAllPermissions() {
+    const allowButtons = this.phone.getByRole('button', { name: /^Allow: / });
+    for (
+      let remainingCount = await allowButtons.count();
+      remainingCount > 0;
+      remainingCount--
+    ) {
+      await allowButtons.first().click();
+      await expect(allowButtons).toHaveCount(remainingCount - 1);
+    }
+  }
+
+  /** Goes from a fresh install to the Activity tab, with the first sync complete. */
+  async completeSetup() {
+    await this.signIn();
+    await this.connectCrm();
+    await expect(this.getText(/ connected$/)).toBeVisible();
+    await this.allowAllPermissions();
+    await this.pressButton('Continue');
+  }
+
+  async makeCall(number, buttonName = 'Place call') {
+    await this.panel.getByLabel('Number', { exact: true }).fill(number);
+    await this.pressPanelButton(buttonName);
+  }
+}
