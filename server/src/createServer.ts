@@ -5,6 +5,8 @@ import { createDatabase } from './database/createDatabase.ts';
 import { migrateDatabase } from './database/migrateDatabase.ts';
 import { startJobWorker } from './database/startJobWorker.ts';
 import type { ServerContext, ServerOptions } from './ServerContext.ts';
+import { compareIds } from './sync/compareIds.ts';
+import { resumePull } from './sync/pullJobs.ts';
 import { pullPage } from './sync/pullPage.ts';
 import { sendRecord } from './sync/sendRecord.ts';
 
@@ -24,6 +26,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const jobWorker = await startJobWorker(options, {
     sendRecord: payload => sendRecord(context, payload),
     pullPage: payload => pullPage(context, payload),
+    compareIds: payload => compareIds(context, payload),
+    resumePull: payload => resumePull(context, payload),
     revokeCredentials: payload => revokeCredentials(context, payload),
   });
   const http = await createHttpApi(context);

@@ -4,6 +4,8 @@ import type { Database, StoredConnection } from './schema.ts';
 export interface JobPayloads {
   sendRecord: { connectionId: string; recordId: string };
   pullPage: { connectionId: string };
+  compareIds: { connectionId: string };
+  resumePull: { connectionId: string };
   /** Carries the credentials because it runs after the connection has been deleted. */
   revokeCredentials: { connectionId: string } & Pick<
     StoredConnection,
@@ -16,6 +18,8 @@ const JOB_PRIORITIES: Record<keyof JobPayloads, number> = {
   sendRecord: 0,
   revokeCredentials: 0,
   pullPage: 1,
+  compareIds: 1,
+  resumePull: 1,
 };
 
 /** Adds a job to its connection's serial queue, as part of `transaction`. */

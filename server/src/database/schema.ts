@@ -84,6 +84,15 @@ export interface CreateAttempt<Fields> {
   inFlightUntil: string | null;
 }
 
+/** The last update request, which tells the app's own changes in the CRM from other people's. */
+export interface UpdateAttempt<Fields> {
+  /** The CRM's values before the request, or after it once the CRM has answered. */
+  fields: Fields;
+  /** By field name, the latest time at which someone else can have set that value. */
+  changedAt: Record<string, string>;
+  changes: Partial<Fields>;
+}
+
 export interface StoredRecord<Fields = RecordFields> {
   connectionId: string;
   id: string;
@@ -101,6 +110,7 @@ export interface StoredRecord<Fields = RecordFields> {
   attempts: number;
   nextAttemptAt: Date | null;
   createAttempt: CreateAttempt<Fields> | null;
+  updateAttempt: UpdateAttempt<Fields> | null;
   unsentEdit: RecordEdit<Fields> | null;
   /** The last value that the app sent for each field, and its time. */
   acceptedEdit: RecordEdit<Fields> | null;
@@ -111,12 +121,33 @@ export type TypedStoredRecord = {
   [Type in RecordType]: StoredRecord<FieldsByRecordType[Type]> & { type: Type };
 }[RecordType];
 
+/** The comparison of the CRM's id list of one record type with the stored records. */
+export interface IdComparison {
+  connectionId: string;
+  recordType: Exclude<RecordType, 'activity'>;
+  listedAt: Date;
+  idCount: number;
+  /** Listed ids that `read` omits, such as calls that were logged outside the app. */
+  ignoredIds: string[];
+  /** Null between two comparisons. */
+  progress:
+    | {
+        step: 'list';
+        startVersion: number;
+        pageToken: string | null;
+        listedIds: string[];
+      }
+    | { step: 'read'; unreadIds: string[] }
+    | null;
+}
+
 export interface DatabaseSchema {
   users: UsersTable;
   signInCodes: SignInCodesTable;
   sessions: SessionsTable;
   authorizations: AuthorizationsTable;
   connections: ConnectionsTable;
+  idComparisons: IdComparison;
   records: StoredRecord;
 }
 

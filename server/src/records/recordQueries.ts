@@ -16,6 +16,7 @@ export const INITIAL_RECORD_STATE = {
   mergedIntoId: null,
   notice: null,
   createAttempt: null,
+  updateAttempt: null,
   unsentEdit: null,
   acceptedEdit: null,
 } as const;

@@ -14,7 +14,8 @@ export interface JobContext extends ServerContext {
 
 /** Classifies a job's failure and stores what it means for the whole connection. */
 export async function recordConnectionFailure(
-  { database, connection, logger, getNow }: JobContext,
+  { database, logger, getNow }: ServerContext,
+  connection: StoredConnection,
   error: unknown,
 ): Promise<CrmError> {
   if (!(error instanceof CrmError)) {

@@ -1,22 +1,17 @@
-import {
-  findConnection,
-  updateUnlessReconnected,
-} from '../connections/connectionQueries.ts';
 import { resumeWrites } from '../connections/connectionJobs.ts';
-import { openConnector } from '../connections/openConnector.ts';
+import { updateUnlessReconnected } from '../connections/connectionQueries.ts';
 import type { CrmPullPage } from '../connectors/CrmConnector.ts';
 import { enqueueJob, type JobPayloads } from '../database/enqueueJob.ts';
-import type { StoredConnection } from '../database/schema.ts';
 import type { ServerContext } from '../ServerContext.ts';
-import { recordConnectionFailure, type JobContext } from './JobContext.ts';
+import { startDueIdComparisons } from './idComparisonQueries.ts';
+import type { JobContext } from './JobContext.ts';
 import { linkInterruptedCreates } from './linkInterruptedCreates.ts';
+import { endPull, runPullJob } from './pullJobs.ts';
 import { storeCrmChanges } from './storeCrmChanges.ts';
 
 /** Stores a page and its cursor in one transaction, so an interrupted pull skips nothing. */
-async function storePage(
-  { database, connection, getNow }: JobContext,
-  page: CrmPullPage,
-): Promise<void> {
+async function storePage(job: JobContext, page: CrmPullPage): Promise<void> {
+  const { database, connection, getNow } = job;
   const connectionId = connection.id;
   await database.transaction().execute(async transaction => {
     await storeCrmChanges(transaction, connectionId, page);
@@ -24,7 +19,6 @@ async function storePage(
       .updateTable('connections')
       .set({
         pullCursor: page.cursor,
-        isPulling: page.hasMore,
         expectedContactCount: page.expectedContactCount,
         lastSyncAt: page.hasMore ? undefined : getNow(),
       })
@@ -39,55 +33,25 @@ async function storePage(
     if (connection.status === 'error') {
       await resumeWrites(transaction, connectionId);
     }
+
     if (page.hasMore) {
       await enqueueJob(transaction, 'pullPage', { connectionId });
+    } else if (await startDueIdComparisons(transaction, job)) {
+      await enqueueJob(transaction, 'compareIds', { connectionId });
+    } else {
+      await endPull(transaction, connectionId);
     }
   });
 }
 
-/** The next `POST /crm/pull` continues from the stored cursor. */
-async function abortPull(
-  { database }: ServerContext,
-  connection: StoredConnection,
-): Promise<void> {
-  await database
-    .updateTable('connections')
-    .set({ isPulling: false })
-    .where('id', '=', connection.id)
-    .execute();
-}
-
 /** The pull job. It handles one page, so writes can run between pages. */
-export async function pullPage(
+export function pullPage(
   context: ServerContext,
   { connectionId }: JobPayloads['pullPage'],
 ): Promise<void> {
-  const connection = await findConnection(context.database, connectionId);
-  if (!connection) {
-    return;
-  }
-  if (
-    connection.status === 'needsReauth' ||
-    (connection.rateLimitedUntil &&
-      connection.rateLimitedUntil > context.getNow())
-  ) {
-    return abortPull(context, connection);
-  }
-
-  const job = {
-    ...context,
-    connection,
-    connector: openConnector(context, connection),
-  };
-  try {
-    const page = await job.connector.pullPage(connection.pullCursor);
+  return runPullJob(context, connectionId, async job => {
+    const page = await job.connector.pullPage(job.connection.pullCursor);
     await linkInterruptedCreates(job, page);
     await storePage(job, page);
-  } catch (error) {
-    const { message } = await recordConnectionFailure(job, error);
-    await updateUnlessReconnected(context.database, connection, {
-      error: message,
-    });
-    await abortPull(context, connection);
-  }
+  });
 }

@@ -103,7 +103,7 @@ export async function sendRecord(
       await recordWriteFailure(
         context,
         record,
-        await recordConnectionFailure(job, error),
+        await recordConnectionFailure(context, connection, error),
       );
     }
   }

@@ -48,6 +48,7 @@ export const RECORDS_MIGRATION = `
     attempts integer not null,
     next_attempt_at timestamptz,
     create_attempt jsonb,
+    update_attempt jsonb,
     unsent_edit jsonb,
     accepted_edit jsonb,
     primary key (connection_id, id)
@@ -57,4 +58,14 @@ export const RECORDS_MIGRATION = `
   create index on records (connection_id, log_state) where log_state <> 'logged';
   create index on records (connection_id, (fields ->> 'contactId'))
     where fields ->> 'contactId' is not null;
+
+  create table id_comparisons (
+    connection_id uuid not null references connections on delete cascade,
+    record_type text not null,
+    listed_at timestamptz not null,
+    id_count integer not null,
+    ignored_ids text[] not null,
+    progress jsonb,
+    primary key (connection_id, record_type)
+  );
 `;
