@@ -14,6 +14,10 @@ import {
   createFakePermissions,
   type FakePermissions,
 } from './createFakePermissions';
+import {
+  createFakeSpeechRecognizer,
+  type FakeSpeechRecognizer,
+} from './createFakeSpeechRecognizer';
 import type { FakeStorage } from './createFakeStore';
 
 export interface FakeDevice extends DeviceServices {
@@ -24,6 +28,7 @@ export interface FakeDevice extends DeviceServices {
   network: FakeNetwork;
   notifications: FakeNotifications;
   permissions: FakePermissions;
+  speechRecognizer: FakeSpeechRecognizer;
 }
 
 /** What differs between the preview and tests. */
@@ -69,6 +74,11 @@ export function createFakeDevice({
       getItem: async key => storage.getItem(key),
       setItem: async (key, value) => storage.setItem(key, value),
     },
+    speechRecognizer: createFakeSpeechRecognizer(
+      platform,
+      network,
+      permissions,
+    ),
     tokenStorage: {
       getToken: async () => storage.getItem('token') || null,
       setToken: async token => storage.setItem('token', token),

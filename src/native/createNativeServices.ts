@@ -10,6 +10,7 @@ import { createNativeLocale } from './createNativeLocale';
 import { createNativeNetwork } from './createNativeNetwork';
 import { createNativeNotifications } from './createNativeNotifications';
 import { createNativePermissions } from './createNativePermissions';
+import { createNativeSpeechRecognizer } from './createNativeSpeechRecognizer';
 import { createNativeSqlite } from './createNativeSqlite';
 import { createNativeTokenStorage } from './createNativeTokenStorage';
 
@@ -26,6 +27,7 @@ export function createNativeServices(): DeviceServices {
     notifications: createNativeNotifications(),
     permissions: createNativePermissions(),
     settingsStorage: createAsyncStorage('afterdial'),
+    speechRecognizer: createNativeSpeechRecognizer(),
     sqlite: createNativeSqlite(),
     tokenStorage: createNativeTokenStorage(),
     reportError: error => console.error(error),

@@ -2,6 +2,7 @@ import { ActivityDetailScreen } from '../screens/activities/ActivityDetailScreen
 import { PostCallScreen } from '../screens/activities/PostCallScreen';
 import { ContactDetailScreen } from '../screens/contacts/ContactDetailScreen';
 import { SyncStatusScreen } from '../screens/more/SyncStatusScreen';
+import { DictateNoteScreen } from '../screens/notes/DictateNoteScreen';
 import { ReconnectCrmScreen } from '../screens/setup/ReconnectCrmScreen';
 import { HomeTabs } from './HomeTabs';
 import { Stack } from './Stack';
@@ -21,6 +22,7 @@ export const FEATURE_ROUTES = (
         component={PostCallScreen}
         getId={({ params }) => params.activityId}
       />
+      <Stack.Screen name="DictateNote" component={DictateNoteScreen} />
     </Stack.Group>
   </>
 );

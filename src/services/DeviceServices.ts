@@ -8,6 +8,7 @@ import type { Network } from './Network';
 import type { Notifications } from './Notifications';
 import type { Permissions } from './Permissions';
 import type { SettingsStorage } from './SettingsStorage';
+import type { SpeechRecognizer } from './SpeechRecognizer';
 import type { Sqlite } from './Sqlite';
 import type { TokenStorage } from './TokenStorage';
 
@@ -24,6 +25,7 @@ export interface DeviceServices {
   notifications: Notifications;
   permissions: Permissions;
   settingsStorage: SettingsStorage;
+  speechRecognizer: SpeechRecognizer;
   sqlite: Sqlite;
   tokenStorage: TokenStorage;
   /** Records a failure that no screen can show. */

@@ -6,6 +6,7 @@ import { CrmSection } from './CrmSection';
 import { DeviceSection } from './DeviceSection';
 import { InboxSection } from './InboxSection';
 import { NotificationSection } from './NotificationSection';
+import { SpeechSection } from './SpeechSection';
 
 export function ControlPanel(environment: PreviewEnvironment): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -21,6 +22,7 @@ export function ControlPanel(environment: PreviewEnvironment): ReactNode {
           <NotificationSection {...environment} />
           <CrmSection {...environment} />
           <DeviceSection {...environment} />
+          <SpeechSection {...environment} />
           <ClockSection {...environment} />
         </div>
       </aside>

@@ -13,8 +13,8 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { LocalActivity } from '../../types/LocalActivity';
 import { submitActivity } from '../../usecases/activities/submitActivity';
+import { DictationField } from '../dictation/DictationField';
 import { Button } from '../ui/Button';
-import { FormTextField } from '../ui/FormTextField';
 import { Notice } from '../ui/Notice';
 import { PushedScreen } from '../ui/PushedScreen';
 import { CallPartyCard } from './CallPartyCard';
@@ -86,14 +86,7 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
         outcome={outcome.field.value}
         onChange={outcome.field.onChange}
       />
-      <FormTextField
-        control={form.control}
-        name="body"
-        label="Note"
-        placeholder="Add a note"
-        multiline
-        minHeight={120}
-      />
+      <DictationField control={form.control} name="body" />
     </PushedScreen>
   );
 }

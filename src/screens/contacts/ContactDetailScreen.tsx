@@ -11,6 +11,7 @@ import {
   listDialablePhones,
   useContactCall,
 } from '../../components/contacts/useContactCall';
+import { NoteAction } from '../../components/dictation/NoteAction';
 import { ListRow } from '../../components/ui/ListRow';
 import { PushedScreen } from '../../components/ui/PushedScreen';
 import { RecordPlaceholder } from '../../components/ui/RecordPlaceholder';
@@ -56,6 +57,7 @@ export function ContactDetailScreen({
             isDisabled={dialablePhones.length === 0}
             onPress={() => callContact(contact)}
           />
+          <NoteAction contactId={contactId} />
         </Row>
       }
     >

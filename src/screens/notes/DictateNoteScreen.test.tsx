@@ -1,0 +1,78 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildContact } from '../../../dev/testing/builders';
+import { createTestApp } from '../../../dev/testing/createTestApp';
+import { renderTestApp } from '../../../dev/testing/renderTestApp';
+import { waitUntil } from '../../../dev/testing/waitUntil';
+
+const priya = buildContact();
+
+const getButton = name => screen.getByRole('button', { name });
+
+async function openNoteScreen(options) {
+  const testApp = await createTestApp({ contacts: [priya], ...options });
+  await renderTestApp(testApp);
+  fireEvent.press(await screen.findByText('Open contacts'));
+  fireEvent.press(await screen.findByText('Priya Raman'));
+  fireEvent.press(await screen.findByText('Note'));
+  await screen.findByText('Change');
+  return testApp;
+}
+
+function speakWords({ speechRecognizer }, words) {
+  return act(async () => {
+    await waitUntil(() => speechRecognizer.store.getState().isListening);
+    speechRecognizer.speakWords(words);
+  });
+}
+
+it('saves a note that was dictated between two taps', async () => {
+  const testApp = await openNoteScreen();
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Met on site.');
+
+  fireEvent.press(getButton('Hold to talk'));
+  await speakWords(testApp, 'Needs forty units');
+  await act(async () => fireEvent.press(getButton('Tap to stop')));
+  fireEvent.press(getButton('Save note'));
+  await screen.findByText('Logged');
+  await act(() => testApp.waitUntilSynced());
+
+  expect(testApp.account.listRecords('activity')).toMatchObject([
+    {
+      kind: 'note',
+      contactId: priya.id,
+      subject: 'Note about Priya Raman',
+      body: 'Met on site. Needs forty units',
+    },
+  ]);
+});
+
+it('stops recording and keeps the text when the app goes to the background', async () => {
+  const testApp = await openNoteScreen();
+  fireEvent.press(getButton('Hold to talk'));
+  await speakWords(testApp, 'Needs forty');
+
+  await act(async () => testApp.lifecycle.setState('background'));
+
+  expect(testApp.speechRecognizer.store.getState().isListening).toBe(false);
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Needs forty');
+});
+
+it('says at once how many characters are past the limit', async () => {
+  await openNoteScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Note'), 'x'.repeat(5012));
+
+  expect(
+    await screen.findByText('Use at most 5,000 characters. Remove 12 to save.'),
+  ).toBeOnTheScreen();
+});
+
+it('explains a denied microphone', async () => {
+  await openNoteScreen({ permissionState: 'blocked' });
+
+  fireEvent.press(getButton('Hold to talk'));
+
+  expect(
+    await screen.findByText('The microphone is off. You can still type.'),
+  ).toBeOnTheScreen();
+});
