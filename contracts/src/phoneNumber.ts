@@ -1,15 +1,18 @@
+import { compact, union, uniqBy } from 'es-toolkit';
 import {
-  findPhoneNumbersInText,
   isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
+  type PhoneNumber,
 } from 'libphonenumber-js/max';
 import { z } from 'zod';
+import { findDigitSequences, normalizePhoneText } from './phoneText.ts';
 
 export type { CountryCode };
 
 export interface ParsedPhoneNumber {
   e164: string;
+  /** What is dialed once the call connects: "136", or with menu choices "1,136#". */
   extension?: string;
 }
 
@@ -22,27 +25,191 @@ export const regionCodeSchema = z.custom<CountryCode>(
   'Use an ISO 3166 country code, such as US.',
 );
 
+const MAX_AREA_CODE_LENGTH = 6;
+const MAX_LOCAL_NUMBER_LENGTH = 8;
+/** As in "+49 (0) 30/2312/5010". */
+const MAX_PARTS_PER_NUMBER = 4;
+const MAX_WORDS_PER_NUMBER = 7;
+
+/** Prefixes that hide or show the caller's number. A number can start with the same digits. */
+const CALLER_ID_PREFIXES: Partial<Record<CountryCode, RegExp>> = {
+  AU: /^183[12]/,
+  ES: /^067/,
+  FR: /^3651/,
+  GB: /^(?:141|1470)(?=0)/,
+  HK: /^133/,
+  IE: /^14[12](?=0)/,
+  JP: /^18[46](?=0)/,
+  NZ: /^019[67]/,
+};
+
+/** Mexico retired the prefixes 1, 01, 044 and 045, and Brazil gave mobile numbers a ninth digit. */
+function replaceRetiredFormat(e164: string): string {
+  return e164
+    .replace(/^\+52(?:0?1|04[45])(\d{10})$/, '+52$1')
+    .replace(/^\+55\d{2}(?=[689]\d{7}$)/, '$&9');
+}
+
+function parseValidNumber(
+  digits: string,
+  regionCode: CountryCode,
+): PhoneNumber | undefined {
+  const number = parsePhoneNumberFromString(digits, regionCode);
+  if (!number || number.isValid()) {
+    return number;
+  }
+  const correctedNumber = parsePhoneNumberFromString(
+    // An Argentine number that has both mobile markers, 9 and 15, is valid with the 15 alone.
+    replaceRetiredFormat(number.number).replace(/^\+549(?=\d{12}$)/, '+54'),
+  );
+  return correctedNumber?.isValid() ? correctedNumber : undefined;
+}
+
+/** True when `digits` has no area code, so that its first digits were mistaken for one. */
+function isLocalNumber(digits: string, number: PhoneNumber): boolean {
+  return (
+    digits.length <= MAX_LOCAL_NUMBER_LENGTH &&
+    digits === number.nationalNumber &&
+    number.formatNational().replace(/\D/g, '') !== digits
+  );
+}
+
+function replaceDialingPrefixes(
+  digits: string,
+  regionCode: CountryCode,
+): string {
+  return digits
+    .replace(CALLER_ID_PREFIXES[regionCode] ?? '', '')
+    .replace(/^\+?00/, '+');
+}
+
+function parseInRegion(
+  digits: string,
+  regionCode: CountryCode,
+): PhoneNumber | undefined {
+  const number =
+    parseValidNumber(digits, regionCode) ??
+    parseValidNumber(replaceDialingPrefixes(digits, regionCode), regionCode);
+  return number && !isLocalNumber(digits, number) ? number : undefined;
+}
+
+/** Reads all of `text` as one number. Returns undefined when `regionCodes` give different results. */
+function parseSingleNumber(
+  text: string,
+  regionCodes: CountryCode[],
+): PhoneNumber | undefined {
+  const digits = text.replace(/[^+\d]/g, '');
+  const numbers = uniqBy(
+    compact(regionCodes.map(regionCode => parseInRegion(digits, regionCode))),
+    ({ number }) => number,
+  );
+  return numbers.length === 1 ? numbers[0] : undefined;
+}
+
+/** Reads two numbers with only a space between them, if exactly one space can be the boundary. */
+function parseNumberPair(
+  text: string,
+  regionCodes: CountryCode[],
+): PhoneNumber[] {
+  const words = text.split(' ').filter(word => /\d/.test(word));
+  const [pair = [], ...otherPairs] = words
+    .slice(1, MAX_WORDS_PER_NUMBER + 1)
+    .map((_word, index) =>
+      compact([
+        parseSingleNumber(words.slice(0, index + 1).join(''), regionCodes),
+        parseSingleNumber(words.slice(index + 1).join(''), regionCodes),
+      ]),
+    )
+    .filter(numbers => numbers.length === 2);
+  return otherPairs.length === 0 ? pair : [];
+}
+
+/** A slash or a bracket separates two numbers after a complete one, and is punctuation before that. */
+function parseDigitSequence(
+  text: string,
+  regionCodes: CountryCode[],
+): PhoneNumber[] {
+  const parts = text.split(/(?=[/(])/);
+  const maxPartCount = Math.min(parts.length, MAX_PARTS_PER_NUMBER);
+  for (let partCount = 1; partCount <= maxPartCount; partCount++) {
+    const number = parseSingleNumber(
+      parts.slice(0, partCount).join(''),
+      regionCodes,
+    );
+    const remainder = parts.slice(partCount).join('');
+    if (number && !/\d/.test(remainder)) {
+      return [number];
+    }
+    if (number && number.nationalNumber.length > MAX_AREA_CODE_LENGTH) {
+      return [
+        number,
+        ...parseDigitSequence(remainder, addRegion(regionCodes, number)),
+      ];
+    }
+  }
+  // The digits after an unreadable country code are not a national number.
+  const slashIndex = text.indexOf('/');
+  return slashIndex === -1 || /^(?:\+|00)/.test(text)
+    ? parseNumberPair(text, regionCodes)
+    : parseDigitSequence(text.slice(slashIndex + 1), regionCodes);
+}
+
+/** A national number that follows a foreign one may belong to that country too. */
+function addRegion(
+  regionCodes: CountryCode[],
+  previousNumber: PhoneNumber | undefined,
+): CountryCode[] {
+  return union(regionCodes, compact([previousNumber?.country]));
+}
+
 /** Returns each valid number in `phoneText`. National formats are read in `regionCode`. */
 export function parsePhoneNumbers(
   phoneText: string,
   regionCode: CountryCode,
 ): ParsedPhoneNumber[] {
-  return findPhoneNumbersInText(phoneText, regionCode).map(({ number }) =>
-    number.ext
-      ? { e164: number.number, extension: number.ext }
-      : { e164: number.number },
-  );
+  const parsedNumbers: ParsedPhoneNumber[] = [];
+  let regionCodes = [regionCode];
+  for (const { text, extension } of findDigitSequences(phoneText)) {
+    const numbers = parseDigitSequence(text, regionCodes);
+    const lastNumber = numbers.at(-1);
+    for (const number of numbers) {
+      parsedNumbers.push(
+        extension && number === lastNumber
+          ? { e164: number.number, extension }
+          : { e164: number.number },
+      );
+    }
+    regionCodes = addRegion(regionCodes, lastNumber);
+  }
+  return parsedNumbers;
 }
 
-/** Returns a key that is equal for two formats of one number. */
-export function getPhoneMatchKey(e164: string): string {
+/** Returns `dialedText` without per-call codes, punctuation and the tones after a pause. */
+function getDialedNumber(dialedText: string): string {
+  return normalizePhoneText(dialedText)
+    .replace(/[ ()./-]/g, '')
+    .replace(/^([+*#\d]+)[,;pw][\d*#,;pw]*$/, '$1');
+}
+
+/** Returns a key that is equal for two formats of one number. `phone` is E.164, or text that did not parse. */
+export function getPhoneMatchKey(phone: string): string {
+  const number = /^\+\d+$/.test(phone) ? phone : getDialedNumber(phone);
   // An Argentine mobile number is written with and without the 9.
-  return e164.replace(/^\+549/, '+54');
+  return replaceRetiredFormat(number).replace(/^\+549/, '+54');
 }
 
-/** True for emergency numbers, short codes and carrier commands such as `*86`. */
+/** Returns a key that is equal for an extension with and without menu choices: "1,136#" and "136". */
+export function getExtensionMatchKey(extension: string): string {
+  return extension.replace(/^(?:[\d*#],+)+(?=\d{2})/, '').replace(/[#,]+$/, '');
+}
+
+/** True for emergency numbers, short codes and carrier commands such as `*86` or `**21*2025550142#`. */
 export function isServiceNumber(dialedText: string): boolean {
-  return /^[\d*#]{1,6}$/.test(dialedText.replace(/\s/g, ''));
+  // Android reports a hidden caller as a negative number.
+  return (
+    !dialedText.startsWith('-') &&
+    /^(?:\+?\d{1,6}#?|[*#][\d*#+]*)$/.test(getDialedNumber(dialedText))
+  );
 }
 
 /** Formats `phone` nationally inside `regionCode`. Text that is not E.164 is returned unchanged. */
@@ -50,7 +217,7 @@ export function formatPhoneNumber(
   phone: string,
   regionCode: CountryCode,
 ): string {
-  const phoneNumber = parsePhoneNumberFromString(phone);
+  const phoneNumber = parsePhoneNumberFromString(phone, { extract: false });
   if (!phoneNumber) {
     return phone;
   }

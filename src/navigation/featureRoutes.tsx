@@ -1,4 +1,6 @@
 import { ActivityDetailScreen } from '../screens/activities/ActivityDetailScreen';
+import { EditActivityScreen } from '../screens/activities/EditActivityScreen';
+import { LogCallScreen } from '../screens/activities/LogCallScreen';
 import { PostCallScreen } from '../screens/activities/PostCallScreen';
 import { ContactDetailScreen } from '../screens/contacts/ContactDetailScreen';
 import { SyncStatusScreen } from '../screens/more/SyncStatusScreen';
@@ -17,6 +19,8 @@ export const FEATURE_ROUTES = (
 
     {/* Forms slide up but are not native modals, which on iOS would cover dialogs and snackbars. */}
     <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+      <Stack.Screen name="EditActivity" component={EditActivityScreen} />
+      <Stack.Screen name="LogCall" component={LogCallScreen} />
       <Stack.Screen
         name="PostCall"
         component={PostCallScreen}

@@ -23,11 +23,8 @@ import { RadioMark } from '../ui/RadioMark';
 import { Column, Row } from '../ui/Stack';
 import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
-import {
-  describeActivity,
-  describeAutoLog,
-  getActivityBadge,
-} from './activityAppearance';
+import { describeAutoLog, getActivityBadge } from './activityAppearance';
+import { CallSummary } from './CallSummary';
 
 // A large company's switchboard can match hundreds. The others are reached through Change.
 const MAX_LISTED_CANDIDATE_COUNT = 8;
@@ -177,11 +174,7 @@ export function CallPartyCard({
     <Card tone={getActivityBadge(call).tone}>
       {chosenContact !== undefined && renderParty()}
       <CardFooter>
-        <IconText
-          icon="call-outline"
-          color="textSecondary"
-          text={describeActivity(call)}
-        />
+        <CallSummary call={call} />
         <LogStatus call={call} />
       </CardFooter>
       {isPickerOpen && (

@@ -1,12 +1,8 @@
-import {
-  activityFieldsSchema,
-  createTextSchema,
-  MAX_NOTE_LENGTH,
-} from '@afterdial/contracts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { callFormSchema } from '../../domain/activityForm.schema';
+import { buildDurationInput } from '../../domain/duration.schema';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
@@ -18,19 +14,12 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { PushedScreen } from '../ui/PushedScreen';
 import { CallPartyCard } from './CallPartyCard';
+import { DirectionChips } from './DirectionChips';
+import { DurationField } from './DurationField';
 import { OutcomeChips } from './OutcomeChips';
 import { SkipCallActions } from './SkipCallActions';
 
-const postCallSchema = z.object({
-  contactId: z
-    .string()
-    .nullable()
-    .refine(Boolean, 'Choose who this call was with.'),
-  outcome: activityFieldsSchema.shape.outcome,
-  body: createTextSchema(MAX_NOTE_LENGTH).transform(
-    text => text.trim() || null,
-  ),
-});
+const postCallSchema = callFormSchema.omit({ subject: true, startedAt: true });
 
 export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
   const dependencies = useDependencies();
@@ -40,12 +29,19 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
     // The call can gain a contact while the form is open. What the user has entered is kept.
     values: {
       contactId: call.contactId,
+      direction: call.direction,
+      durationSec: buildDurationInput(call.durationSec),
       outcome: call.outcome,
       body: call.body ?? '',
     },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const contact = useController({ control: form.control, name: 'contactId' });
+  const direction = useController({ control: form.control, name: 'direction' });
+  const duration = useController({
+    control: form.control,
+    name: 'durationSec',
+  });
   const outcome = useController({ control: form.control, name: 'outcome' });
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
@@ -82,6 +78,21 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
       {contact.fieldState.error?.message ? (
         <Notice tone="error" text={contact.fieldState.error.message} />
       ) : null}
+      {call.direction === null && (
+        <DirectionChips
+          direction={direction.field.value}
+          onChange={direction.field.onChange}
+          error={direction.fieldState.error?.message}
+        />
+      )}
+      {call.durationSec === null && (
+        <DurationField
+          duration={duration.field.value}
+          onChange={duration.field.onChange}
+          hint="Your phone couldn’t time this call. You can leave this empty."
+          error={duration.fieldState.error?.message}
+        />
+      )}
       <OutcomeChips
         outcome={outcome.field.value}
         onChange={outcome.field.onChange}

@@ -81,7 +81,9 @@ export function ActivityDetailScreen({
               label="Edit"
               icon="create-outline"
               variant="tonal"
-              onPress={() => navigation.navigate('PostCall', { activityId })}
+              onPress={() =>
+                navigation.navigate('EditActivity', { activityId })
+              }
             />
           </Column>
           {activity.logState === 'failed' && (

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DayTotalsCard } from '../../components/activities/DayTotalsCard';
 import { FeedCard } from '../../components/activities/FeedCard';
+import { NewActivityButton } from '../../components/activities/NewActivityButton';
 import { PermissionNotice } from '../../components/permissions/PermissionNotice';
 import { TabScreen } from '../../components/sync/TabScreen';
 import type { EmptyStateProps } from '../../components/ui/EmptyState';
@@ -112,6 +113,7 @@ export function ActivityFeedScreen(): ReactNode {
           },
         }}
       />
+      <NewActivityButton />
     </TabScreen>
   );
 }

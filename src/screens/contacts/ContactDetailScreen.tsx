@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ContactAction } from '../../components/contacts/ContactAction';
 import { ContactHeading } from '../../components/contacts/ContactHeading';
+import { ContactMenu } from '../../components/contacts/ContactMenu';
 import {
   formatContactPhone,
   PHONE_APPEARANCE,
@@ -47,6 +48,7 @@ export function ContactDetailScreen({
   return (
     <PushedScreen
       title={contact.crmKind === 'lead' ? 'Lead' : 'Contact'}
+      action={<ContactMenu contact={contact} />}
       contentStyle={styles.content}
       footer={
         <Row gap="sm">

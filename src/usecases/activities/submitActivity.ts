@@ -1,5 +1,6 @@
 import type { ActivityFields } from '@afterdial/contracts';
 import { omit } from 'es-toolkit';
+import type { SqlReader } from '../../database/Database';
 import { buildSubject } from '../../domain/callRules';
 import { UserError } from '../../domain/UserError';
 import { findActivity } from '../../repositories/activityRepository';
@@ -25,6 +26,17 @@ export function queuePendingActivity(
   );
 }
 
+export async function buildCallSubject(
+  database: SqlReader,
+  contactId: string | null,
+): Promise<string> {
+  const contact = await findContact(database, contactId);
+  if (!contact) {
+    throw new UserError('Choose who this call was with.');
+  }
+  return buildSubject('Call with', contact);
+}
+
 /** Saves `changes` and queues the activity. If it was queued before, its CRM record is updated. */
 export async function submitActivity(
   dependencies: AppDependencies,
@@ -44,11 +56,7 @@ export async function submitActivity(
       activity.kind === 'call' &&
       (isPending || contactId !== activity.contactId)
     ) {
-      const contact = await findContact(transaction, contactId);
-      if (!contact) {
-        throw new UserError('Choose who this call was with.');
-      }
-      newValues.subject = buildSubject('Call with', contact);
+      newValues.subject = await buildCallSubject(transaction, contactId);
     }
 
     if (isPending) {

@@ -1,0 +1,70 @@
+import { parseDigits } from 'libphonenumber-js/max';
+
+/** Digits and punctuation that hold one or more numbers, and the extension written after them. */
+export interface DigitSequence {
+  text: string;
+  extension?: string;
+}
+
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
+const DASHES = /[\u2010-\u2015\u2212\u30FC]/g;
+const ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+
+/** Codes that hide or show the caller's number, or suspend call waiting, for one call. */
+const PER_CALL_CODES = /(?:[*#]31[*#]|\*(?:23|67|70|82)#?)[, ]*(?=[*#+(\d])/g;
+
+const EXTENSION_LABELS = [
+  'ext(?:n|ensi[oó]n)?',
+  'x',
+  '#',
+  'poste',
+  'dw',
+  'durchwahl',
+  'app',
+  'int(?:erno)?',
+  'anexo',
+  'ramal',
+  'toestel',
+  'wew',
+  'доб',
+  '内線',
+  '分机',
+  '转',
+];
+
+const DIGITS = /\+?\d[\d ()./-]*/;
+const LABELED_EXTENSION = new RegExp(
+  `[,;]? ?(?:${EXTENSION_LABELS.join('|')})[ .:=#-]*(\\d{1,9})(?![.-]?\\d)`,
+);
+/** Tones after a pause (`,` or `p`) or a wait (`;` or `w`). Seven digits or more start another number. */
+const SHORT_TONES = /[,;pw] ?(?!(?:[ ()./-]*\d){7})([\d*#][\d*#,;pw]{0,39})/;
+/** A conference PIN can be as long as a number, but follows two pauses or ends with `#`. */
+const LONG_TONES = /(?:[,;pw]{2,9}|[,;pw](?=\d+#))([\d*#][\d*#,;pw]{0,39})/;
+const DIGIT_SEQUENCE = new RegExp(
+  `(${DIGITS.source})(?:${LABELED_EXTENSION.source}|${SHORT_TONES.source}|${LONG_TONES.source})?`,
+  'g',
+);
+
+/** Returns lower-case text with ASCII digits and punctuation, and without per-call codes such as `*67`. */
+export function normalizePhoneText(phoneText: string): string {
+  return phoneText
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(DASHES, '-')
+    .replace(ARABIC_DIGITS, digit => parseDigits(digit))
+    .replace(/[ \t]+/g, ' ')
+    .replace(/\+[ (]+/g, '+')
+    .replace(PER_CALL_CODES, '');
+}
+
+export function findDigitSequences(phoneText: string): DigitSequence[] {
+  return Array.from(
+    normalizePhoneText(phoneText).matchAll(DIGIT_SEQUENCE),
+    ([, text = '', labeledExtension, shortTones, longTones]) => ({
+      text,
+      extension:
+        labeledExtension ?? (shortTones ?? longTones)?.replace(/[;pw]/g, ','),
+    }),
+  );
+}

@@ -1,0 +1,128 @@
+import { createEdit, type ActivityFields } from '@afterdial/contracts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import {
+  activityFormSchema,
+  callFormSchema,
+} from '../../domain/activityForm.schema';
+import { buildDurationInput } from '../../domain/duration.schema';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { ContactField } from '../contacts/ContactField';
+import { DictationField } from '../dictation/DictationField';
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
+import { PushedScreen } from '../ui/PushedScreen';
+import { DirectionChips } from './DirectionChips';
+import { DurationField } from './DurationField';
+import { OutcomeChips } from './OutcomeChips';
+import { StartTimeFields } from './StartTimeFields';
+
+interface ActivityFormProps {
+  title: string;
+  activity: ActivityFields;
+  /** Receives only the fields that the user changed. */
+  onSave: (changes: Partial<ActivityFields>) => Promise<void>;
+}
+
+export function ActivityForm({
+  title,
+  activity,
+  onSave,
+}: ActivityFormProps): ReactNode {
+  const { clock } = useDependencies();
+  const navigation = useAppNavigation();
+  // A sync can change `activity` while the form is open, which must not count as the user's edit.
+  const [initialFields] = useState(activity);
+  const { kind } = initialFields;
+  const isCall = kind === 'call';
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: zodResolver(isCall ? callFormSchema : activityFormSchema),
+    defaultValues: {
+      ...initialFields,
+      durationSec: buildDurationInput(initialFields.durationSec),
+      body: initialFields.body ?? '',
+    },
+  });
+  const contact = useController({ control, name: 'contactId' });
+  const direction = useController({ control, name: 'direction' });
+  const start = useController({ control, name: 'startedAt' });
+  const duration = useController({ control, name: 'durationSec' });
+  const outcome = useController({ control, name: 'outcome' });
+  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+
+  const save = useAction(
+    handleSubmit(async values => {
+      const now = clock.getNow().toISOString();
+      const changes = createEdit(initialFields, values, now)?.changes ?? {};
+      if (changes.startedAt) {
+        if (changes.startedAt > now) {
+          setError('startedAt', { message: 'Choose a time in the past.' });
+          return;
+        }
+        changes.utcOffsetMinutes = -new Date(
+          changes.startedAt,
+        ).getTimezoneOffset();
+      }
+      await onSave(changes);
+      allowLeaving();
+      navigation.goBack();
+    }),
+  );
+
+  return (
+    <PushedScreen
+      title={title}
+      isModal
+      footer={
+        <Button label="Save" onPress={save.run} isLoading={save.isRunning} />
+      }
+    >
+      {kind !== 'visit' && (
+        <ContactField
+          contactId={contact.field.value}
+          onChange={contact.field.onChange}
+          isRequired={initialFields.contactId !== null}
+          error={contact.fieldState.error?.message}
+        />
+      )}
+      {isCall ? (
+        <>
+          <DirectionChips
+            direction={direction.field.value}
+            onChange={direction.field.onChange}
+            error={direction.fieldState.error?.message}
+          />
+          <StartTimeFields
+            startedAt={start.field.value}
+            onChange={start.field.onChange}
+            error={start.fieldState.error?.message}
+          />
+        </>
+      ) : (
+        <FormTextField control={control} name="subject" label="Subject" />
+      )}
+      {(isCall || initialFields.durationSec !== null) && (
+        <DurationField
+          duration={duration.field.value}
+          onChange={duration.field.onChange}
+          error={duration.fieldState.error?.message}
+        />
+      )}
+      {isCall && (
+        <OutcomeChips
+          outcome={outcome.field.value}
+          onChange={outcome.field.onChange}
+        />
+      )}
+      <DictationField
+        control={control}
+        name="body"
+        label={kind === 'email' ? 'Message' : 'Note'}
+      />
+    </PushedScreen>
+  );
+}
