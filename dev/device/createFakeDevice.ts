@@ -15,6 +15,10 @@ import {
   type FakePermissions,
 } from './createFakePermissions';
 import {
+  createFakePhoneCalendar,
+  type FakePhoneCalendar,
+} from './createFakePhoneCalendar';
+import {
   createFakeSpeechRecognizer,
   type FakeSpeechRecognizer,
 } from './createFakeSpeechRecognizer';
@@ -28,6 +32,7 @@ export interface FakeDevice extends DeviceServices {
   network: FakeNetwork;
   notifications: FakeNotifications;
   permissions: FakePermissions;
+  phoneCalendar: FakePhoneCalendar;
   speechRecognizer: FakeSpeechRecognizer;
 }
 
@@ -70,6 +75,7 @@ export function createFakeDevice({
     network,
     notifications: createFakeNotifications(storage),
     permissions,
+    phoneCalendar: createFakePhoneCalendar(storage, permissions),
     settingsStorage: {
       getItem: async key => storage.getItem(key),
       setItem: async (key, value) => storage.setItem(key, value),

@@ -10,6 +10,10 @@ import {
 import { createFakeClock } from '../device/createFakeClock';
 import { createFakeDevice, type FakeDevice } from '../device/createFakeDevice';
 import { createBrowserSqlite } from './createBrowserSqlite';
+import {
+  createClockSkewStore,
+  type ClockSkewStore,
+} from './createClockSkewStore';
 import { createPopupBrowser } from './createPopupBrowser';
 
 export const PLATFORM_STORAGE_KEY = 'fake:platform';
@@ -24,6 +28,7 @@ export interface PreviewEnvironment {
   getControlStatus: () => Promise<ControlStatus>;
   /** Moves the clocks of the device, the server and the fake CRMs together. */
   advanceClocks: (durationMs: number) => Promise<void>;
+  clockSkewStore: ClockSkewStore;
 }
 
 export async function createPreviewEnvironment(): Promise<PreviewEnvironment> {
@@ -33,6 +38,7 @@ export async function createPreviewEnvironment(): Promise<PreviewEnvironment> {
 
   const clock = createFakeClock(Date.now);
   clock.advance((await getControlStatus()).clockOffsetMs);
+  const clockSkewStore = createClockSkewStore(localStorage, clock);
   setInterval(() => clock.advance(0), TIMER_RESOLUTION_MS);
 
   const device = createFakeDevice({
@@ -65,6 +71,7 @@ export async function createPreviewEnvironment(): Promise<PreviewEnvironment> {
     loadApp,
     control,
     getControlStatus,
+    clockSkewStore,
     async advanceClocks(durationMs) {
       await control.post('/clock', { durationMs });
       clock.advance(durationMs);

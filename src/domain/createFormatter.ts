@@ -19,6 +19,12 @@ export interface Formatter {
   formatTime(time: Date | string): string;
   /** "Today" or "Tue, Jan 12" */
   formatDay(time: Date | string, now: Date): string;
+  /** "9 AM" or "09:00" */
+  formatHour(time: Date): string;
+  /** "Thu" */
+  formatWeekday(day: Date): string;
+  /** "January 2027" */
+  formatMonth(day: Date): string;
   /** "Today, 11:36 AM" */
   formatDayAndTime(time: Date | string, now: Date): string;
   /** "just now" or "2 min ago" */
@@ -68,6 +74,19 @@ export function createFormatter(
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   });
+  const hourFormat = uses24HourClock
+    ? timeFormat
+    : new Intl.DateTimeFormat(languageTag, {
+        hour: 'numeric',
+        hourCycle: 'h12',
+      });
+  const weekdayFormat = new Intl.DateTimeFormat(languageTag, {
+    weekday: 'short',
+  });
+  const monthFormat = new Intl.DateTimeFormat(languageTag, {
+    month: 'long',
+    year: 'numeric',
+  });
   const dayFormat = new Intl.DateTimeFormat(languageTag, dayOptions);
   const dayWithYearFormat = new Intl.DateTimeFormat(languageTag, {
     ...dayOptions,
@@ -91,6 +110,9 @@ export function createFormatter(
   return {
     formatTime,
     formatDay,
+    formatHour: time => hourFormat.format(time),
+    formatWeekday: day => weekdayFormat.format(day),
+    formatMonth: day => monthFormat.format(day),
     formatDayAndTime: (time, now) =>
       `${formatDay(time, now)}, ${formatTime(time)}`,
     formatAge(time, now) {

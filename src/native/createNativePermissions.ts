@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import CalendarEvents from 'react-native-calendar-events';
 import {
   checkMultiple,
   checkNotifications,
@@ -73,6 +74,10 @@ export function createNativePermissions(): Permissions {
       );
     },
     async requestPermission(name) {
+      if (name === 'calendar' && platform === 'ios') {
+        // The calendar library sees no calendar until a restart unless it has asked for access itself.
+        await CalendarEvents.requestPermissions();
+      }
       return combineStatuses(
         name === 'notifications'
           ? [(await requestNotifications(['alert', 'sound'])).status]

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import CalendarEvents from 'react-native-calendar-events';
 import type { DeviceServices } from '../services/DeviceServices';
 import { createNativeBrowser } from './createNativeBrowser';
 import { createNativeCallLog } from './createNativeCallLog';
@@ -10,13 +11,15 @@ import { createNativeLocale } from './createNativeLocale';
 import { createNativeNetwork } from './createNativeNetwork';
 import { createNativeNotifications } from './createNativeNotifications';
 import { createNativePermissions } from './createNativePermissions';
+import { createNativePhoneCalendar } from './createNativePhoneCalendar';
 import { createNativeSpeechRecognizer } from './createNativeSpeechRecognizer';
 import { createNativeSqlite } from './createNativeSqlite';
 import { createNativeTokenStorage } from './createNativeTokenStorage';
 
 export function createNativeServices(): DeviceServices {
+  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   return {
-    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    platform,
     browser: createNativeBrowser(),
     callLog: createNativeCallLog(),
     clock: createNativeClock(),
@@ -26,6 +29,7 @@ export function createNativeServices(): DeviceServices {
     network: createNativeNetwork(),
     notifications: createNativeNotifications(),
     permissions: createNativePermissions(),
+    phoneCalendar: createNativePhoneCalendar(CalendarEvents, platform),
     settingsStorage: createAsyncStorage('afterdial'),
     speechRecognizer: createNativeSpeechRecognizer(),
     sqlite: createNativeSqlite(),

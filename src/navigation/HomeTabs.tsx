@@ -7,8 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
 import { useDependencies } from '../hooks/useDependencies';
 import { ActivityFeedScreen } from '../screens/activities/ActivityFeedScreen';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ContactListScreen } from '../screens/contacts/ContactListScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { SPACING, TYPOGRAPHY } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 import type { IconName } from '../types/IconName';
@@ -74,6 +76,16 @@ export function HomeTabs({ navigation }: ScreenProps<'Home'>): ReactNode {
         name="Contacts"
         component={ContactListScreen}
         options={buildTabOptions('people', 'people-outline')}
+      />
+      <Tabs.Screen
+        name="Tasks"
+        component={TasksScreen}
+        options={buildTabOptions('checkbox', 'checkbox-outline')}
+      />
+      <Tabs.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={buildTabOptions('calendar-clear', 'calendar-clear-outline')}
       />
       <Tabs.Screen
         name="More"

@@ -2,10 +2,12 @@ import { ActivityDetailScreen } from '../screens/activities/ActivityDetailScreen
 import { EditActivityScreen } from '../screens/activities/EditActivityScreen';
 import { LogCallScreen } from '../screens/activities/LogCallScreen';
 import { PostCallScreen } from '../screens/activities/PostCallScreen';
+import { EventFormScreen } from '../screens/calendar/EventFormScreen';
 import { ContactDetailScreen } from '../screens/contacts/ContactDetailScreen';
 import { SyncStatusScreen } from '../screens/more/SyncStatusScreen';
 import { DictateNoteScreen } from '../screens/notes/DictateNoteScreen';
 import { ReconnectCrmScreen } from '../screens/setup/ReconnectCrmScreen';
+import { TaskFormScreen } from '../screens/tasks/TaskFormScreen';
 import { HomeTabs } from './HomeTabs';
 import { Stack } from './Stack';
 
@@ -27,6 +29,8 @@ export const FEATURE_ROUTES = (
         getId={({ params }) => params.activityId}
       />
       <Stack.Screen name="DictateNote" component={DictateNoteScreen} />
+      <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+      <Stack.Screen name="EventForm" component={EventFormScreen} />
     </Stack.Group>
   </>
 );

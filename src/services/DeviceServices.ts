@@ -7,6 +7,7 @@ import type { Dialer } from './Dialer';
 import type { Network } from './Network';
 import type { Notifications } from './Notifications';
 import type { Permissions } from './Permissions';
+import type { PhoneCalendar } from './PhoneCalendar';
 import type { SettingsStorage } from './SettingsStorage';
 import type { SpeechRecognizer } from './SpeechRecognizer';
 import type { Sqlite } from './Sqlite';
@@ -24,6 +25,7 @@ export interface DeviceServices {
   network: Network;
   notifications: Notifications;
   permissions: Permissions;
+  phoneCalendar: PhoneCalendar;
   settingsStorage: SettingsStorage;
   speechRecognizer: SpeechRecognizer;
   sqlite: Sqlite;

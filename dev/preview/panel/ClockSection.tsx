@@ -1,6 +1,9 @@
+import { getFieldNames } from '@afterdial/contracts';
 import { useCallback, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { CLOCK_SKEWS_MS } from '../createClockSkewStore';
 import type { PreviewEnvironment } from '../createPreviewEnvironment';
-import { PanelButton, PanelSection } from './controls';
+import { PanelButton, PanelSection, PanelSelect } from './controls';
 import { usePolledValue } from './usePolledValue';
 
 const STEPS_MINUTES = {
@@ -13,7 +16,9 @@ const STEPS_MINUTES = {
 export function ClockSection({
   device: { clock },
   advanceClocks,
+  clockSkewStore,
 }: PreviewEnvironment): ReactNode {
+  const { skew } = useStore(clockSkewStore);
   const timeText = usePolledValue(
     useCallback(async () => clock.getNow().toLocaleString(), [clock]),
   );
@@ -29,6 +34,12 @@ export function ClockSection({
           />
         ))}
       </div>
+      <PanelSelect
+        label="Device clock"
+        values={getFieldNames(CLOCK_SKEWS_MS)}
+        selectedValue={skew}
+        onChange={newSkew => clockSkewStore.setState({ skew: newSkew })}
+      />
     </PanelSection>
   );
 }

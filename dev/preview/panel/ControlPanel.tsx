@@ -6,6 +6,7 @@ import { CrmSection } from './CrmSection';
 import { DeviceSection } from './DeviceSection';
 import { InboxSection } from './InboxSection';
 import { NotificationSection } from './NotificationSection';
+import { PhoneCalendarSection } from './PhoneCalendarSection';
 import { SpeechSection } from './SpeechSection';
 
 export function ControlPanel(environment: PreviewEnvironment): ReactNode {
@@ -24,6 +25,7 @@ export function ControlPanel(environment: PreviewEnvironment): ReactNode {
           <DeviceSection {...environment} />
           <SpeechSection {...environment} />
           <ClockSection {...environment} />
+          <PhoneCalendarSection {...environment} />
         </div>
       </aside>
       <button className="panel-toggle" onClick={() => setIsOpen(!isOpen)}>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { callFormSchema } from '../../domain/activityForm.schema';
 import { buildDurationInput } from '../../domain/duration.schema';
@@ -9,7 +9,12 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { LocalActivity } from '../../types/LocalActivity';
 import { submitActivity } from '../../usecases/activities/submitActivity';
+import {
+  saveFollowUpTask,
+  type FollowUp,
+} from '../../usecases/tasks/saveFollowUpTask';
 import { DictationField } from '../dictation/DictationField';
+import { FollowUpChips } from '../tasks/FollowUpChips';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { PushedScreen } from '../ui/PushedScreen';
@@ -43,7 +48,10 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
     name: 'durationSec',
   });
   const outcome = useController({ control: form.control, name: 'outcome' });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const [followUp, setFollowUp] = useState<FollowUp>('none');
+  const { allowLeaving } = useDiscardGuard(
+    form.formState.isDirty || followUp !== 'none',
+  );
 
   function closePrompt(): void {
     allowLeaving();
@@ -53,6 +61,7 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
   const save = useAction(
     form.handleSubmit(async changes => {
       await submitActivity(dependencies, call.id, changes);
+      await saveFollowUpTask(dependencies, call.id, followUp);
       closePrompt();
     }),
   );
@@ -98,6 +107,7 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
         onChange={outcome.field.onChange}
       />
       <DictationField control={form.control} name="body" />
+      <FollowUpChips followUp={followUp} onChange={setFollowUp} />
     </PushedScreen>
   );
 }

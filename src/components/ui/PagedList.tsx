@@ -1,15 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, Keyboard, RefreshControl, StyleSheet } from 'react-native';
-import { useAction } from '../../hooks/useAction';
-import { useDependencies } from '../../hooks/useDependencies';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import type { PagedQueryResult } from '../../hooks/usePagedQuery';
 import { SPACING } from '../../theme/tokens';
-import { useAppTheme } from '../../theme/useAppTheme';
-import { runSyncCycle } from '../../usecases/sync/runSyncCycle';
 import { EmptyState, ErrorState, type EmptyStateProps } from './EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { ListSkeleton } from './ListSkeleton';
+import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 /** Where a row is among the adjacent rows that have the same group key. */
 export interface GroupPosition {
@@ -36,9 +33,7 @@ export function PagedList<Row>({
   header,
   emptyState,
 }: PagedListProps<Row>): ReactNode {
-  const dependencies = useDependencies();
-  const { colors, tones } = useAppTheme();
-  const refresh = useAction(() => runSyncCycle(dependencies));
+  const refreshControl = useSyncRefreshControl();
   const isFocused = useIsFocused();
   const rows = query.hasFailed ? [] : (query.data ?? []);
   const groupKeys = rows.map(getGroupKey);
@@ -67,15 +62,7 @@ export function PagedList<Row>({
       ListEmptyComponent={renderPlaceholder()}
       // A covered list has no height, so it always appears to be at its end.
       onEndReached={isFocused ? query.loadMore : undefined}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isRunning}
-          onRefresh={refresh.run}
-          tintColor={colors.textMuted}
-          colors={[tones.primary.accent]}
-          progressBackgroundColor={colors.surfaceRaised}
-        />
-      }
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}

@@ -13,6 +13,7 @@ import {
   useContactCall,
 } from '../../components/contacts/useContactCall';
 import { NoteAction } from '../../components/dictation/NoteAction';
+import { TaskAction } from '../../components/tasks/TaskAction';
 import { ListRow } from '../../components/ui/ListRow';
 import { PushedScreen } from '../../components/ui/PushedScreen';
 import { RecordPlaceholder } from '../../components/ui/RecordPlaceholder';
@@ -60,6 +61,7 @@ export function ContactDetailScreen({
             onPress={() => callContact(contact)}
           />
           <NoteAction contactId={contactId} />
+          <TaskAction contactId={contactId} />
         </Row>
       }
     >

@@ -3,6 +3,7 @@ import { addMilliseconds } from 'date-fns';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { CalendarCopyRow } from '../../components/calendar/CalendarCopyRow';
 import { ConnectionCard } from '../../components/connection/ConnectionCard';
 import { TabScreen } from '../../components/sync/TabScreen';
 import { AppText } from '../../components/ui/AppText';
@@ -65,6 +66,9 @@ export function MoreScreen(): ReactNode {
           isOn={settings.autoLogCalls}
           onChange={autoLogCalls => changeSettings.run({ autoLogCalls })}
         />
+      </RowGroup>
+      <RowGroup>
+        <CalendarCopyRow />
       </RowGroup>
       <RowGroup>
         <ListRow

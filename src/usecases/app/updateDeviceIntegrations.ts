@@ -1,4 +1,5 @@
 import type { AppDependencies } from '../AppDependencies';
+import { updateCalendarCopies } from '../calendar/updateCalendarCopies';
 import { isAppReady } from './isAppReady';
 
 async function clearUnreachableNotifications(
@@ -10,7 +11,10 @@ async function clearUnreachableNotifications(
 }
 
 /** Each is idempotent and cheap when nothing has changed, and undoes its work when its feature is off. */
-const INTEGRATION_UPDATERS = [clearUnreachableNotifications];
+const INTEGRATION_UPDATERS = [
+  clearUnreachableNotifications,
+  updateCalendarCopies,
+];
 
 /**
  * Makes everything outside the app's database agree with the current records, settings, permissions

@@ -1,0 +1,127 @@
+import type { CalendarEvent, LogState } from '@afterdial/contracts';
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { joinDetails } from '../../domain/createFormatter';
+import {
+  formatEventTimes,
+  formatTimeRange,
+} from '../../domain/formatEventTimes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatter } from '../../hooks/useFormatter';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADIUS, SPACING, type ToneName } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
+import type { IconName } from '../../types/IconName';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+import { MAX_GRID_FONT_SCALE } from './gridMetrics';
+
+const UNSENT_MARKS: Partial<
+  Record<LogState, { icon: IconName; label: string }>
+> = {
+  queued: { icon: 'cloud-upload-outline', label: 'Queued' },
+  failed: { icon: 'alert-circle-outline', label: 'Not sent' },
+};
+
+interface EventTileProps {
+  event: CalendarEvent;
+  now: Date;
+  /** The number of lines of time and location that fit under the title. */
+  detailLineCount: number;
+  style: StyleProp<ViewStyle>;
+}
+
+function getTone(event: CalendarEvent, now: Date): ToneName {
+  if (event.logState === 'failed') {
+    return 'error';
+  }
+  if (event.isAllDay) {
+    return 'info';
+  }
+  return new Date(event.end) < now ? 'neutral' : 'primary';
+}
+
+export function EventTile({
+  event,
+  now,
+  detailLineCount,
+  style,
+}: EventTileProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const formatter = useFormatter();
+  const tone = getTone(event, now);
+  const { accent, tint } = useAppTheme().tones[tone];
+  const unsentMark = UNSENT_MARKS[event.logState];
+
+  return (
+    <Touchable
+      aria-label={joinDetails([
+        event.title,
+        formatEventTimes(event, formatter, now),
+        event.location,
+        unsentMark?.label,
+      ])}
+      hitSlop={{ top: SPACING.sm, bottom: SPACING.sm }}
+      onPress={() => navigation.navigate('EventForm', { eventId: event.id })}
+      style={[styles.tile, style]}
+    >
+      {!event.isAllDay && (
+        <View style={[styles.bar, { backgroundColor: accent }]} />
+      )}
+      <View
+        style={[
+          styles.content,
+          detailLineCount === 0 && styles.centeredContent,
+          { backgroundColor: tint },
+        ]}
+      >
+        <Row gap="xs">
+          {unsentMark && <Icon name={unsentMark.icon} size={14} color={tone} />}
+          <AppText
+            variant="detailStrong"
+            color={tone}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={styles.title}
+          >
+            {event.title}
+          </AppText>
+        </Row>
+        {detailLineCount > 0 && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={detailLineCount}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          >
+            {joinDetails([
+              formatTimeRange(event, formatter, now),
+              event.error ?? event.location,
+            ])}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The tint is translucent, and this background keeps the hour lines from showing through it.
+  tile: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.background,
+  },
+  bar: { width: SPACING.xs },
+  content: {
+    flex: 1,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  centeredContent: { justifyContent: 'center' },
+  title: { flexShrink: 1 },
+}));

@@ -1,0 +1,147 @@
+import type { CalendarEvent } from '@afterdial/contracts';
+import { differenceInMinutes, isSameDay } from 'date-fns';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { DayLayout, EventBlock } from '../../domain/layOutDay';
+import { useFormatter } from '../../hooks/useFormatter';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { SPACING } from '../../theme/tokens';
+import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
+import { Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+import { useSyncRefreshControl } from '../ui/useSyncRefreshControl';
+import { CurrentTimeLine } from './CurrentTimeLine';
+import { EventTile } from './EventTile';
+import { GUTTER_WIDTH, HOUR_HEIGHT, MINUTE_HEIGHT } from './gridMetrics';
+import { GutterLabel } from './GutterLabel';
+
+const MORNING_MINUTE = 8 * 60;
+const MINUTES_SHOWN_BEFORE_NOW = 120;
+/** The current time covers an hour label that is closer than this. */
+const LABEL_CLEARANCE_MINUTES = 15;
+const TILE_TITLE_HEIGHT = 28;
+const TILE_DETAIL_LINE_HEIGHT = 16;
+
+interface HourGridProps {
+  layout: DayLayout<CalendarEvent>;
+  now: Date;
+  onPressHour: (hourStart: Date) => void;
+}
+
+/** Opens near the current time today, and at the first event on any other day. */
+export function HourGrid({
+  layout,
+  now,
+  onPressHour,
+}: HourGridProps): ReactNode {
+  const { dayStart, minuteCount, hourStarts, blocks } = layout;
+  const styles = useStyles();
+  const { formatHour } = useFormatter();
+  const refreshControl = useSyncRefreshControl();
+  const scrollView = useRef<ScrollView>(null);
+  const hasScrolled = useRef(false);
+  const isToday = isSameDay(dayStart, now);
+  const currentMinute = differenceInMinutes(now, dayStart);
+
+  function scrollToInitialMinute(): void {
+    if (!hasScrolled.current) {
+      hasScrolled.current = true;
+      const minute = isToday
+        ? Math.max(currentMinute - MINUTES_SHOWN_BEFORE_NOW, 0)
+        : (blocks[0]?.startMinute ?? MORNING_MINUTE);
+      scrollView.current?.scrollTo({
+        y: minute * MINUTE_HEIGHT,
+        animated: false,
+      });
+    }
+  }
+
+  function renderHour(hourStart: Date): ReactNode {
+    const isLabelCovered =
+      isToday &&
+      Math.abs(differenceInMinutes(hourStart, now)) < LABEL_CLEARANCE_MINUTES;
+    return (
+      <Touchable
+        key={hourStart.getTime()}
+        aria-label={`New event at ${formatHour(hourStart)}`}
+        onPress={() => onPressHour(hourStart)}
+        style={styles.hour}
+      >
+        <Row style={styles.hourMark}>
+          <GutterLabel text={isLabelCovered ? '' : formatHour(hourStart)} />
+          <View style={styles.hourLine} />
+        </Row>
+      </Touchable>
+    );
+  }
+
+  function renderBlock({
+    event,
+    startMinute,
+    endMinute,
+    columnIndex,
+    columnCount,
+  }: EventBlock<CalendarEvent>): ReactNode {
+    const height = (endMinute - startMinute) * MINUTE_HEIGHT;
+    const widthPercent = 100 / columnCount;
+    return (
+      <View
+        key={event.id}
+        style={[
+          styles.block,
+          {
+            top: startMinute * MINUTE_HEIGHT,
+            height,
+            left: `${columnIndex * widthPercent}%`,
+            width: `${widthPercent}%`,
+          },
+        ]}
+      >
+        <EventTile
+          event={event}
+          now={now}
+          detailLineCount={Math.floor(
+            (height - TILE_TITLE_HEIGHT) / TILE_DETAIL_LINE_HEIGHT,
+          )}
+          style={styles.tile}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      refreshControl={refreshControl}
+      onContentSizeChange={scrollToInitialMinute}
+      contentContainerStyle={styles.content}
+    >
+      <View style={{ height: minuteCount * MINUTE_HEIGHT }}>
+        {hourStarts.map(renderHour)}
+        <View style={styles.blocks}>{blocks.map(renderBlock)}</View>
+        {isToday && <CurrentTimeLine now={now} minute={currentMinute} />}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { paddingTop: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  hour: { height: HOUR_HEIGHT, paddingRight: SPACING.lg },
+  hourMark: { height: SPACING.xl, marginTop: -SPACING.xl / 2 },
+  hourLine: { flex: 1, height: 1, backgroundColor: colors.border },
+  blocks: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: GUTTER_WIDTH,
+    right: SPACING.lg - SPACING.xxs,
+    pointerEvents: 'box-none',
+  },
+  block: {
+    position: 'absolute',
+    paddingVertical: 1,
+    paddingRight: SPACING.xxs,
+  },
+  tile: { flex: 1 },
+}));

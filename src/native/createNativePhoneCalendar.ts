@@ -1,0 +1,127 @@
+import { endOfDay, parseISO, startOfSecond } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
+import type CalendarEvents from 'react-native-calendar-events';
+import type {
+  CalendarEventReadable,
+  CalendarEventWritable,
+} from 'react-native-calendar-events';
+import type { DeviceServices } from '../services/DeviceServices';
+import type {
+  CopiedEvent,
+  EventCopy,
+  PhoneCalendar,
+} from '../services/PhoneCalendar';
+
+type Platform = DeviceServices['platform'];
+
+// A copy's note identifies it after a reinstall. Calendar servers can add text around it.
+const NOTE_PREFIX =
+  'Copied by Afterdial. Make changes there or in your CRM.\nafterdial-event:';
+const EVENT_ID_PATTERN = /afterdial-event:([0-9a-f-]{36})/;
+
+function findEventId({
+  notes,
+  description,
+}: CalendarEventReadable): string | undefined {
+  return EVENT_ID_PATTERN.exec(notes ?? description ?? '')?.[1];
+}
+
+function convertTimes(
+  { isAllDay, start, end }: CopiedEvent,
+  platform: Platform,
+): CalendarEventWritable {
+  if (!isAllDay) {
+    return { allDay: false, startDate: start, endDate: end };
+  }
+  if (platform === 'ios') {
+    // iOS needs local time and an end within the last day.
+    return {
+      allDay: true,
+      startDate: parseISO(start).toISOString(),
+      endDate: startOfSecond(endOfDay(parseISO(end))).toISOString(),
+    };
+  }
+  // Android needs midnight UTC and an end after the last day.
+  return {
+    allDay: true,
+    startDate: new Date(start).toISOString(),
+    endDate: new Date(Date.parse(end) + millisecondsInDay).toISOString(),
+    timeZone: 'UTC',
+  };
+}
+
+export function createNativePhoneCalendar(
+  library: typeof CalendarEvents,
+  platform: Platform,
+): PhoneCalendar {
+  async function findWritableCalendarId(): Promise<string | undefined> {
+    const calendars = (await library.findCalendars()).filter(
+      calendar => calendar.allowsModifications,
+    );
+    return (calendars.find(calendar => calendar.isPrimary) ?? calendars[0])?.id;
+  }
+
+  /** Checks the note, because after a restore from backup an id can belong to one of the user's own entries. */
+  async function findEntry({
+    deviceEventId,
+    eventId,
+  }: EventCopy): Promise<CalendarEventReadable | null> {
+    const entry = await library.findEventById(deviceEventId);
+    return entry && findEventId(entry) === eventId ? entry : null;
+  }
+
+  async function removeEntry({ id }: CalendarEventReadable): Promise<void> {
+    if (!(await library.removeEvent(id))) {
+      throw new Error(`removeEvent returned false for id "${id}"`);
+    }
+  }
+
+  return {
+    hasWritableCalendar: async () =>
+      (await findWritableCalendarId()) !== undefined,
+
+    async listCopies({ start, end }) {
+      const entries = await library.fetchAllEvents(
+        start.toISOString(),
+        end.toISOString(),
+      );
+      return entries.flatMap(entry => {
+        const eventId = findEventId(entry);
+        return eventId && entry.calendar?.allowsModifications
+          ? [{ deviceEventId: entry.id, eventId }]
+          : [];
+      });
+    },
+
+    async saveCopy(event, deviceEventId) {
+      const details = {
+        ...convertTimes(event, platform),
+        location: event.location ?? '',
+        [platform === 'ios' ? 'notes' : 'description']: NOTE_PREFIX + event.id,
+      };
+      // Android reports success for an update of a deleted entry, so look it up first.
+      const entry =
+        deviceEventId &&
+        (await findEntry({ deviceEventId, eventId: event.id }));
+      if (entry && entry.allDay === event.isAllDay) {
+        return library.saveEvent(event.title, { ...details, id: entry.id });
+      }
+      // The library sets the dates before `allDay`, so an entry whose kind changes is replaced.
+      if (entry) {
+        await removeEntry(entry);
+      }
+      const calendarId = await findWritableCalendarId();
+      if (calendarId === undefined) {
+        throw new Error('findCalendars returned no writable calendar');
+      }
+      return library.saveEvent(event.title, { ...details, calendarId });
+    },
+
+    async removeCopy(copy) {
+      const entry = await findEntry(copy);
+      if (entry) {
+        await removeEntry(entry);
+      }
+    },
+  };
+}

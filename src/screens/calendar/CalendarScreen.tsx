@@ -1,0 +1,115 @@
+import type { CalendarEvent } from '@afterdial/contracts';
+import { isSameDay, parseISO } from 'date-fns';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AllDayRow } from '../../components/calendar/AllDayRow';
+import { HourGrid } from '../../components/calendar/HourGrid';
+import { WeekStrip } from '../../components/calendar/WeekStrip';
+import { TabScreen } from '../../components/sync/TabScreen';
+import { ErrorState } from '../../components/ui/EmptyState';
+import { FloatingButton } from '../../components/ui/FloatingButton';
+import { IconButton } from '../../components/ui/IconButton';
+import { IconText } from '../../components/ui/IconText';
+import { ListSkeleton } from '../../components/ui/ListSkeleton';
+import type { SqlReader } from '../../database/Database';
+import { getDefaultEventStart } from '../../domain/eventForm.schema';
+import { formatCalendarDate } from '../../domain/formatCalendarDate';
+import { layOutDay, type DayLayout } from '../../domain/layOutDay';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useNow } from '../../hooks/useNow';
+import { listDayEvents } from '../../repositories/eventRepository';
+import { SPACING } from '../../theme/tokens';
+
+/** `dayStart` is an instant, so that the query runs again when the device's time zone changes. */
+async function loadDayLayout(
+  database: SqlReader,
+  dayStart: Date,
+): Promise<DayLayout<CalendarEvent>> {
+  const day = formatCalendarDate(dayStart);
+  return layOutDay(day, await listDayEvents(database, day));
+}
+
+export function CalendarScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  // Null follows today, also past midnight.
+  const [chosenDay, setChosenDay] = useState<string | null>(null);
+  const day = chosenDay ?? formatCalendarDate(now);
+  const {
+    data: layout,
+    hasFailed,
+    retry,
+  } = useDatabaseQuery(loadDayLayout, parseISO(day));
+
+  function openNewEvent(start: Date): void {
+    navigation.navigate('EventForm', { start: start.toISOString() });
+  }
+
+  function renderDay(): ReactNode {
+    if (hasFailed) {
+      return <ErrorState onRetry={retry} />;
+    }
+    if (!layout) {
+      return (
+        <View style={styles.placeholder}>
+          <ListSkeleton />
+        </View>
+      );
+    }
+    const { allDayEvents, blocks, dayStart } = layout;
+    return (
+      <>
+        {allDayEvents.length > 0 && (
+          <AllDayRow events={allDayEvents} now={now} />
+        )}
+        {allDayEvents.length + blocks.length === 0 && (
+          <View style={styles.placeholder}>
+            <IconText
+              icon="calendar-clear-outline"
+              text="No events. Tap an hour to add one."
+            />
+          </View>
+        )}
+        <HourGrid
+          key={dayStart.getTime()}
+          layout={layout}
+          now={now}
+          onPressHour={openNewEvent}
+        />
+      </>
+    );
+  }
+
+  return (
+    <TabScreen
+      title="Calendar"
+      hasOwnLayout
+      actions={
+        <IconButton
+          icon="map-outline"
+          accessibilityLabel="Visits map"
+          isOutlined
+          onPress={() => navigation.navigate('VisitsMap', {})}
+        />
+      }
+    >
+      <WeekStrip
+        selectedDay={day}
+        now={now}
+        onSelect={date =>
+          setChosenDay(isSameDay(date, now) ? null : formatCalendarDate(date))
+        }
+      />
+      {renderDay()}
+      <FloatingButton
+        accessibilityLabel="New event"
+        onPress={() => openNewEvent(getDefaultEventStart(day, now))}
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});
