@@ -1,4 +1,4 @@
-import type { RowValues } from '../FakeCrm.ts';
+import type { PersonDetails, RowValues } from '../FakeCrm.ts';
 import { REP_NAME, type SeedAddress, type SeedPerson } from '../territory.ts';
 import { USER_ID, type Organization } from './Organization.ts';
 
@@ -43,10 +43,10 @@ function buildAddressValues(
   };
 }
 
-function findOrInsertAccount(
+export function findOrInsertAccount(
   organization: Organization,
   name: string,
-  address: SeedAddress | undefined,
+  address?: SeedAddress,
 ): string {
   const account = organization
     .listRows('Account')
@@ -59,11 +59,10 @@ function findOrInsertAccount(
       });
 }
 
-export function insertPerson(
-  organization: Organization,
-  person: SeedPerson,
-): string {
-  const values = {
+export function buildPersonValues(
+  person: Partial<PersonDetails>,
+): Partial<RowValues> {
+  return {
     FirstName: person.firstName,
     LastName: person.lastName,
     Title: person.title,
@@ -71,6 +70,13 @@ export function insertPerson(
     MobilePhone: person.mobilePhone,
     Phone: person.workPhone,
   };
+}
+
+export function insertPerson(
+  organization: Organization,
+  person: SeedPerson,
+): string {
+  const values = buildPersonValues(person);
   if (person.crmKind === 'lead') {
     return organization.insertRow('Lead', {
       ...values,

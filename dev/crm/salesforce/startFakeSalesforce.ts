@@ -1,6 +1,6 @@
 import formBody from '@fastify/formbody';
 import Fastify from 'fastify';
-import type { FakeCrm, LoggedActivity, RowValues } from '../FakeCrm.ts';
+import type { FakeCrm } from '../FakeCrm.ts';
 import { installFaultInjector } from '../installFaultInjector.ts';
 import {
   createOrganizationState,
@@ -9,12 +9,8 @@ import {
 } from './Organization.ts';
 import { registerOAuthRoutes } from './registerOAuthRoutes.ts';
 import { registerRestRoutes } from './registerRestRoutes.ts';
-import { insertPerson, insertSetupRows } from './seedOrganization.ts';
-
-const ACTIVITY_KINDS: Record<string, LoggedActivity['kind']> = {
-  Call: 'call',
-  Email: 'email',
-};
+import { insertSetupRows } from './seedOrganization.ts';
+import { createUserOperations, listLiveRows } from './userOperations.ts';
 
 export interface FakeSalesforce extends FakeCrm {
   state: OrganizationState;
@@ -26,20 +22,6 @@ interface FakeSalesforceOptions {
   getNow: () => Date;
   /** The state of an earlier run. Without it the organization has no people. */
   state?: OrganizationState;
-}
-
-function convertToLoggedActivity(task: RowValues): LoggedActivity {
-  return {
-    crmId: String(task.Id),
-    kind: ACTIVITY_KINDS[String(task.TaskSubtype)] ?? 'other',
-    subject: String(task.Subject),
-    text: String(task.Description),
-    durationSec:
-      typeof task.CallDurationInSeconds === 'number'
-        ? task.CallDurationInSeconds
-        : null,
-    personCrmId: task.WhoId ? String(task.WhoId) : null,
-  };
 }
 
 /** Starts an HTTP server on loopback that speaks Salesforce's OAuth and REST protocols. */
@@ -81,18 +63,11 @@ export async function startFakeSalesforce({
     registerRestRoutes(restApi, organization, queryResultsByLocator),
   );
 
-  const listLiveRows = (objectName: string): RowValues[] =>
-    organization.listRows(objectName).filter(row => !row.IsDeleted);
   return {
     url: await http.listen({ host: '127.0.0.1', port }),
     faults,
     state,
-    addPerson: person => insertPerson(organization, person),
-    // A task that was completed in the app has no description; every logged activity has one.
-    listLoggedActivities: () =>
-      listLiveRows('Task')
-        .filter(task => task.IsClosed && task.Description)
-        .map(convertToLoggedActivity),
+    ...createUserOperations(organization),
     expireAccessTokens() {
       state.grants = state.grants.map(grant => ({
         ...grant,
@@ -105,7 +80,7 @@ export async function startFakeSalesforce({
     expireQueryLocators: () => queryResultsByLocator.clear(),
     tableNames: ['Task', 'Event', 'Contact', 'Lead', 'Account'],
     listRows: objectName =>
-      listLiveRows(objectName).map(row => ({
+      listLiveRows(organization, objectName).map(row => ({
         id: String(row.Id),
         values: { ...row },
       })),
