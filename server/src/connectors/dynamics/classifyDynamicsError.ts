@@ -5,13 +5,14 @@ import type { JsonResponse } from '../fetchJson.ts';
 
 const DEFAULT_RETRY_AFTER_SEC = 60;
 const MAX_RETRY_AFTER_SEC = 3600;
+export const STALE_MESSAGE = 'The record kept changing in Dynamics 365.';
 const UNAVAILABLE_MESSAGE = 'Dynamics 365 is temporarily unavailable.';
 
 /** The failures that the connector handles itself, with the codes that report each. */
 const ERROR_CODES = {
-  accessDenied: ['0x80040220', '0x80048306'],
   duplicateId: ['0x80040237'],
   readOnlyRow: ['0x8004022e', '0x80040230'],
+  rowAccessDenied: ['0x80048306'],
   rowNotFound: ['0x80040217'],
   textTooLong: ['0x80044331'],
 };
@@ -45,6 +46,7 @@ const TRANSIENT_CODES = [
 // Refusals of one record, which on-premises servers can report with status 500.
 const REJECTION_CODES = [
   ...Object.values(ERROR_CODES).flat(),
+  '0x80040220', // A table privilege is missing.
   '0x80040265', // A plug-in or business rule refused the write.
   '0x80040224', // A plug-in threw an exception.
   '0x80040333', // A duplicate detection rule matched.
@@ -86,9 +88,18 @@ export function hasErrorCode(
   );
 }
 
-/** For the errors that some versions report with an empty code. */
-export function hasErrorStatus(error: unknown, status: number): boolean {
-  return error instanceof DynamicsApiError && error.status === status;
+/** Older versions report a missing row with an empty code. */
+export function isRowNotFound(error: unknown): boolean {
+  return (
+    hasErrorCode(error, 'rowNotFound') ||
+    (error instanceof DynamicsApiError &&
+      error.status === 404 &&
+      error.code === '')
+  );
+}
+
+export function isRejection(error: unknown): boolean {
+  return error instanceof CrmError && error.kind === 'rejected';
 }
 
 function classifyApiError(
@@ -99,11 +110,12 @@ function classifyApiError(
   if (connectionMessage) {
     return ['connection', connectionMessage];
   }
-  if (REJECTION_CODES.includes(code)) {
+  // Status 501 refuses a query feature that this version lacks.
+  if (REJECTION_CODES.includes(code) || status === 501) {
     return ['rejected', message];
   }
   if (code === STALE_ETAG_CODE || status === 412) {
-    return ['stale', 'The record kept changing in Dynamics 365.'];
+    return ['stale', STALE_MESSAGE];
   }
   if (TRANSIENT_CODES.includes(code) || innerStatus >= 500) {
     return ['transient', UNAVAILABLE_MESSAGE];

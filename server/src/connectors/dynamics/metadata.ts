@@ -1,0 +1,131 @@
+import { z } from 'zod';
+import { CrmError } from '../CrmError.ts';
+import type { CrmConnectorContext } from '../CrmProvider.ts';
+import { crmTextSchema } from '../crmText.schema.ts';
+import { isRejection } from './classifyDynamicsError.ts';
+import type { ODataClient } from './createODataClient.ts';
+import { buildIdCondition, buildQueryPath } from './odata.ts';
+import type { TableName } from './tables.ts';
+
+const PULLED_TABLE_NAMES = [
+  'account',
+  'contact',
+  'lead',
+  'task',
+  'appointment',
+] as const;
+export const pulledTableNameSchema = z.enum(PULLED_TABLE_NAMES);
+export type PulledTableName = z.infer<typeof pulledTableNameSchema>;
+
+const maxLengthsSchema = z.record(z.string(), z.number());
+/** The limit of each text column of one table, in UTF-16 code units. */
+export type MaxLengths = z.infer<typeof maxLengthsSchema>;
+
+/** The lowest limits of an uncustomized organization, for a user who may not read its schema. */
+const DEFAULT_MAX_LENGTHS: MaxLengths = { subject: 200, description: 2000 };
+
+export const metadataSchema = z.object({
+  loadedAt: z.string(),
+  /** Lacks a table that is not installed, as "lead" can be, or that the user may not read. */
+  readableTableNames: z.array(pulledTableNameSchema),
+  /** False where the server refuses the filter that finds invitations. */
+  canFilterByParty: z.boolean(),
+  /** By table name. A table is added before the first write to it. */
+  maxLengths: z.record(z.string(), maxLengthsSchema),
+});
+export type Metadata = z.infer<typeof metadataSchema>;
+
+const textAttributesSchema = z.object({
+  value: z.array(
+    z.object({ LogicalName: z.string(), MaxLength: z.number().nullable() }),
+  ),
+});
+
+/** Matches the appointments in which the user takes part in any role. */
+export function buildPartyCondition(crmUserId: string): string {
+  return `appointment_activity_parties/any(p:${buildIdCondition('p/_partyid_value', [crmUserId])})`;
+}
+
+async function isQueryAccepted(
+  client: ODataClient,
+  tableName: TableName,
+  conditions: string[] = [],
+): Promise<boolean> {
+  try {
+    await client.fetchPage(
+      tableName,
+      buildQueryPath({ tableName, columns: [], conditions }),
+      1,
+    );
+    return true;
+  } catch (error) {
+    if (isRejection(error)) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+export async function fetchMetadata(
+  client: ODataClient,
+  { crmUserId, getNow }: CrmConnectorContext,
+): Promise<Metadata> {
+  const readableTableNames: PulledTableName[] = [];
+  for (const tableName of PULLED_TABLE_NAMES) {
+    if (await isQueryAccepted(client, tableName)) {
+      readableTableNames.push(tableName);
+    }
+  }
+  // One privilege covers all activity tables.
+  if (!readableTableNames.includes('task')) {
+    throw new CrmError(
+      'connection',
+      'Your Dynamics 365 user can’t use activities. Your Dynamics 365 administrator can grant that.',
+    );
+  }
+  return {
+    loadedAt: getNow().toISOString(),
+    readableTableNames,
+    canFilterByParty: await isQueryAccepted(client, 'appointment', [
+      buildPartyCondition(crmUserId),
+    ]),
+    maxLengths: {},
+  };
+}
+
+export async function fetchMaxLengths(
+  client: ODataClient,
+  tableName: TableName,
+): Promise<MaxLengths> {
+  const maxLengths: MaxLengths = {};
+  try {
+    for (const attributeType of ['String', 'Memo']) {
+      const body = await client.fetchBody(
+        `EntityDefinitions(LogicalName='${tableName}')/Attributes/Microsoft.Dynamics.CRM.${attributeType}AttributeMetadata?$select=LogicalName,MaxLength`,
+      );
+      for (const { LogicalName, MaxLength } of textAttributesSchema.parse(body)
+        .value) {
+        if (MaxLength) {
+          maxLengths[LogicalName] = MaxLength;
+        }
+      }
+    }
+    return maxLengths;
+  } catch (error) {
+    if (isRejection(error)) {
+      return DEFAULT_MAX_LENGTHS;
+    }
+    throw error;
+  }
+}
+
+export async function fetchUserName(
+  client: ODataClient,
+  crmUserId: string,
+): Promise<string> {
+  const user = await client.findRow(
+    { tableName: 'systemuser', id: crmUserId },
+    ['fullname'],
+  );
+  return crmTextSchema.parse(user?.values.fullname) ?? 'Dynamics 365 user';
+}

@@ -1,0 +1,114 @@
+import { getContactId, type RecordFields } from '@afterdial/contracts';
+import type { CrmRecord, CrmRecordWriter, CrmWrite } from '../CrmConnector.ts';
+import { isRejection } from './classifyDynamicsError.ts';
+import { createRow, finishRow } from './createRow.ts';
+import type { DynamicsSession } from './DynamicsSession.ts';
+import { overwriteRow, updateChangedColumns } from './editRow.ts';
+import { resolvePerson } from './personReferences.ts';
+import type { RowWrite, WriteMapping } from './RecordMapping.ts';
+import { isClosedState } from './tables.ts';
+
+/** Converts `write` to a row within the organization's length limits, and passes it to `sendRow`. */
+async function runRowWrite<Fields extends RecordFields>(
+  session: DynamicsSession,
+  mapping: WriteMapping<Fields>,
+  { id, fields, contactKind }: CrmWrite<Fields>,
+  sendRow: (session: DynamicsSession, write: RowWrite) => Promise<void>,
+): Promise<void> {
+  const tableName = mapping.getTableName(fields);
+  const personId = getContactId(fields);
+  const person =
+    personId && contactKind
+      ? await resolvePerson(session.client, {
+          tableName: contactKind,
+          id: personId,
+        })
+      : null;
+  await session.runWithMaxLengths(tableName, maxLengths =>
+    sendRow(session, {
+      row: { tableName, id },
+      draft: mapping.buildDraft(fields, {
+        ...session.context,
+        maxLengths,
+        person,
+      }),
+      person,
+      maxLengths,
+    }),
+  );
+}
+
+export function createRecordWriter<Fields extends RecordFields>(
+  session: DynamicsSession,
+  mapping: WriteMapping<Fields>,
+): CrmRecordWriter<Fields> {
+  return {
+    async create(write) {
+      await runRowWrite(session, mapping, write, createRow);
+      return write.id;
+    },
+
+    async recoverCreate({ id, fields }) {
+      const tableName = mapping.getTableName(fields);
+      try {
+        const storedRow = await session.client.findRow(
+          { tableName, id },
+          tableName === 'annotation' ? [] : ['statecode'],
+        );
+        if (storedRow && !isClosedState(storedRow.values.statecode)) {
+          await runRowWrite(
+            session,
+            mapping,
+            { id, fields, contactKind: null },
+            finishRow,
+          );
+        }
+        return storedRow ? [id] : [];
+      } catch (error) {
+        // The `create` that follows sends the user's corrections, or reports the refusal again.
+        if (isRejection(error)) {
+          return [];
+        }
+        throw error;
+      }
+    },
+
+    delete: (crmId, fields) =>
+      session.client.deleteRow({
+        tableName: mapping.getTableName(fields),
+        id: crmId,
+      }),
+  };
+}
+
+export function overwriteRecord<Fields extends RecordFields>(
+  session: DynamicsSession,
+  mapping: WriteMapping<Fields>,
+  crmId: string,
+  write: CrmWrite<Fields>,
+): Promise<void> {
+  return runRowWrite(session, mapping, { ...write, id: crmId }, overwriteRow);
+}
+
+export function updateRecord<Fields extends RecordFields>(
+  session: DynamicsSession,
+  mapping: WriteMapping<Fields>,
+  current: CrmRecord<Fields>,
+  write: CrmWrite<Fields>,
+): Promise<void> {
+  return runRowWrite(
+    session,
+    mapping,
+    { ...write, id: current.crmId },
+    (_session, rowWrite) =>
+      updateChangedColumns(session, rowWrite, {
+        previousDraft: mapping.buildDraft(current.fields, {
+          ...session.context,
+          maxLengths: rowWrite.maxLengths,
+          person: null,
+        }),
+        etag: current.revision,
+        isPersonRemoved: getContactId(write.fields) === null,
+      }),
+  );
+}
