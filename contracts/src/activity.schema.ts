@@ -11,6 +11,7 @@ import {
 export const MAX_NOTE_LENGTH = 5000;
 /** The lowest subject limit among the supported CRMs. */
 export const MAX_SUBJECT_LENGTH = 200;
+export const MAX_RECIPIENT_COUNT = 20;
 
 export const CALL_OUTCOMES = [
   'Connected',
@@ -33,7 +34,7 @@ export const activityFieldsSchema = z.object({
   subject: createTextSchema(MAX_SUBJECT_LENGTH).min(1),
   body: createTextSchema(MAX_NOTE_LENGTH).nullable(),
   outcome: z.enum(CALL_OUTCOMES).nullable(),
-  recipients: z.array(emailSchema).max(20),
+  recipients: z.array(emailSchema).max(MAX_RECIPIENT_COUNT),
   lat: latitudeSchema.nullable(),
   lng: longitudeSchema.nullable(),
 });

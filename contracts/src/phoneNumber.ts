@@ -54,7 +54,10 @@ function parseValidNumber(
   digits: string,
   regionCode: CountryCode,
 ): PhoneNumber | undefined {
-  const number = parsePhoneNumberFromString(digits, regionCode);
+  const number = parsePhoneNumberFromString(digits, {
+    defaultCountry: regionCode,
+    extract: false,
+  });
   if (!number || number.isValid()) {
     return number;
   }

@@ -1,10 +1,15 @@
 import type { Browser } from '../../src/services/Browser';
 import type { DeviceServices } from '../../src/services/DeviceServices';
 import type { PermissionState } from '../../src/services/Permissions';
+import { createFakeBatterySettings } from './createFakeBatterySettings';
 import { createFakeCallLog, type FakeCallLog } from './createFakeCallLog';
 import type { FakeClock } from './createFakeClock';
 import { createFakeDialer, type FakeDialer } from './createFakeDialer';
 import { createFakeLifecycle, type FakeLifecycle } from './createFakeLifecycle';
+import {
+  createFakeMailComposer,
+  type FakeMailComposer,
+} from './createFakeMailComposer';
 import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
 import {
   createFakeNotifications,
@@ -29,6 +34,7 @@ export interface FakeDevice extends DeviceServices {
   clock: FakeClock;
   dialer: FakeDialer;
   lifecycle: FakeLifecycle;
+  mailComposer: FakeMailComposer;
   network: FakeNetwork;
   notifications: FakeNotifications;
   permissions: FakePermissions;
@@ -62,6 +68,7 @@ export function createFakeDevice({
   );
   return {
     ...services,
+    batterySettings: createFakeBatterySettings(storage, platform, lifecycle),
     callLog: createFakeCallLog(storage, clock, permissions),
     dialer: createFakeDialer(),
     lifecycle,
@@ -72,6 +79,7 @@ export function createFakeDevice({
       uses24HourClock: () => false,
       usesMetricSystem: () => false,
     },
+    mailComposer: createFakeMailComposer(platform),
     network,
     notifications: createFakeNotifications(storage),
     permissions,

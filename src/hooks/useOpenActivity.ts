@@ -1,16 +1,18 @@
+import { isEmailDraft } from '../domain/isEmailDraft';
 import type { LocalActivity } from '../types/LocalActivity';
 import { useAppNavigation } from './useAppNavigation';
 
 /** Returns a function that opens a pending activity's prompt, or any other activity's details. */
 export function useOpenActivity(): (activity: LocalActivity) => void {
   const navigation = useAppNavigation();
-  return ({ id: activityId, kind, logState }) => {
-    if (logState !== 'pending') {
-      navigation.navigate('ActivityDetail', { activityId });
-    } else if (kind === 'email') {
+  return activity => {
+    const { id: activityId, kind, logState } = activity;
+    if (isEmailDraft(activity)) {
       navigation.navigate('ComposeEmail', { activityId });
-    } else {
+    } else if (kind === 'call' && logState === 'pending') {
       navigation.navigate('PostCall', { activityId });
+    } else {
+      navigation.navigate('ActivityDetail', { activityId });
     }
   };
 }

@@ -1,9 +1,11 @@
 import { ActivityDetailScreen } from '../screens/activities/ActivityDetailScreen';
+import { ComposeEmailScreen } from '../screens/activities/ComposeEmailScreen';
 import { EditActivityScreen } from '../screens/activities/EditActivityScreen';
 import { LogCallScreen } from '../screens/activities/LogCallScreen';
 import { PostCallScreen } from '../screens/activities/PostCallScreen';
 import { EventFormScreen } from '../screens/calendar/EventFormScreen';
 import { ContactDetailScreen } from '../screens/contacts/ContactDetailScreen';
+import { ExcludedNumbersScreen } from '../screens/more/ExcludedNumbersScreen';
 import { SyncStatusScreen } from '../screens/more/SyncStatusScreen';
 import { DictateNoteScreen } from '../screens/notes/DictateNoteScreen';
 import { ReconnectCrmScreen } from '../screens/setup/ReconnectCrmScreen';
@@ -16,11 +18,13 @@ export const FEATURE_ROUTES = (
     <Stack.Screen name="Home" component={HomeTabs} />
     <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
     <Stack.Screen name="ContactDetail" component={ContactDetailScreen} />
+    <Stack.Screen name="ExcludedNumbers" component={ExcludedNumbersScreen} />
     <Stack.Screen name="ReconnectCrm" component={ReconnectCrmScreen} />
     <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
 
     {/* Forms slide up but are not native modals, which on iOS would cover dialogs and snackbars. */}
     <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+      <Stack.Screen name="ComposeEmail" component={ComposeEmailScreen} />
       <Stack.Screen name="EditActivity" component={EditActivityScreen} />
       <Stack.Screen name="LogCall" component={LogCallScreen} />
       <Stack.Screen

@@ -120,7 +120,7 @@ export async function getDayTotals(
   const [totals] = await database.query<DayTotals>(
     `SELECT count(*) FILTER (WHERE kind = 'call') AS call_count,
             total(duration_sec) FILTER (WHERE kind = 'call') AS talk_time_sec,
-            count(*) FILTER (WHERE kind = 'email' AND log_state <> 'pending') AS email_count
+            count(*) FILTER (WHERE kind = 'email' AND direction = 'out') AS email_count
      FROM activities WHERE started_at >= ? AND log_state <> 'skipped'`,
     [dayStart],
   );

@@ -5,6 +5,7 @@ import { ClockSection } from './ClockSection';
 import { CrmSection } from './CrmSection';
 import { DeviceSection } from './DeviceSection';
 import { InboxSection } from './InboxSection';
+import { MailAppSection } from './MailAppSection';
 import { NotificationSection } from './NotificationSection';
 import { PhoneCalendarSection } from './PhoneCalendarSection';
 import { SpeechSection } from './SpeechSection';
@@ -21,6 +22,7 @@ export function ControlPanel(environment: PreviewEnvironment): ReactNode {
           <InboxSection {...environment} />
           <CallSection {...environment} />
           <NotificationSection {...environment} />
+          <MailAppSection {...environment} />
           <CrmSection {...environment} />
           <DeviceSection {...environment} />
           <SpeechSection {...environment} />

@@ -1,7 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { joinDetails, type Formatter } from '../../domain/createFormatter';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { FeedActivity } from '../../types/LocalActivity';
+import { listCallCandidates } from '../../usecases/calls/listCallCandidates';
+import { PendingEmailFooter } from '../emails/PendingEmailFooter';
 import { RetryFooter } from '../sync/RetryFooter';
 import { AppText } from '../ui/AppText';
 import { IconText } from '../ui/IconText';
@@ -24,8 +27,22 @@ function renderFooter(activity: FeedActivity): ReactNode {
   if (activity.logState === 'failed') {
     return <RetryFooter recordId={activity.id} error={activity.error} />;
   }
+  if (activity.logState !== 'pending') {
+    return null;
+  }
+  return activity.kind === 'email' ? (
+    <PendingEmailFooter email={activity} />
+  ) : (
+    <PendingCallFooter call={activity} />
+  );
+}
+
+function UnmatchedNumberLine({ phone }: { phone: string }): ReactNode {
+  const candidates = useDatabaseQuery(listCallCandidates, phone).data;
   return (
-    activity.logState === 'pending' && <PendingCallFooter call={activity} />
+    <AppText variant="detail" color="textSecondary">
+      {candidates?.length ? 'Shared number' : 'Unknown number'}
+    </AppText>
   );
 }
 
@@ -35,7 +52,8 @@ export const FeedCard = memo(function FeedCardContent({
   activity: FeedActivity;
 }): ReactNode {
   const formatter = useFormatter();
-  const { kind, contactCompany, subject, body, startedAt } = activity;
+  const { kind, contactName, contactCompany, phone, subject, body, startedAt } =
+    activity;
   return (
     <ActivityCard
       activity={activity}
@@ -47,6 +65,7 @@ export const FeedCard = memo(function FeedCardContent({
           {contactCompany}
         </AppText>
       ) : null}
+      {phone && !contactName ? <UnmatchedNumberLine phone={phone} /> : null}
       <Column gap="xs">
         <AppText variant="detail" color="textMuted" numberOfLines={2}>
           {joinDetails([

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { useCrmName } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
 import type { LocalActivity } from '../../types/LocalActivity';
 import {
@@ -23,6 +24,7 @@ export function SkipCallActions({
   onSkipped: () => void;
 }): ReactNode {
   const { id, phone } = call;
+  const styles = useStyles();
   const dependencies = useDependencies();
   const { askConfirmation, showMessage } = useFeedback();
   const { formatPhone } = useFormatter();
@@ -54,16 +56,20 @@ export function SkipCallActions({
     <Row gap="lg" style={styles.actions}>
       <TextButton label="Don’t log" color="textSecondary" onPress={skip.run} />
       {phone !== null && (
-        <TextButton
-          label="Never log this number"
-          color="textSecondary"
-          onPress={() => exclude.run(phone)}
-        />
+        <>
+          <View style={styles.divider} />
+          <TextButton
+            label="Never log this number"
+            color="textSecondary"
+            onPress={() => exclude.run(phone)}
+          />
+        </>
       )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   actions: { justifyContent: 'space-evenly', marginBottom: -SPACING.sm },
-});
+  divider: { width: 1, height: SPACING.lg, backgroundColor: colors.border },
+}));

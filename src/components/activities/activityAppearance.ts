@@ -1,6 +1,7 @@
 import type { ActivityKind, LogState } from '@afterdial/contracts';
 import { differenceInMinutes } from 'date-fns';
 import { formatDuration, joinDetails } from '../../domain/createFormatter';
+import { isEmailDraft } from '../../domain/isEmailDraft';
 import type { IconName } from '../../types/IconName';
 import type { LocalActivity } from '../../types/LocalActivity';
 import type { BadgeProps } from '../ui/Badge';
@@ -35,14 +36,10 @@ export function getActivityBadge({
 }
 
 /** "Outgoing · 4 min 12 s" or "Visit · 45 min" */
-export function describeActivity({
-  kind,
-  direction,
-  durationSec,
-  logState,
-}: LocalActivity): string {
-  if (kind === 'email' && logState !== 'pending') {
-    return 'Sent';
+export function describeActivity(activity: LocalActivity): string {
+  const { kind, direction, durationSec } = activity;
+  if (kind === 'email') {
+    return isEmailDraft(activity) ? 'Draft' : 'Sent';
   }
   const label =
     kind === 'call' && direction

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ActivityActions } from '../../components/activities/ActivityActions';
 import { KIND_APPEARANCE } from '../../components/activities/activityAppearance';
 import { ActivityFacts } from '../../components/activities/ActivityFacts';
 import { DeliveryCard } from '../../components/activities/DeliveryCard';
 import { ContactRow } from '../../components/contacts/ContactRow';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { PushedScreen } from '../../components/ui/PushedScreen';
 import { RecordPlaceholder } from '../../components/ui/RecordPlaceholder';
 import { Section } from '../../components/ui/Section';
-import { Column, Row } from '../../components/ui/Stack';
 import { TextButton } from '../../components/ui/TextButton';
 import { Touchable } from '../../components/ui/Touchable';
 import { useCrmName } from '../../hooks/useAccount';
@@ -24,7 +23,6 @@ import { findContact } from '../../repositories/contactRepository';
 import { SPACING } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation';
 import { deleteActivity } from '../../usecases/activities/deleteActivity';
-import { retryWrite } from '../../usecases/sync/retryWrites';
 
 export function ActivityDetailScreen({
   navigation,
@@ -41,7 +39,6 @@ export function ActivityDetailScreen({
     activity?.contactId ?? null,
   ).data;
 
-  const retry = useAction(() => retryWrite(dependencies, activityId));
   const remove = useAction(async () => {
     if (
       await askConfirmation({
@@ -74,30 +71,7 @@ export function ActivityDetailScreen({
           <TextButton label="Delete" color="error" onPress={remove.run} />
         )
       }
-      footer={
-        <Row gap="md">
-          <Column isFlexible>
-            <Button
-              label="Edit"
-              icon="create-outline"
-              variant="tonal"
-              onPress={() =>
-                navigation.navigate('EditActivity', { activityId })
-              }
-            />
-          </Column>
-          {activity.logState === 'failed' && (
-            <Column isFlexible>
-              <Button
-                label="Retry"
-                icon="refresh"
-                onPress={retry.run}
-                isLoading={retry.isRunning}
-              />
-            </Column>
-          )}
-        </Row>
-      }
+      footer={<ActivityActions activity={activity} contact={contact ?? null} />}
     >
       <DeliveryCard activity={activity} />
       {contact && (

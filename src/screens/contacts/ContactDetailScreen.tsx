@@ -27,6 +27,7 @@ import { SPACING } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation';
 
 export function ContactDetailScreen({
+  navigation,
   route,
 }: ScreenProps<'ContactDetail'>): ReactNode {
   const { contactId } = route.params;
@@ -60,6 +61,11 @@ export function ContactDetailScreen({
             isDisabled={dialablePhones.length === 0}
             onPress={() => callContact(contact)}
           />
+          <ContactAction
+            icon="mail"
+            label="Email"
+            onPress={() => navigation.navigate('ComposeEmail', { contactId })}
+          />
           <NoteAction contactId={contactId} />
           <TaskAction contactId={contactId} />
         </Row>
@@ -86,6 +92,10 @@ export function ContactDetailScreen({
             icon="mail-outline"
             label="Email"
             title={email}
+            trailing={null}
+            onPress={() =>
+              navigation.navigate('ComposeEmail', { contactId, to: email })
+            }
           />
         ))}
         {contact.address ? (

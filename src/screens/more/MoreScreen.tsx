@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { CalendarCopyRow } from '../../components/calendar/CalendarCopyRow';
 import { ConnectionCard } from '../../components/connection/ConnectionCard';
+import { ExcludedNumbersRow } from '../../components/excludedNumbers/ExcludedNumbersRow';
 import { TabScreen } from '../../components/sync/TabScreen';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
@@ -66,11 +67,18 @@ export function MoreScreen(): ReactNode {
           isOn={settings.autoLogCalls}
           onChange={autoLogCalls => changeSettings.run({ autoLogCalls })}
         />
+        <SwitchRow
+          icon="mail-outline"
+          title="Log emails automatically"
+          isOn={settings.autoLogEmails}
+          onChange={autoLogEmails => changeSettings.run({ autoLogEmails })}
+        />
       </RowGroup>
       <RowGroup>
         <CalendarCopyRow />
       </RowGroup>
       <RowGroup>
+        <ExcludedNumbersRow />
         <ListRow
           icon="sync-outline"
           title="Sync status"

@@ -1,18 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { LOG_STATE_BADGES } from '../../components/activities/activityAppearance';
-import { AppText } from '../../components/ui/AppText';
+import { PermissionNotice } from '../../components/permissions/PermissionNotice';
+import { BatteryNotice } from '../../components/sync/BatteryNotice';
+import { SyncProblemNotice } from '../../components/sync/SyncProblemNotice';
+import { UnsentItemCard } from '../../components/sync/UnsentItemCard';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { PagedList } from '../../components/ui/PagedList';
 import { PushedScreen } from '../../components/ui/PushedScreen';
+import { SectionTitle } from '../../components/ui/Section';
+import { Column } from '../../components/ui/Stack';
 import { useCrmName } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDependencies } from '../../hooks/useDependencies';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { listUnsentItems } from '../../repositories/unsentItemRepository';
+import {
+  countUnsentItems,
+  listUnsentItems,
+} from '../../repositories/unsentItemRepository';
 import { SPACING } from '../../theme/tokens';
 import { retryAllWrites } from '../../usecases/sync/retryWrites';
+import { runSyncCycle } from '../../usecases/sync/runSyncCycle';
 
 export function SyncStatusScreen(): ReactNode {
   const dependencies = useDependencies();
@@ -21,38 +29,42 @@ export function SyncStatusScreen(): ReactNode {
     (database, _filter, limit) => listUnsentItems(database, limit),
     null,
   );
-  const retryAll = useAction(() => retryAllWrites(dependencies));
+  const { unsentCount = 0 } = useDatabaseQuery(countUnsentItems).data ?? {};
+  const sync = useAction(() =>
+    unsentCount > 0 ? retryAllWrites(dependencies) : runSyncCycle(dependencies),
+  );
   return (
     <PushedScreen
       title="Sync status"
       hasOwnLayout
       footer={
         <Button
-          label="Retry all"
+          label={unsentCount > 0 ? 'Retry all' : 'Sync now'}
           icon="refresh"
-          onPress={retryAll.run}
-          isLoading={retryAll.isRunning}
+          onPress={sync.run}
+          isLoading={sync.isRunning}
         />
       }
     >
       <PagedList
         query={items}
         getRowKey={item => item.recordId}
-        renderRow={({ title, logState, error }) => (
-          <Card
-            tone={LOG_STATE_BADGES[logState].tone}
-            isPadded
-            style={styles.item}
-          >
-            <AppText variant="bodyStrong">{title}</AppText>
-            <AppText variant="detail" color="textMuted">
-              {error ?? LOG_STATE_BADGES[logState].label}
-            </AppText>
-          </Card>
+        header={
+          <Column gap="md">
+            <SyncProblemNotice />
+            <PermissionNotice name="callLog" />
+            <BatteryNotice />
+          </Column>
+        }
+        renderRow={(item, { isFirst }) => (
+          <Column gap="sm" style={styles.item}>
+            {isFirst && <SectionTitle title={`Not sent (${unsentCount})`} />}
+            <UnsentItemCard item={item} />
+          </Column>
         )}
         emptyState={{
           icon: 'cloud-done-outline',
-          message: `Everything has reached ${crmName}.`,
+          message: `Everything you saved has reached ${crmName}.`,
         }}
       />
     </PushedScreen>
@@ -60,5 +72,5 @@ export function SyncStatusScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  item: { marginBottom: SPACING.md },
+  item: { paddingBottom: SPACING.md },
 });

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { isEmailDraft } from '../../domain/isEmailDraft';
+import { useAction } from '../../hooks/useAction';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useOpenActivity } from '../../hooks/useOpenActivity';
+import type { LocalActivity } from '../../types/LocalActivity';
+import { submitActivity } from '../../usecases/activities/submitActivity';
+import { CardFooter } from '../ui/CardFooter';
+import { IconText } from '../ui/IconText';
+import { InlineButton } from '../ui/InlineButton';
+
+export function PendingEmailFooter({
+  email,
+}: {
+  email: LocalActivity;
+}): ReactNode {
+  const dependencies = useDependencies();
+  const openActivity = useOpenActivity();
+  const logEmail = useAction(() => submitActivity(dependencies, email.id, {}));
+  return isEmailDraft(email) ? (
+    <CardFooter>
+      <IconText icon="help-circle-outline" text="Did you send this?" />
+      <InlineButton label="Answer" onPress={() => openActivity(email)} />
+    </CardFooter>
+  ) : (
+    <CardFooter>
+      <IconText icon="phone-portrait-outline" text="Only on this phone" />
+      <InlineButton label="Log it" onPress={logEmail.run} />
+    </CardFooter>
+  );
+}

@@ -1,0 +1,100 @@
+import { without } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { TextInput } from 'react-native';
+import {
+  acceptTypedAddresses,
+  type RecipientInput,
+} from '../../domain/emailForm.schema';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { SIZE, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { Field } from '../ui/Field';
+import { Column, Row } from '../ui/Stack';
+import { InputFrame } from '../ui/TextField';
+import { RecipientChip } from './RecipientChip';
+import { RecipientSuggestions } from './RecipientSuggestions';
+
+interface RecipientFieldProps {
+  input: RecipientInput;
+  onChange: (input: RecipientInput) => void;
+  /** Called in addition to `onChange` when a suggestion is chosen. */
+  onChooseContact: (contactId: string) => void;
+  error?: string;
+}
+
+export function RecipientField({
+  input,
+  onChange,
+  onChooseContact,
+  error,
+}: RecipientFieldProps): ReactNode {
+  const { addresses, text } = input;
+  const styles = useStyles();
+  const { colors } = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  function changeText(newText: string): void {
+    const newInput = { addresses, text: newText };
+    const endsWithSeparator = /[\s,;>]$/.test(newText);
+    onChange(endsWithSeparator ? acceptTypedAddresses(newInput) : newInput);
+  }
+
+  return (
+    <Column gap="sm">
+      <Field label="To" error={error}>
+        <InputFrame isFocused={isFocused} hasError={Boolean(error)}>
+          <Row gap="xs" style={styles.chips}>
+            {addresses.map(address => (
+              <RecipientChip
+                key={address}
+                address={address}
+                onRemove={() =>
+                  onChange({ addresses: without(addresses, address), text })
+                }
+              />
+            ))}
+            <TextInput
+              aria-label="To"
+              placeholder={addresses.length === 0 ? 'Name or email' : undefined}
+              placeholderTextColor={colors.textMuted}
+              inputMode="email"
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              submitBehavior="submit"
+              value={text}
+              onChangeText={changeText}
+              onSubmitEditing={() => onChange(acceptTypedAddresses(input))}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => {
+                setIsFocused(false);
+                onChange(acceptTypedAddresses(input));
+              }}
+              style={styles.input}
+            />
+          </Row>
+        </InputFrame>
+      </Field>
+      <RecipientSuggestions
+        input={input}
+        onSelect={({ address, contact }) => {
+          onChange({ addresses: [...addresses, address], text: '' });
+          onChooseContact(contact.id);
+        }}
+      />
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chips: { flexWrap: 'wrap', padding: SPACING.sm },
+  input: {
+    ...TYPOGRAPHY.body,
+    flexGrow: 1,
+    flexBasis: 2 * SIZE.target,
+    minWidth: 0,
+    minHeight: SIZE.inlineButton,
+    padding: SPACING.xs,
+    color: colors.text,
+  },
+}));

@@ -1,0 +1,61 @@
+import type { RecordType } from '@afterdial/contracts';
+import type { ReactNode } from 'react';
+import { formatCount, joinDetails } from '../../domain/createFormatter';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { UnsentItem } from '../../repositories/unsentItemRepository';
+import type { IconName } from '../../types/IconName';
+import { LOG_STATE_BADGES } from '../activities/activityAppearance';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { RetryFooter } from './RetryFooter';
+
+const RECORD_APPEARANCE: Record<RecordType, { label: string; icon: IconName }> =
+  {
+    activity: { label: 'Activity', icon: 'time-outline' },
+    contact: { label: 'Contact', icon: 'person-outline' },
+    task: { label: 'Task', icon: 'checkbox-outline' },
+    event: { label: 'Event', icon: 'calendar-clear-outline' },
+  };
+
+export function UnsentItemCard({ item }: { item: UnsentItem }): ReactNode {
+  const { recordId, recordType, attempts, error, nextAttemptAt } = item;
+  const navigation = useAppNavigation();
+  const { formatTime } = useFormatter();
+  const { label, icon } = RECORD_APPEARANCE[recordType];
+  const badge = LOG_STATE_BADGES[item.logState];
+  const isDeletion = item.operation === 'delete';
+  const hasFailed = item.logState === 'failed';
+
+  function openRecord(): void {
+    switch (recordType) {
+      case 'activity':
+        return navigation.navigate('ActivityDetail', { activityId: recordId });
+      case 'contact':
+        return navigation.navigate('ContactDetail', { contactId: recordId });
+      case 'task':
+        return navigation.navigate('TaskForm', { taskId: recordId });
+      case 'event':
+        return navigation.navigate('EventForm', { eventId: recordId });
+    }
+  }
+
+  return (
+    <Card tone={badge.tone}>
+      <ListRow
+        icon={icon}
+        title={item.title}
+        description={joinDetails([
+          isDeletion ? `${label} to delete` : label,
+          attempts > 0 && formatCount(attempts, 'attempt'),
+          nextAttemptAt && `Next try at ${formatTime(nextAttemptAt)}`,
+          !hasFailed && error,
+        ])}
+        trailing={<Badge {...badge} />}
+        onPress={isDeletion ? undefined : openRecord}
+      />
+      {hasFailed && <RetryFooter recordId={recordId} error={error} />}
+    </Card>
+  );
+}

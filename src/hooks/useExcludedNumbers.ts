@@ -1,0 +1,13 @@
+import { union } from 'es-toolkit';
+import { useStore } from 'zustand';
+import { useDependencies } from './useDependencies';
+import { useUserSettings } from './useUserSettings';
+
+/** Returns the never-logged numbers of the account and of this phone. */
+export function useExcludedNumbers(): string[] {
+  const { privateExcludedNumbers } = useStore(useDependencies().settingsStore);
+  return union(
+    useUserSettings().excludedNumbers,
+    privateExcludedNumbers,
+  ).sort();
+}

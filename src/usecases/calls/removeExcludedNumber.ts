@@ -1,0 +1,24 @@
+import { without } from 'es-toolkit';
+import type { AppDependencies } from '../AppDependencies';
+import { getUserSettings } from '../settings/getUserSettings';
+import { updateUserSettings } from '../settings/updateUserSettings';
+
+/** Logs future calls with `phone` again. Calls made while it was excluded are not imported. */
+export async function removeExcludedNumber(
+  dependencies: AppDependencies,
+  phone: string,
+): Promise<void> {
+  const { settingsStore } = dependencies;
+  await settingsStore.saveSettings({
+    privateExcludedNumbers: without(
+      settingsStore.getState().privateExcludedNumbers,
+      phone,
+    ),
+  });
+  const { excludedNumbers } = getUserSettings(dependencies);
+  if (excludedNumbers.includes(phone)) {
+    await updateUserSettings(dependencies, {
+      excludedNumbers: without(excludedNumbers, phone),
+    });
+  }
+}
