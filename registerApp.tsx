@@ -6,6 +6,10 @@ import { name as appName } from './app.json';
 import { NATIVE_COMPONENTS } from './src/native/nativeComponents';
 import type { DeviceServices } from './src/services/DeviceServices';
 import { createAppLoader } from './src/usecases/app/createAppLoader';
+import { createHeadlessTask } from './src/usecases/app/createHeadlessTask';
+
+/** HeadlessTaskWorker.kt starts the task by this key. */
+const HEADLESS_TASK_KEY = 'AfterdialTask';
 
 /** Registers the app with React Native. The release and debug entry points differ only in the arguments. */
 export function registerApp(services: DeviceServices, apiUrl: string): void {
@@ -13,4 +17,7 @@ export function registerApp(services: DeviceServices, apiUrl: string): void {
   AppRegistry.registerComponent(appName, () => () => (
     <App loadApp={loadApp} components={NATIVE_COMPONENTS} />
   ));
+  AppRegistry.registerHeadlessTask(HEADLESS_TASK_KEY, () =>
+    createHeadlessTask(loadApp, services.reportError),
+  );
 }

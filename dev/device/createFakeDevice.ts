@@ -2,7 +2,15 @@ import type { Browser } from '../../src/services/Browser';
 import type { DeviceServices } from '../../src/services/DeviceServices';
 import type { PermissionState } from '../../src/services/Permissions';
 import { createFakeBatterySettings } from './createFakeBatterySettings';
+import {
+  createFakeCallDirectory,
+  type FakeCallDirectory,
+} from './createFakeCallDirectory';
 import { createFakeCallLog, type FakeCallLog } from './createFakeCallLog';
+import {
+  createFakeCallObserver,
+  type FakeCallObserver,
+} from './createFakeCallObserver';
 import type { FakeClock } from './createFakeClock';
 import { createFakeDialer, type FakeDialer } from './createFakeDialer';
 import { createFakeLifecycle, type FakeLifecycle } from './createFakeLifecycle';
@@ -28,9 +36,15 @@ import {
   type FakeSpeechRecognizer,
 } from './createFakeSpeechRecognizer';
 import type { FakeStorage } from './createFakeStore';
+import {
+  createFakeWakeScheduler,
+  type FakeWakeScheduler,
+} from './createFakeWakeScheduler';
 
 export interface FakeDevice extends DeviceServices {
+  callDirectory: FakeCallDirectory;
   callLog: FakeCallLog;
+  callObserver: FakeCallObserver;
   clock: FakeClock;
   dialer: FakeDialer;
   lifecycle: FakeLifecycle;
@@ -40,6 +54,7 @@ export interface FakeDevice extends DeviceServices {
   permissions: FakePermissions;
   phoneCalendar: FakePhoneCalendar;
   speechRecognizer: FakeSpeechRecognizer;
+  wakeScheduler: FakeWakeScheduler;
 }
 
 /** What differs between the preview and tests. */
@@ -68,8 +83,11 @@ export function createFakeDevice({
   );
   return {
     ...services,
+    backgroundTime: { runBeforeSuspension: work => work() },
+    callDirectory: createFakeCallDirectory(storage, platform),
     batterySettings: createFakeBatterySettings(storage, platform, lifecycle),
     callLog: createFakeCallLog(storage, clock, permissions),
+    callObserver: createFakeCallObserver(storage, clock),
     dialer: createFakeDialer(),
     lifecycle,
     locale: {
@@ -98,5 +116,6 @@ export function createFakeDevice({
       setToken: async token => storage.setItem('token', token),
       clearToken: async () => storage.setItem('token', ''),
     },
+    wakeScheduler: createFakeWakeScheduler(storage, platform, clock, network),
   };
 }

@@ -2,11 +2,17 @@ import type { Sqlite } from '../services/Sqlite';
 import { createDatabase } from './createDatabase';
 import type { Database } from './Database';
 import { AGENDA_MIGRATION } from './migrations/agenda';
+import { CALLER_ID_MIGRATION } from './migrations/callerId';
 import { RECORDS_MIGRATION } from './migrations/records';
 import { SYNC_MIGRATION } from './migrations/sync';
 
 /** A migration's version is its index plus one. After a release, only append to this list. */
-const MIGRATIONS = [RECORDS_MIGRATION, SYNC_MIGRATION, AGENDA_MIGRATION];
+const MIGRATIONS = [
+  RECORDS_MIGRATION,
+  SYNC_MIGRATION,
+  AGENDA_MIGRATION,
+  CALLER_ID_MIGRATION,
+];
 
 /** Opens the database and applies the missing migrations. A failure never deletes the file. */
 export async function openDatabase(sqlite: Sqlite): Promise<Database> {

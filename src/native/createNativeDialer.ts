@@ -1,10 +1,18 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Dialer } from '../services/Dialer';
 
 export function createNativeDialer(): Dialer {
   return {
     async openDialer(dialString) {
-      await Linking.openURL(`tel:${dialString.replace(/#/g, '%23')}`);
+      const url = `tel:${dialString.replace(/#/g, '%23')}`;
+      try {
+        await Linking.openURL(url);
+      } catch (error) {
+        // iOS also reports a failure when the user cancels its confirmation.
+        if (Platform.OS !== 'ios' || !(await Linking.canOpenURL(url))) {
+          throw error;
+        }
+      }
     },
   };
 }

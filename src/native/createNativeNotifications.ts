@@ -18,6 +18,7 @@ const CALLS_CHANNEL = {
 export function createNativeNotifications(): Notifications {
   let pressListener: ((activityId: string | null) => void) | undefined;
   let undeliveredPress: Notification | undefined;
+  let hasReadInitialNotification = false;
 
   function deliverPress(notification: Notification | undefined): void {
     const activityId = notification?.data?.activityId;
@@ -58,11 +59,13 @@ export function createNativeNotifications(): Notifications {
       pressListener = listener;
       if (undeliveredPress) {
         deliverPress(undeliveredPress);
-      } else if (Platform.OS === 'android') {
+      } else if (Platform.OS === 'android' && !hasReadInitialNotification) {
         notifee
           .getInitialNotification()
           .then(initial => deliverPress(initial?.notification), console.error);
       }
+      // A later subscription, as after signing in again, must not repeat the press that launched the app.
+      hasReadInitialNotification = true;
       return () => {
         pressListener = undefined;
       };

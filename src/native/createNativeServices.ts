@@ -2,9 +2,12 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import CalendarEvents from 'react-native-calendar-events';
 import type { DeviceServices } from '../services/DeviceServices';
+import { createNativeBackgroundTime } from './createNativeBackgroundTime';
 import { createNativeBatterySettings } from './createNativeBatterySettings';
 import { createNativeBrowser } from './createNativeBrowser';
+import { createNativeCallDirectory } from './createNativeCallDirectory';
 import { createNativeCallLog } from './createNativeCallLog';
+import { createNativeCallObserver } from './createNativeCallObserver';
 import { createNativeClock } from './createNativeClock';
 import { createNativeDialer } from './createNativeDialer';
 import { createNativeLifecycle } from './createNativeLifecycle';
@@ -17,14 +20,19 @@ import { createNativePhoneCalendar } from './createNativePhoneCalendar';
 import { createNativeSpeechRecognizer } from './createNativeSpeechRecognizer';
 import { createNativeSqlite } from './createNativeSqlite';
 import { createNativeTokenStorage } from './createNativeTokenStorage';
+import { createNativeWakeScheduler } from './createNativeWakeScheduler';
+import NativeCallDirectory from './specs/NativeCallDirectory';
 
 export function createNativeServices(): DeviceServices {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   return {
     platform,
+    backgroundTime: createNativeBackgroundTime(),
     batterySettings: createNativeBatterySettings(),
     browser: createNativeBrowser(),
+    callDirectory: createNativeCallDirectory(NativeCallDirectory),
     callLog: createNativeCallLog(),
+    callObserver: createNativeCallObserver(),
     clock: createNativeClock(),
     dialer: createNativeDialer(),
     lifecycle: createNativeLifecycle(),
@@ -38,6 +46,7 @@ export function createNativeServices(): DeviceServices {
     speechRecognizer: createNativeSpeechRecognizer(),
     sqlite: createNativeSqlite(),
     tokenStorage: createNativeTokenStorage(),
+    wakeScheduler: createNativeWakeScheduler(),
     reportError: error => console.error(error),
   };
 }

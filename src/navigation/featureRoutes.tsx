@@ -5,6 +5,7 @@ import { LogCallScreen } from '../screens/activities/LogCallScreen';
 import { PostCallScreen } from '../screens/activities/PostCallScreen';
 import { EventFormScreen } from '../screens/calendar/EventFormScreen';
 import { ContactDetailScreen } from '../screens/contacts/ContactDetailScreen';
+import { CallerIdScreen } from '../screens/more/CallerIdScreen';
 import { ExcludedNumbersScreen } from '../screens/more/ExcludedNumbersScreen';
 import { SyncStatusScreen } from '../screens/more/SyncStatusScreen';
 import { DictateNoteScreen } from '../screens/notes/DictateNoteScreen';
@@ -17,6 +18,7 @@ export const FEATURE_ROUTES = (
   <>
     <Stack.Screen name="Home" component={HomeTabs} />
     <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
+    <Stack.Screen name="CallerId" component={CallerIdScreen} />
     <Stack.Screen name="ContactDetail" component={ContactDetailScreen} />
     <Stack.Screen name="ExcludedNumbers" component={ExcludedNumbersScreen} />
     <Stack.Screen name="ReconnectCrm" component={ReconnectCrmScreen} />

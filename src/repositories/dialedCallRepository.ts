@@ -31,3 +31,23 @@ export async function findLastDialedCall(
   );
   return dialedCall ?? null;
 }
+
+export function listDialedCalls(
+  database: SqlReader,
+  dialedUntil: Date,
+): Promise<DialedCall[]> {
+  return database.query('SELECT * FROM dialed_calls WHERE dialed_at <= ?', [
+    dialedUntil.toISOString(),
+  ]);
+}
+
+export async function deleteDialedCalls(
+  database: SqlWriter,
+  dialedCalls: DialedCall[],
+): Promise<void> {
+  for (const { dialedAt } of dialedCalls) {
+    await database.execute('DELETE FROM dialed_calls WHERE dialed_at = ?', [
+      dialedAt,
+    ]);
+  }
+}

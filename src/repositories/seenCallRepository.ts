@@ -23,3 +23,12 @@ export function markCallSeen(
     startedAt.toISOString(),
   ]);
 }
+
+export async function findLastCallStart(
+  database: SqlReader,
+): Promise<string | null> {
+  const [row] = await database.query<{ startedAt: string | null }>(
+    'SELECT max(started_at) AS started_at FROM seen_calls',
+  );
+  return row?.startedAt ?? null;
+}

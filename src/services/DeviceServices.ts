@@ -1,7 +1,10 @@
 import type { AppLifecycle } from './AppLifecycle';
+import type { BackgroundTime } from './BackgroundTime';
 import type { BatterySettings } from './BatterySettings';
 import type { Browser } from './Browser';
+import type { CallDirectory } from './CallDirectory';
 import type { CallLog } from './CallLog';
+import type { CallObserver } from './CallObserver';
 import type { Clock } from './Clock';
 import type { DeviceLocale } from './DeviceLocale';
 import type { Dialer } from './Dialer';
@@ -14,13 +17,17 @@ import type { SettingsStorage } from './SettingsStorage';
 import type { SpeechRecognizer } from './SpeechRecognizer';
 import type { Sqlite } from './Sqlite';
 import type { TokenStorage } from './TokenStorage';
+import type { WakeScheduler } from './WakeScheduler';
 
 /** Everything that the app needs from the phone. An entry point passes in one implementation. */
 export interface DeviceServices {
   platform: 'android' | 'ios';
+  backgroundTime: BackgroundTime;
   batterySettings: BatterySettings;
   browser: Browser;
+  callDirectory: CallDirectory;
   callLog: CallLog;
+  callObserver: CallObserver;
   clock: Clock;
   dialer: Dialer;
   lifecycle: AppLifecycle;
@@ -34,6 +41,7 @@ export interface DeviceServices {
   speechRecognizer: SpeechRecognizer;
   sqlite: Sqlite;
   tokenStorage: TokenStorage;
+  wakeScheduler: WakeScheduler;
   /** Records a failure that no screen can show. */
   reportError: (error: unknown) => void;
 }

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { runBackgroundTask } from '../../../src/usecases/app/runBackgroundTask';
 import type { PreviewEnvironment } from '../createPreviewEnvironment';
-import { PanelButton, PanelSection } from './controls';
+import { simulateCall, type SimulatedCall } from '../simulateCall';
+import { CallerIdSection } from './CallerIdSection';
+import { PanelButton, PanelCheckbox, PanelSection } from './controls';
 
 const EXAMPLE_NUMBERS = {
   'Priya Raman': '(415) 555-0142',
@@ -11,69 +12,85 @@ const EXAMPLE_NUMBERS = {
   Hidden: '-1',
 };
 
-export function CallSection({
-  device: { callLog, clock, dialer },
-  loadApp,
-  advanceClocks,
-}: PreviewEnvironment): ReactNode {
+export function CallSection(environment: PreviewEnvironment): ReactNode {
+  const { dialer, lifecycle, platform } = environment.device;
   const { dialString } = useStore(dialer.store);
   const [durationSec, setDurationSec] = useState(120);
+  const [suspendsApp, setSuspendsApp] = useState(false);
+  const phone = dialString || EXAMPLE_NUMBERS['Priya Raman'];
 
-  async function finishCall(type: string): Promise<void> {
-    const startedAt = clock.getNow();
-    await advanceClocks(Math.max(1, durationSec) * 1000);
-    callLog.addCall({
-      phone: dialString || EXAMPLE_NUMBERS['Priya Raman'],
-      durationSec,
-      type,
-      startedAt,
-    });
-    await runBackgroundTask(await loadApp());
+  function finishCall(type: SimulatedCall['type']): Promise<void> {
+    return simulateCall(environment, { type, phone, durationSec, suspendsApp });
+  }
+
+  function cancelDial(): void {
+    dialer.store.setState({ dialString: '' });
+    lifecycle.setState('inactive');
+    lifecycle.setState('active');
   }
 
   return (
-    <PanelSection title="Phone call">
-      <label>
-        Number
-        <input
-          value={dialString}
-          placeholder={EXAMPLE_NUMBERS['Priya Raman']}
-          onChange={event =>
-            dialer.store.setState({ dialString: event.target.value })
-          }
-        />
-      </label>
-      <div className="controls">
-        {Object.entries(EXAMPLE_NUMBERS).map(([label, number]) => (
-          <PanelButton
-            key={label}
-            label={label}
-            onClick={() => dialer.openDialer(number)}
+    <>
+      <PanelSection title="Phone call">
+        <label>
+          Number
+          <input
+            value={dialString}
+            placeholder={EXAMPLE_NUMBERS['Priya Raman']}
+            onChange={event =>
+              dialer.store.setState({ dialString: event.target.value })
+            }
           />
-        ))}
-      </div>
-      <label>
-        Seconds
-        <input
-          type="number"
-          min={0}
-          value={durationSec}
-          onChange={event =>
-            setDurationSec(Math.round(Number(event.target.value)))
-          }
-        />
-      </label>
-      <div className="controls">
-        <PanelButton
-          label="Place call"
-          onClick={() => finishCall('OUTGOING')}
-        />
-        <PanelButton
-          label="Receive call"
-          onClick={() => finishCall('INCOMING')}
-        />
-        <PanelButton label="Miss call" onClick={() => finishCall('MISSED')} />
-      </div>
-    </PanelSection>
+        </label>
+        <div className="controls">
+          {Object.entries(EXAMPLE_NUMBERS).map(([label, number]) => (
+            <PanelButton
+              key={label}
+              label={label}
+              onClick={() => dialer.openDialer(number)}
+            />
+          ))}
+        </div>
+        <label>
+          Seconds
+          <input
+            type="number"
+            min={0}
+            value={durationSec}
+            onChange={event =>
+              setDurationSec(Math.round(Number(event.target.value)))
+            }
+          />
+        </label>
+        <div className="controls">
+          <PanelButton
+            label="Place call"
+            onClick={() => finishCall('OUTGOING')}
+          />
+          <PanelButton
+            label="Receive call"
+            onClick={() => finishCall('INCOMING')}
+          />
+          <PanelButton label="Miss call" onClick={() => finishCall('MISSED')} />
+        </div>
+        {platform === 'ios' && (
+          <>
+            <p>
+              iOS hides the number. Tap Call on a contact first, then place the
+              call here.
+            </p>
+            <PanelCheckbox
+              label="App is suspended during the call"
+              isChecked={suspendsApp}
+              onChange={setSuspendsApp}
+            />
+            <div className="controls">
+              <PanelButton label="Cancel dial" onClick={cancelDial} />
+            </div>
+          </>
+        )}
+      </PanelSection>
+      <CallerIdSection device={environment.device} phone={phone} />
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { PreviewEnvironment } from '../createPreviewEnvironment';
+import { BackgroundWorkSection } from './BackgroundWorkSection';
 import { CallSection } from './CallSection';
 import { ClockSection } from './ClockSection';
 import { CrmSection } from './CrmSection';
@@ -28,6 +29,7 @@ export function ControlPanel(environment: PreviewEnvironment): ReactNode {
           <SpeechSection {...environment} />
           <ClockSection {...environment} />
           <PhoneCalendarSection {...environment} />
+          <BackgroundWorkSection {...environment} />
         </div>
       </aside>
       <button className="panel-toggle" onClick={() => setIsOpen(!isOpen)}>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { CalendarCopyRow } from '../../components/calendar/CalendarCopyRow';
+import { CallerIdRow } from '../../components/callerId/CallerIdRow';
 import { ConnectionCard } from '../../components/connection/ConnectionCard';
 import { ExcludedNumbersRow } from '../../components/excludedNumbers/ExcludedNumbersRow';
 import { TabScreen } from '../../components/sync/TabScreen';
@@ -73,6 +74,7 @@ export function MoreScreen(): ReactNode {
           isOn={settings.autoLogEmails}
           onChange={autoLogEmails => changeSettings.run({ autoLogEmails })}
         />
+        <CallerIdRow />
       </RowGroup>
       <RowGroup>
         <CalendarCopyRow />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { CallDirectoryRow } from '../../components/callerId/CallDirectoryRow';
 import { PermissionRow } from '../../components/permissions/PermissionRow';
 import { FirstSyncProgress } from '../../components/setup/FirstSyncProgress';
 import { SetupHeader } from '../../components/setup/SetupHeader';
@@ -20,7 +21,11 @@ export function PermissionsScreen(): ReactNode {
     >
       <FirstSyncProgress />
       <RowGroup>
-        {platform === 'android' && <PermissionRow name="callLog" />}
+        {platform === 'android' ? (
+          <PermissionRow name="callLog" />
+        ) : (
+          <CallDirectoryRow />
+        )}
         <PermissionRow name="notifications" />
       </RowGroup>
     </Screen>

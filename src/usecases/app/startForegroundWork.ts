@@ -3,19 +3,16 @@ import { hasDueRetry } from '../../repositories/unsentItemRepository';
 import { makeScheduledWritesDue } from '../../repositories/writeQueueRepository';
 import type { Unsubscribe } from '../../types/Unsubscribe';
 import type { AppDependencies } from '../AppDependencies';
-import { captureCalls } from '../calls/captureCalls';
 import { queueOverdueCalls } from '../calls/queueOverdueCalls';
-import { refreshPermissions } from '../permissions/refreshPermissions';
+import { startCallObservation } from '../calls/startCallObservation';
 import { runSyncCycle, syncWithServer } from '../sync/runSyncCycle';
+import { runDueWork } from './runDueWork';
 
 const DEADLINE_CHECK_INTERVAL_MS = 5000;
 const SYNC_INTERVAL_MINUTES = 15;
 
-async function handleAppOpen(dependencies: AppDependencies): Promise<void> {
-  await refreshPermissions(dependencies);
-  await captureCalls(dependencies).catch(dependencies.reportError);
-  await queueOverdueCalls(dependencies);
-  await runSyncCycle(dependencies);
+function handleAppOpen(dependencies: AppDependencies): Promise<void> {
+  return runDueWork(dependencies, runSyncCycle);
 }
 
 async function handleReconnect(dependencies: AppDependencies): Promise<void> {
@@ -75,6 +72,8 @@ export function startForegroundWork(
       handleReconnect(dependencies).catch(reportError);
     }
   });
+  const stopCallObservation =
+    dependencies.platform === 'ios' ? startCallObservation(dependencies) : null;
   runIfActive(handleAppOpen);
   scheduleDeadlineCheck();
 
@@ -82,5 +81,6 @@ export function startForegroundWork(
     cancelTimer();
     unsubscribeFromLifecycle();
     unsubscribeFromNetwork();
+    stopCallObservation?.();
   };
 }

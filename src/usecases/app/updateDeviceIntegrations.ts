@@ -1,6 +1,8 @@
 import type { AppDependencies } from '../AppDependencies';
 import { updateCalendarCopies } from '../calendar/updateCalendarCopies';
+import { updateCallerId } from '../callerId/updateCallerId';
 import { isAppReady } from './isAppReady';
+import { scheduleWakes } from './scheduleWakes';
 
 async function clearUnreachableNotifications(
   dependencies: AppDependencies,
@@ -12,8 +14,10 @@ async function clearUnreachableNotifications(
 
 /** Each is idempotent and cheap when nothing has changed, and undoes its work when its feature is off. */
 const INTEGRATION_UPDATERS = [
+  scheduleWakes,
   clearUnreachableNotifications,
   updateCalendarCopies,
+  updateCallerId,
 ];
 
 /**

@@ -1,16 +1,23 @@
 import {
   buildContact,
+  DAY_MS,
   HOUR_MS,
   MINUTE_MS,
 } from '../../../dev/testing/builders';
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
-import { createTestApp } from '../../../dev/testing/createTestApp';
-import { listActivities } from '../../repositories/activityRepository';
+import { createTestApp, TEST_EMAIL } from '../../../dev/testing/createTestApp';
+import {
+  listActivities,
+  listPendingCalls,
+} from '../../repositories/activityRepository';
+import { signIn } from '../account/signIn';
+import { signOut } from '../account/signOut';
 import { deleteActivity } from '../activities/deleteActivity';
 import { submitActivity } from '../activities/submitActivity';
 import { runBackgroundTask } from '../app/runBackgroundTask';
 import { updateUserSettings } from '../settings/updateUserSettings';
 import { captureCalls } from './captureCalls';
+import { dialContact } from './dialContact';
 
 const phone = '+12025550142';
 const contact = buildContact({ phone });
@@ -65,6 +72,95 @@ it('does not import a deleted call again', async () => {
   await captureCalls(testApp.dependencies);
 
   expect(await listActivities(testApp.database, 'all', 10)).toEqual([]);
+});
+
+it('stores a call with two rows once, and keeps a redial', async () => {
+  for (const time of ['19:00:00', '19:00:00', '19:00:40']) {
+    const startedAt = new Date(`2027-01-14T${time}Z`);
+    testApp.callLog.addCall({ phone, type: 'MISSED', startedAt });
+  }
+
+  await Promise.all([
+    captureCalls(testApp.dependencies),
+    captureCalls(testApp.dependencies),
+  ]);
+
+  expect(await listPendingCalls(testApp.database)).toMatchObject([
+    { startedAt: '2027-01-14T19:00:00.000Z' },
+    { startedAt: '2027-01-14T19:00:40.000Z' },
+  ]);
+});
+
+it('stores a long call whose row is inserted after that of a waiting call', async () => {
+  const startedAt = testApp.clock.getNow();
+  testApp.clock.advance(20 * MINUTE_MS);
+  await captureTestCall(testApp, { phone, durationSec: 30 });
+
+  await captureTestCall(testApp, { phone, durationSec: 3600, startedAt });
+
+  expect(await listPendingCalls(testApp.database)).toMatchObject([
+    { durationSec: 3600 },
+    { durationSec: 30 },
+  ]);
+});
+
+it('posts one notification for the calls of three days without a wake', async () => {
+  for (let dayIndex = 0; dayIndex < 3; dayIndex++) {
+    testApp.callLog.addCall({ phone });
+    testApp.clock.advance(DAY_MS - HOUR_MS);
+  }
+
+  await captureCalls(testApp.dependencies);
+
+  expect(testApp.notifications.store.getState().shown).toMatchObject([
+    { title: '3 new calls' },
+  ]);
+});
+
+it('captures at the first wake after the cached entitlement has expired', async () => {
+  testApp.callLog.addCall({ phone });
+
+  await wakeAfter(4 * DAY_MS);
+
+  expect(await listPendingCalls(testApp.database)).toHaveLength(1);
+});
+
+it('holds a call of an unknown type for review', async () => {
+  const call = await captureTestCall(testApp, { phone, type: 'UNKNOWN' });
+
+  expect(call).toMatchObject({ direction: null, autoLogAt: null });
+});
+
+it('does not log a call again after its contact is renamed and local data is lost', async () => {
+  await captureTestCall(testApp, { phone, durationSec: 13 });
+  await wakeAfter(10 * MINUTE_MS);
+  testApp.account.putRecord('contact', { ...contact, lastName: 'Shah' });
+  await signOut(testApp.dependencies);
+  await signIn(testApp.dependencies, { email: TEST_EMAIL, code: '000000' });
+  await testApp.waitUntilSynced();
+
+  await wakeAfter(HOUR_MS);
+
+  expect(await listActivities(testApp.database, 'all', 10)).toHaveLength(1);
+});
+
+it('gives a call to a shared number the contact that was dialled', async () => {
+  testApp = await createTestApp({
+    contacts: [buildContact({ phone }), contact],
+  });
+  await dialContact(testApp.dependencies, contact.id, contact.phones[0]);
+
+  const call = await captureTestCall(testApp, { phone });
+
+  expect(call.contactId).toBe(contact.id);
+});
+
+it('does not give the contact of a cancelled dial to a call to another number', async () => {
+  await dialContact(testApp.dependencies, contact.id, contact.phones[0]);
+
+  const call = await captureTestCall(testApp, { phone: '+16285550187' });
+
+  expect(call.contactId).toBeNull();
 });
 
 describe('an ignored prompt', () => {

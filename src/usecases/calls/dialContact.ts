@@ -1,6 +1,7 @@
 import type { ContactPhone } from '@afterdial/contracts';
 import { saveDialedCall } from '../../repositories/dialedCallRepository';
 import type { AppDependencies } from '../AppDependencies';
+import { discardCancelledDials } from './discardCancelledDials';
 
 /** Returns the number to dial, without its extension. Empty when the CRM's text has no digits. */
 export function getDialableNumber({ e164, text }: ContactPhone): string {
@@ -9,11 +10,15 @@ export function getDialableNumber({ e164, text }: ContactPhone): string {
 
 /** Opens the dialer and remembers the contact, so a shared number needs no question afterwards. */
 export async function dialContact(
-  { clock, database, dialer }: AppDependencies,
+  dependencies: AppDependencies,
   contactId: string,
   contactPhone: ContactPhone,
 ): Promise<void> {
+  const { clock, database, dialer, platform } = dependencies;
   const phone = getDialableNumber(contactPhone);
+  if (platform === 'ios') {
+    await discardCancelledDials(dependencies, clock.getNow());
+  }
   await saveDialedCall(database, {
     dialedAt: clock.getNow().toISOString(),
     contactId,

@@ -1,5 +1,6 @@
+import { addMinutes } from 'date-fns';
 import type { SqlReader } from '../../database/Database';
-import { buildSubject } from '../../domain/callRules';
+import { AUTO_LOG_DELAY_MINUTES, buildSubject } from '../../domain/callRules';
 import {
   listPendingCalls,
   saveActivities,
@@ -13,28 +14,28 @@ import { getUserSettings } from '../settings/getUserSettings';
 import { commitWrites } from '../sync/commitWrites';
 import { isNumberExcluded } from './isNumberExcluded';
 
-async function listOverdueCalls(
+async function listDueCalls(
   database: SqlReader,
-  now: Date,
+  dueBy: Date,
 ): Promise<LocalActivity[]> {
   return (await listPendingCalls(database)).filter(
-    call => call.autoLogAt && new Date(call.autoLogAt) <= now,
+    call => call.autoLogAt && new Date(call.autoLogAt) <= dueBy,
   );
 }
 
-/** Queues each ignored call whose `autoLogAt` has passed. One that no longer qualifies moves to To review. */
-export async function queueOverdueCalls(
+/** Queues and returns the calls whose `autoLogAt` is up to `dueBy`. One that no longer qualifies moves to To review. */
+async function queueDueCalls(
   dependencies: AppDependencies,
-): Promise<void> {
-  const now = dependencies.clock.getNow();
+  dueBy: Date,
+): Promise<LocalActivity[]> {
   if (
     !isAppReady(dependencies) ||
-    (await listOverdueCalls(dependencies.database, now)).length === 0
+    (await listDueCalls(dependencies.database, dueBy)).length === 0
   ) {
-    return;
+    return [];
   }
-  const overdueCalls = await commitWrites(dependencies, async transaction => {
-    const calls = await listOverdueCalls(transaction, now);
+  return commitWrites(dependencies, async transaction => {
+    const calls = await listDueCalls(transaction, dueBy);
     for (const call of calls) {
       const contact = await findContact(transaction, call.contactId);
       if (
@@ -52,9 +53,29 @@ export async function queueOverdueCalls(
     }
     return calls;
   });
+}
+
+/** Queues each ignored call whose `autoLogAt` has passed. */
+export async function queueOverdueCalls(
+  dependencies: AppDependencies,
+): Promise<void> {
+  const overdueCalls = await queueDueCalls(
+    dependencies,
+    dependencies.clock.getNow(),
+  );
   await Promise.all(
     overdueCalls.map(call =>
       dependencies.notifications.cancelNotification(call.id),
     ),
+  );
+}
+
+/** Queues each call that is counting down. Its notification stays, so that the user can still add a note. */
+export async function queueUnansweredPrompts(
+  dependencies: AppDependencies,
+): Promise<void> {
+  await queueDueCalls(
+    dependencies,
+    addMinutes(dependencies.clock.getNow(), AUTO_LOG_DELAY_MINUTES),
   );
 }

@@ -26,6 +26,7 @@ import {
 } from '../../repositories/seenCallRepository';
 import type { CallLogEntry } from '../../services/CallLog';
 import type { LocalActivity } from '../../types/LocalActivity';
+import { scheduleWakes } from '../app/scheduleWakes';
 import type { AppDependencies } from '../AppDependencies';
 import { getUserSettings } from '../settings/getUserSettings';
 import { isNumberExcluded } from './isNumberExcluded';
@@ -55,7 +56,8 @@ async function findCertainContactId(
     call.direction === 'out' &&
     phone &&
     dialedCall &&
-    getPhoneMatchKey(dialedCall.phone) === getPhoneMatchKey(phone)
+    (dialedCall.phone === call.rawNumber ||
+      getPhoneMatchKey(dialedCall.phone) === getPhoneMatchKey(phone))
   ) {
     return dialedCall.contactId;
   }
@@ -121,7 +123,7 @@ async function buildPendingCall(
 }
 
 async function notifyAboutCalls(
-  { database, notifications }: AppDependencies,
+  { database, notifications, platform }: AppDependencies,
   newCalls: LocalActivity[],
 ): Promise<void> {
   const [call] = newCalls;
@@ -134,11 +136,15 @@ async function notifyAboutCalls(
     });
   } else if (call) {
     const contact = await findContact(database, call.contactId);
+    const autoLogText =
+      platform === 'ios'
+        ? 'Logs automatically.'
+        : `Logs in ${AUTO_LOG_DELAY_MINUTES} minutes.`;
     await notifications.showNotification({
       id: call.id,
       title: contact ? `Call with ${getFullName(contact)}` : 'Log this call?',
       body: call.autoLogAt
-        ? `Logs in ${AUTO_LOG_DELAY_MINUTES} minutes. Tap to add a note.`
+        ? `${autoLogText} Tap to add a note.`
         : 'Nothing is logged until you save it.',
       activityId: call.id,
     });
@@ -185,6 +191,9 @@ export async function recordCalls(
       return pendingCalls;
     },
   );
+  if (newCalls.some(call => call.autoLogAt)) {
+    await scheduleWakes(dependencies).catch(dependencies.reportError);
+  }
   if (dependencies.permissionStore.getState().notifications === 'granted') {
     await notifyAboutCalls(dependencies, newCalls);
   }

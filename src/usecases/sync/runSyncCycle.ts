@@ -4,7 +4,9 @@ import { pullChanges } from '../../sync/pullChanges';
 import { pushQueuedWrites } from '../../sync/pushQueuedWrites';
 import { pushUserSettings } from '../../sync/pushUserSettings';
 import { storeAccount } from '../../sync/storeAccount';
+import { scheduleWakes } from '../app/scheduleWakes';
 import { updateDeviceIntegrations } from '../app/updateDeviceIntegrations';
+import { waitForDelay } from '../app/waitForDelay';
 import type { AppDependencies } from '../AppDependencies';
 import { rematchPendingCalls } from '../calls/rematchPendingCalls';
 
@@ -66,7 +68,7 @@ async function exchangeUntilIdle(dependencies: AppDependencies): Promise<void> {
       return;
     }
     syncStore.setState({ isPollScheduled: true });
-    await new Promise<void>(resolve => clock.setTimeout(resolve, pollDelayMs));
+    await waitForDelay(clock, pollDelayMs);
     syncStore.setState({ isPollScheduled: false });
     pollDelayMs = Math.min(pollDelayMs * 2, MAX_POLL_DELAY_MS);
   }
@@ -81,6 +83,8 @@ export async function syncWithServer(
     runningSyncCount: runningSyncCount + 1,
     lastSyncStartedAt: clock.getNow(),
   }));
+  // Before any request, so that a write is sent even if the process dies during it.
+  await scheduleWakes(dependencies).catch(dependencies.reportError);
   try {
     const isOnline = await network.isOnline();
     syncStore.setState({ isOnline });

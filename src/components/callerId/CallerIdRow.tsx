@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import {
+  useCallerIdStatus,
+  type CallerIdStatus,
+} from '../../hooks/useCallerIdStatus';
+import { ListRow, type ListRowProps } from '../ui/ListRow';
+
+const STATUS_VALUES: Record<
+  CallerIdStatus,
+  Pick<ListRowProps, 'value' | 'valueColor'>
+> = {
+  on: { value: 'On' },
+  off: { value: 'Off' },
+  needsSetup: { value: 'Finish setup', valueColor: 'warning' },
+  failed: { value: 'Not updated', valueColor: 'error' },
+};
+
+export function CallerIdRow(): ReactNode {
+  const navigation = useAppNavigation();
+  const callerId = useCallerIdStatus();
+  return (
+    <ListRow
+      icon="id-card-outline"
+      title="Caller ID"
+      {...(callerId && STATUS_VALUES[callerId.status])}
+      onPress={() => navigation.navigate('CallerId')}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { buildCallerIdEntries } from '../../domain/buildCallerIdEntries';
+import {
+  clearWrittenRevision,
+  getCallerIdState,
+  listContactNumbers,
+  saveCallerIdWrite,
+} from '../../repositories/callerIdRepository';
+import { isAppReady } from '../app/isAppReady';
+import type { AppDependencies } from '../AppDependencies';
+import { getUserSettings } from '../settings/getUserSettings';
+
+const EMPTY_DIRECTORY_REVISION = -1;
+
+/** Writes the contacts' numbers to the system's call directory, or empties it while caller ID is off. */
+export async function updateCallerId(
+  dependencies: AppDependencies,
+): Promise<void> {
+  const { callDirectory, database } = dependencies;
+  const isOn =
+    isAppReady(dependencies) && getUserSettings(dependencies).callerId;
+  const { contactRevision, writtenRevision } = await getCallerIdState(database);
+  const revision = isOn ? contactRevision : EMPTY_DIRECTORY_REVISION;
+  if (revision === writtenRevision) {
+    return;
+  }
+
+  // A write that fails or is interrupted leaves no revision, so the next run repeats it.
+  await clearWrittenRevision(database);
+  const { entries, omittedCount } = buildCallerIdEntries(
+    isOn ? await listContactNumbers(database) : [],
+  );
+  const errorCode = await callDirectory.replaceEntries(entries);
+  await saveCallerIdWrite(database, {
+    writtenRevision: errorCode === null ? revision : null,
+    entryCount: entries.length,
+    omittedCount,
+    errorCode,
+  });
+}
