@@ -1,9 +1,13 @@
 import type { DeviceComponents } from '../../src/services/DeviceComponents';
 import type { FakeDevice } from './createFakeDevice';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeStreetMap } from './map/FakeStreetMap';
 
-export function createFakeComponents(_device: FakeDevice): DeviceComponents {
+export function createFakeComponents(device: FakeDevice): DeviceComponents {
   return {
     DateTimePicker: FakeDateTimePicker,
+    StreetMap: device.geolocation.store.getState().hasMapsApiKey
+      ? FakeStreetMap
+      : null,
   };
 }

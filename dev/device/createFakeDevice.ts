@@ -13,11 +13,19 @@ import {
 } from './createFakeCallObserver';
 import type { FakeClock } from './createFakeClock';
 import { createFakeDialer, type FakeDialer } from './createFakeDialer';
+import {
+  createFakeGeolocation,
+  type FakeGeolocation,
+} from './createFakeGeolocation';
 import { createFakeLifecycle, type FakeLifecycle } from './createFakeLifecycle';
 import {
   createFakeMailComposer,
   type FakeMailComposer,
 } from './createFakeMailComposer';
+import {
+  createFakeLocationTracker,
+  type FakeLocationTracker,
+} from './createFakeLocationTracker';
 import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
 import {
   createFakeNotifications,
@@ -47,8 +55,10 @@ export interface FakeDevice extends DeviceServices {
   callObserver: FakeCallObserver;
   clock: FakeClock;
   dialer: FakeDialer;
+  geolocation: FakeGeolocation;
   lifecycle: FakeLifecycle;
   mailComposer: FakeMailComposer;
+  locationTracker: FakeLocationTracker;
   network: FakeNetwork;
   notifications: FakeNotifications;
   permissions: FakePermissions;
@@ -81,6 +91,7 @@ export function createFakeDevice({
     platform,
     initialPermissionState,
   );
+  const geolocation = createFakeGeolocation(storage, permissions);
   return {
     ...services,
     backgroundTime: { runBeforeSuspension: work => work() },
@@ -89,6 +100,7 @@ export function createFakeDevice({
     callLog: createFakeCallLog(storage, clock, permissions),
     callObserver: createFakeCallObserver(storage, clock),
     dialer: createFakeDialer(),
+    geolocation,
     lifecycle,
     locale: {
       getLanguageTag: () => 'en-US',
@@ -98,6 +110,7 @@ export function createFakeDevice({
       usesMetricSystem: () => false,
     },
     mailComposer: createFakeMailComposer(platform),
+    locationTracker: createFakeLocationTracker(storage, services, geolocation),
     network,
     notifications: createFakeNotifications(storage),
     permissions,

@@ -5,6 +5,7 @@ import { AGENDA_MIGRATION } from './migrations/agenda';
 import { CALLER_ID_MIGRATION } from './migrations/callerId';
 import { RECORDS_MIGRATION } from './migrations/records';
 import { SYNC_MIGRATION } from './migrations/sync';
+import { VISITS_MIGRATION } from './migrations/visits';
 
 /** A migration's version is its index plus one. After a release, only append to this list. */
 const MIGRATIONS = [
@@ -12,6 +13,7 @@ const MIGRATIONS = [
   SYNC_MIGRATION,
   AGENDA_MIGRATION,
   CALLER_ID_MIGRATION,
+  VISITS_MIGRATION,
 ];
 
 /** Opens the database and applies the missing migrations. A failure never deletes the file. */

@@ -10,9 +10,11 @@ import { createNativeCallLog } from './createNativeCallLog';
 import { createNativeCallObserver } from './createNativeCallObserver';
 import { createNativeClock } from './createNativeClock';
 import { createNativeDialer } from './createNativeDialer';
+import { createNativeGeolocation } from './createNativeGeolocation';
 import { createNativeLifecycle } from './createNativeLifecycle';
 import { createNativeLocale } from './createNativeLocale';
 import { createNativeMailComposer } from './createNativeMailComposer';
+import { createNativeLocationTracker } from './createNativeLocationTracker';
 import { createNativeNetwork } from './createNativeNetwork';
 import { createNativeNotifications } from './createNativeNotifications';
 import { createNativePermissions } from './createNativePermissions';
@@ -35,9 +37,11 @@ export function createNativeServices(): DeviceServices {
     callObserver: createNativeCallObserver(),
     clock: createNativeClock(),
     dialer: createNativeDialer(),
+    geolocation: createNativeGeolocation(),
     lifecycle: createNativeLifecycle(),
     locale: createNativeLocale(),
     mailComposer: createNativeMailComposer(),
+    locationTracker: createNativeLocationTracker(),
     network: createNativeNetwork(),
     notifications: createNativeNotifications(),
     permissions: createNativePermissions(),

@@ -1,6 +1,9 @@
 import type { DeviceComponents } from '../services/DeviceComponents';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativeStreetMap } from './NativeStreetMap';
+import NativeBuildSettings from './specs/NativeBuildSettings';
 
 export const NATIVE_COMPONENTS: DeviceComponents = {
   DateTimePicker: NativeDateTimePicker,
+  StreetMap: NativeBuildSettings.hasMapsApiKey() ? NativeStreetMap : null,
 };

@@ -11,6 +11,8 @@ import { SyncStatusScreen } from '../screens/more/SyncStatusScreen';
 import { DictateNoteScreen } from '../screens/notes/DictateNoteScreen';
 import { ReconnectCrmScreen } from '../screens/setup/ReconnectCrmScreen';
 import { TaskFormScreen } from '../screens/tasks/TaskFormScreen';
+import { VisitsMapScreen } from '../screens/visits/VisitsMapScreen';
+import { WorkHoursScreen } from '../screens/visits/WorkHoursScreen';
 import { HomeTabs } from './HomeTabs';
 import { Stack } from './Stack';
 
@@ -23,6 +25,8 @@ export const FEATURE_ROUTES = (
     <Stack.Screen name="ExcludedNumbers" component={ExcludedNumbersScreen} />
     <Stack.Screen name="ReconnectCrm" component={ReconnectCrmScreen} />
     <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+    <Stack.Screen name="VisitsMap" component={VisitsMapScreen} />
+    <Stack.Screen name="WorkHours" component={WorkHoursScreen} />
 
     {/* Forms slide up but are not native modals, which on iOS would cover dialogs and snackbars. */}
     <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { StreetMapProps } from './StreetMapProps';
 
 /** The picker is open while it is mounted. */
 export interface DateTimePickerProps {
@@ -13,4 +14,6 @@ export interface DateTimePickerProps {
 /** The views that only a phone can draw. An entry point passes them in. */
 export interface DeviceComponents {
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Null when the app was built without a Google Maps key. */
+  StreetMap: ComponentType<StreetMapProps> | null;
 }

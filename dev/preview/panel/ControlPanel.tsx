@@ -7,6 +7,7 @@ import { CrmSection } from './CrmSection';
 import { DeviceSection } from './DeviceSection';
 import { InboxSection } from './InboxSection';
 import { MailAppSection } from './MailAppSection';
+import { LocationSection } from './LocationSection';
 import { NotificationSection } from './NotificationSection';
 import { PhoneCalendarSection } from './PhoneCalendarSection';
 import { SpeechSection } from './SpeechSection';
@@ -27,6 +28,7 @@ export function ControlPanel(environment: PreviewEnvironment): ReactNode {
           <CrmSection {...environment} />
           <DeviceSection {...environment} />
           <SpeechSection {...environment} />
+          <LocationSection {...environment} />
           <ClockSection {...environment} />
           <PhoneCalendarSection {...environment} />
           <BackgroundWorkSection {...environment} />

@@ -38,9 +38,9 @@ export function ActionSheet({
     >
       <ScrollView contentContainerStyle={styles.content}>
         <SectionTitle title={title} />
-        {actions.map(({ icon, label, description, onPress }) => (
+        {actions.map(({ icon, label, description, onPress }, index) => (
           <Touchable
-            key={label}
+            key={index}
             style={styles.action}
             onPress={() => {
               onClose();

@@ -13,7 +13,7 @@ const SIZES = {
   extraLarge: { diameter: 72, textVariant: 'headline' },
 } as const;
 
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   const [firstInitial = '', ...otherInitials] = name
     .trim()
     .split(/\s+/)

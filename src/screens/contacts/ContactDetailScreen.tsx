@@ -19,6 +19,7 @@ import { PushedScreen } from '../../components/ui/PushedScreen';
 import { RecordPlaceholder } from '../../components/ui/RecordPlaceholder';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Row } from '../../components/ui/Stack';
+import { CheckInAction } from '../../components/visits/CheckInAction';
 import { useCrmName } from '../../hooks/useAccount';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -68,6 +69,7 @@ export function ContactDetailScreen({
           />
           <NoteAction contactId={contactId} />
           <TaskAction contactId={contactId} />
+          <CheckInAction contact={contact} />
         </Row>
       }
     >

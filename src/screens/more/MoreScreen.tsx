@@ -15,6 +15,9 @@ import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Column, Row } from '../../components/ui/Stack';
 import { SwitchRow } from '../../components/ui/SwitchRow';
+import { BackgroundLocationRow } from '../../components/visits/BackgroundLocationRow';
+import { VisitsMapRow } from '../../components/visits/VisitsMapRow';
+import { WorkHoursRow } from '../../components/visits/WorkHoursRow';
 import { APP_VERSION } from '../../config/appConfig';
 import { formatCount } from '../../domain/createFormatter';
 import { getTrialDaysLeft } from '../../domain/getTrialDaysLeft';
@@ -75,12 +78,15 @@ export function MoreScreen(): ReactNode {
           onChange={autoLogEmails => changeSettings.run({ autoLogEmails })}
         />
         <CallerIdRow />
+        <BackgroundLocationRow />
       </RowGroup>
       <RowGroup>
         <CalendarCopyRow />
       </RowGroup>
       <RowGroup>
         <ExcludedNumbersRow />
+        <WorkHoursRow />
+        <VisitsMapRow />
         <ListRow
           icon="sync-outline"
           title="Sync status"

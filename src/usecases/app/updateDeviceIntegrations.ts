@@ -1,6 +1,7 @@
 import type { AppDependencies } from '../AppDependencies';
 import { updateCalendarCopies } from '../calendar/updateCalendarCopies';
 import { updateCallerId } from '../callerId/updateCallerId';
+import { updateLocationTracking } from '../visits/updateLocationTracking';
 import { isAppReady } from './isAppReady';
 import { scheduleWakes } from './scheduleWakes';
 
@@ -16,6 +17,7 @@ async function clearUnreachableNotifications(
 const INTEGRATION_UPDATERS = [
   scheduleWakes,
   clearUnreachableNotifications,
+  updateLocationTracking,
   updateCalendarCopies,
   updateCallerId,
 ];

@@ -1,0 +1,26 @@
+import { formatDuration } from '../../domain/createFormatter';
+import { useAction, type Action } from '../../hooks/useAction';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useFeedback } from '../../hooks/useFeedback';
+import { checkOut, type CheckOutResult } from '../../usecases/visits/checkOut';
+
+function describeResult(result: CheckOutResult): string {
+  switch (result.status) {
+    case 'recorded':
+      return `Checked out after ${formatDuration(result.durationSec)}.`;
+    case 'tooLong':
+      return 'Checked out. The visit was open for over a day, so no duration was logged.';
+    case 'activityDeleted':
+      return 'Checked out. This visit was deleted, so nothing was logged.';
+    case 'noOpenVisit':
+      return 'You’re already checked out.';
+  }
+}
+
+export function useCheckOut(): Action<[]> {
+  const dependencies = useDependencies();
+  const { showMessage } = useFeedback();
+  return useAction(async () =>
+    showMessage(describeResult(await checkOut(dependencies))),
+  );
+}

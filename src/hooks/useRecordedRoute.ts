@@ -1,0 +1,20 @@
+import { startOfMinute } from 'date-fns';
+import { useEffect } from 'react';
+import type { Coordinates } from '../domain/geography';
+import { getRouteSince } from '../repositories/locationPointRepository';
+import { updateLocationTracking } from '../usecases/visits/updateLocationTracking';
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDependencies } from './useDependencies';
+import { useNow } from './useNow';
+
+/** Returns the route since `startTime`. It imports the tracker's new points every minute, without waiting for a sync. */
+export function useRecordedRoute(startTime: string): Coordinates[] {
+  const dependencies = useDependencies();
+  const minuteStartMs = startOfMinute(useNow()).getTime();
+  useEffect(() => {
+    dependencies
+      .runWithIntegrationLock(() => updateLocationTracking(dependencies))
+      .catch(dependencies.reportError);
+  }, [dependencies, minuteStartMs]);
+  return useDatabaseQuery(getRouteSince, startTime).data ?? [];
+}

@@ -1,0 +1,87 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { EXAMPLE_FIXES } from '../../../dev/device/createFakeGeolocation';
+import { buildContact } from '../../../dev/testing/builders';
+import { createTestApp } from '../../../dev/testing/createTestApp';
+import { renderTestApp } from '../../../dev/testing/renderTestApp';
+
+const HALDEN_POSITION = { lat: 37.7793, lng: -122.4071 };
+const contacts = [
+  buildContact({
+    firstName: 'Hana',
+    lastName: 'Abe',
+    company: 'Tidewell',
+    lat: 37.7871,
+    lng: -122.4032,
+  }),
+  buildContact(HALDEN_POSITION),
+];
+
+async function openMap(geolocationState = {}, options = {}) {
+  const testApp = await createTestApp({ contacts, ...options });
+  testApp.geolocation.store.setState(geolocationState);
+  await renderTestApp(testApp);
+  fireEvent.press(screen.getByText('More'));
+  fireEvent.press(await screen.findByText('Visits map'));
+  await screen.findByText('Check in');
+  await act(() => testApp.waitUntilSynced());
+  return testApp;
+}
+
+it('checks in with the nearest contact without asking within 300 m', async () => {
+  const testApp = await openMap();
+  await screen.findByText('390 ft');
+
+  fireEvent.press(screen.getByText('Check in'));
+  await screen.findByText('Check out');
+  await act(() => testApp.waitUntilSynced());
+
+  expect(testApp.account.listRecords('activity')).toMatchObject([
+    { subject: 'Visit with Priya Raman' },
+  ]);
+});
+
+it.each([
+  ['Poor fix', /^Your location is only accurate to 0.9 mi/],
+  ['No fix', /so the visit will be logged without it/],
+])('states the reason for asking with "%s"', async (fixName, expectedText) => {
+  await openMap({ fix: EXAMPLE_FIXES[fixName] });
+
+  fireEvent.press(screen.getByText('Check in'));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('logs nothing when the confirmation is cancelled', async () => {
+  const testApp = await openMap({ fix: null });
+  fireEvent.press(screen.getByText('Check in'));
+
+  fireEvent.press(await screen.findByText('Cancel'));
+  await act(() => testApp.waitUntilSynced());
+
+  expect(screen.getByText('0 check-ins today')).toBeOnTheScreen();
+});
+
+it('offers a colleague who shares the marker', async () => {
+  const colleague = buildContact({
+    firstName: 'Owen',
+    lastName: 'Pryce',
+    ...HALDEN_POSITION,
+  });
+  await openMap({}, { contacts: [...contacts, colleague] });
+
+  fireEvent.press(await screen.findByText('1 more here'));
+
+  expect(await screen.findByText('Owen Pryce')).toBeOnTheScreen();
+});
+
+it('lists contacts by distance without a Maps key', async () => {
+  await openMap({ hasMapsApiKey: false });
+  await screen.findByText('0.5 mi');
+
+  const distances = screen
+    .getAllByText(/\d (ft|mi)$/)
+    .map(text => text.props.children);
+
+  // The last one is on the card of the nearest contact.
+  expect(distances).toEqual(['390 ft', '0.5 mi', '390 ft']);
+});

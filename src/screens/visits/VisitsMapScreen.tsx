@@ -1,0 +1,134 @@
+import { startOfDay } from 'date-fns';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { PermissionNotice } from '../../components/permissions/PermissionNotice';
+import { AppText } from '../../components/ui/AppText';
+import { ErrorState } from '../../components/ui/EmptyState';
+import { Notice } from '../../components/ui/Notice';
+import { PushedScreen } from '../../components/ui/PushedScreen';
+import { NearbyContactList } from '../../components/visits/NearbyContactList';
+import { TerritoryMap } from '../../components/visits/TerritoryMap';
+import { CheckInCard, CheckOutCard } from '../../components/visits/VisitCard';
+import { formatCount } from '../../domain/createFormatter';
+import { getCoordinates } from '../../domain/geography';
+import { useCurrentFix } from '../../hooks/useCurrentFix';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDeviceComponents } from '../../hooks/useDeviceComponents';
+import { useNow } from '../../hooks/useNow';
+import { usePermission } from '../../hooks/usePermission';
+import { useRecordedRoute } from '../../hooks/useRecordedRoute';
+import { listVisitsSince } from '../../repositories/visitRepository';
+import type { ScreenProps } from '../../types/navigation';
+import { findVisitTarget } from '../../usecases/visits/findVisitTarget';
+
+export function VisitsMapScreen({
+  route,
+}: ScreenProps<'VisitsMap'>): ReactNode {
+  const { StreetMap } = useDeviceComponents();
+  const isLocationGranted = usePermission('location') === 'granted';
+  const fix = useCurrentFix();
+  const userPosition = getCoordinates(fix);
+  const dayStart = startOfDay(useNow()).toISOString();
+  const visits = useDatabaseQuery(listVisitsSince, dayStart).data ?? [];
+  const recordedRoute = useRecordedRoute(dayStart);
+  const [selectedContactId, selectContact] = useState(
+    route.params.contactId ?? null,
+  );
+  const target = useDatabaseQuery(
+    findVisitTarget,
+    selectedContactId,
+    userPosition,
+  );
+  const { contact = null, openVisit = null } = target.data ?? {};
+
+  function renderNotice(): ReactElement | undefined {
+    if (!isLocationGranted) {
+      return <PermissionNotice name="location" />;
+    }
+    if (fix === undefined) {
+      return (
+        <Notice
+          tone="neutral"
+          icon="locate-outline"
+          text="Finding your location…"
+        />
+      );
+    }
+    return fix ? undefined : (
+      <Notice text="Your phone can’t find your location. Check that Location is turned on." />
+    );
+  }
+
+  function renderCard(): ReactNode {
+    if (openVisit) {
+      return (
+        <CheckOutCard
+          contact={contact}
+          visit={openVisit}
+          onSelect={selectContact}
+        />
+      );
+    }
+    return (
+      contact && (
+        <CheckInCard
+          contact={contact}
+          userPosition={userPosition}
+          onSelect={selectContact}
+        />
+      )
+    );
+  }
+
+  function renderContent(): ReactNode {
+    const initialCenter = getCoordinates(contact) ?? userPosition;
+    if (StreetMap && initialCenter) {
+      return (
+        <TerritoryMap
+          StreetMap={StreetMap}
+          initialCenter={initialCenter}
+          keepsInitialCenter={selectedContactId !== null}
+          userPosition={userPosition}
+          selectedContact={contact}
+          visits={visits}
+          route={recordedRoute}
+          notice={renderNotice()}
+          card={renderCard()}
+          onSelect={selectContact}
+        />
+      );
+    }
+    return (
+      <>
+        <NearbyContactList
+          userPosition={userPosition}
+          selectedContactId={contact?.id}
+          notice={renderNotice()}
+          onSelect={selectContact}
+        />
+        {renderCard()}
+      </>
+    );
+  }
+
+  return (
+    <PushedScreen
+      title={StreetMap ? 'Visits map' : 'Visits'}
+      hasOwnLayout
+      action={
+        <AppText
+          variant="detailMedium"
+          color="textMuted"
+          maxFontSizeMultiplier={1.3}
+        >
+          {formatCount(visits.length, 'check-in')} today
+        </AppText>
+      }
+    >
+      {target.hasFailed ? (
+        <ErrorState onRetry={target.retry} />
+      ) : (
+        target.data && renderContent()
+      )}
+    </PushedScreen>
+  );
+}
