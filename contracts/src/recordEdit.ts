@@ -10,7 +10,7 @@ export interface RecordEdit<Fields> {
 
 type FieldName<Fields> = Extract<keyof Fields, string>;
 
-const EVENT_TIME_FIELDS = ['isAllDay', 'start', 'end'];
+export const EVENT_TIME_FIELDS = ['isAllDay', 'start', 'end'];
 
 /** `Object.keys` with the key type of `fields`. */
 export function getFieldNames<Fields extends object>(

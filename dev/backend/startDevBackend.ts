@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import { createSmtpMailer } from '../../server/src/auth/createSmtpMailer.ts';
+import type { CrmProviders } from '../../server/src/connectors/CrmProvider.ts';
 import { createServer } from '../../server/src/createServer.ts';
 import {
   createDevCrmProviders,
@@ -27,6 +28,8 @@ export interface DevBackendOptions {
   /** Ephemeral where absent. */
   ports?: { api: number } & Record<keyof FakeCrms, number>;
   savedState?: DevBackendState;
+  /** Replaces the real connectors. */
+  crmProviders?: CrmProviders;
   onMail?: (message: InboxMessage) => void;
 }
 
@@ -36,6 +39,7 @@ export async function startDevBackend({
   logger,
   ports,
   savedState,
+  crmProviders,
   onMail,
 }: DevBackendOptions): Promise<DevBackend> {
   let clockOffsetMs = savedState?.clockOffsetMs ?? 0;
@@ -57,7 +61,7 @@ export async function startDevBackend({
       inbox.smtpUrl,
       'Afterdial <sign-in@afterdial.example>',
     ),
-    crmProviders: createDevCrmProviders(crms),
+    crmProviders: crmProviders ?? createDevCrmProviders(crms),
     onFatalError: exitWithError,
   });
 

@@ -8,6 +8,8 @@ export type Fault =
   | 'dropRequest'
   | 'serverError'
   | 'htmlErrorPage'
+  /** A maintenance or sign-in page with status 200. The request has no effect. */
+  | 'htmlSuccessPage'
   | 'rateLimit';
 
 export interface FaultInjector {
@@ -60,9 +62,9 @@ export function installFaultInjector(
     } else if (fault === 'dropRequest') {
       reply.hijack();
       request.socket.destroy();
-    } else if (fault === 'htmlErrorPage') {
+    } else if (fault === 'htmlErrorPage' || fault === 'htmlSuccessPage') {
       await reply
-        .status(503)
+        .status(fault === 'htmlErrorPage' ? 503 : 200)
         .type('text/html')
         .send('<html><body><h1>Down for maintenance</h1></body></html>');
     } else if (fault) {

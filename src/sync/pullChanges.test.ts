@@ -1,13 +1,14 @@
-import { buildContact } from '../../dev/testing/builders';
+import { buildContact, buildEventFields } from '../../dev/testing/builders';
 import { captureTestCall } from '../../dev/testing/captureTestCall';
 import { createTestApp } from '../../dev/testing/createTestApp';
 import { findActivity } from '../repositories/activityRepository';
 import { countContacts, findContact } from '../repositories/contactRepository';
+import { findEvent } from '../repositories/eventRepository';
 import { findOldestOpenNotice } from '../repositories/noticeRepository';
 import { listQueuedWrites } from '../repositories/writeQueueRepository';
 import { commitWrites } from '../usecases/sync/commitWrites';
 import { runSyncCycle } from '../usecases/sync/runSyncCycle';
-import { queueUpdate } from './queueWrites';
+import { queueCreate, queueDelete, queueUpdate } from './queueWrites';
 
 const contact = buildContact({ phone: '+12025550142' });
 let testApp;
@@ -92,5 +93,53 @@ describe('with an unsent edit', () => {
     expect((await findOldestOpenNotice(testApp.database)).message).toBe(
       '“Priya Raman” was deleted in your CRM, so your change wasn’t saved.',
     );
+  });
+});
+
+describe('a write that the server refuses because the event has become read-only', () => {
+  const id = '0b9c1f0e-6a52-4c55-9d0b-0d6f0e3f7a11';
+
+  async function commitAndSync(work) {
+    await commitWrites(testApp.dependencies, work);
+    await testApp.waitUntilSynced();
+  }
+
+  describe.each([
+    [
+      'an edit',
+      transaction => queueUpdate(transaction, 'event', id, { title: 'Edited' }),
+      '“Edited” can now only be changed in your CRM, so your change wasn’t saved.',
+    ],
+    [
+      'a delete',
+      transaction => queueDelete(transaction, 'event', id),
+      '“Contract review” can only be deleted in your CRM.',
+    ],
+  ])('as %s', (_description, queueWrite, expectedMessage) => {
+    beforeEach(async () => {
+      await commitAndSync(transaction =>
+        queueCreate(transaction, 'event', id, buildEventFields()),
+      );
+      testApp.account.putRecord('event', { id, readOnlyReason: 'recurring' });
+      testApp.backend.failNext(400);
+      await commitAndSync(queueWrite);
+    });
+
+    it('is undone', async () => {
+      expect(await findEvent(testApp.database, id)).toMatchObject({
+        title: 'Contract review',
+        logState: 'logged',
+      });
+    });
+
+    it('leaves the queue', async () => {
+      expect(await listQueuedWrites(testApp.database)).toEqual([]);
+    });
+
+    it('is reported to the user', async () => {
+      expect((await findOldestOpenNotice(testApp.database)).message).toBe(
+        expectedMessage,
+      );
+    });
   });
 });

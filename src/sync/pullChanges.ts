@@ -60,6 +60,26 @@ async function storeRecords<Type extends RecordType>(
   );
 }
 
+/** Discards the unsent writes to events that have become read-only, which the server would refuse. */
+async function discardReadOnlyWrites(
+  transaction: SqlWriter,
+  page: SyncPage,
+  writes: WritesByRecordId,
+): Promise<void> {
+  for (const { id, readOnlyReason } of page.events) {
+    const write = writes.get(id);
+    if (write && readOnlyReason) {
+      writes.delete(id);
+      await deleteQueuedWrite(transaction, id);
+      await saveNotice(transaction, {
+        recordId: id,
+        message: `“${write.title}” can now only be changed in your CRM, so your change wasn’t saved.`,
+        createdAt: page.account.serverTime,
+      });
+    }
+  }
+}
+
 /** Applies what a pulled record means for other rows: its notice, its unsent write and its replacement. */
 async function storeSideEffects(
   transaction: SqlWriter,
@@ -118,6 +138,7 @@ export async function pullChanges(
         write,
       ]),
     );
+    await discardReadOnlyWrites(transaction, page, writes);
     await storeRecords(transaction, 'contact', page.contacts, writes);
     await storeRecords(transaction, 'activity', page.activities, writes);
     await storeRecords(transaction, 'task', page.tasks, writes);

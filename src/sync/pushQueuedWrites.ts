@@ -6,6 +6,7 @@ import {
   type Delivery,
 } from '@afterdial/contracts';
 import { hasBackendErrorKind, type BackendError } from '../api/BackendError';
+import { saveNotice } from '../repositories/noticeRepository';
 import {
   findRecord,
   setRecordDelivery,
@@ -100,7 +101,18 @@ function recordFailedAttempts(
   return database.runTransaction(async transaction => {
     for (const { recordId, revision } of failedWrites) {
       const write = await findQueuedWrite(transaction, recordId);
-      if (write?.revision === revision) {
+      if (write?.revision !== revision) {
+        continue;
+      }
+      if (write.operation === 'delete' && error.kind === 'rejected') {
+        // There is nothing to correct, and the next pull restores the record.
+        await deleteQueuedWrite(transaction, recordId);
+        await saveNotice(transaction, {
+          recordId,
+          message: `“${write.title}” can only be deleted in your CRM.`,
+          createdAt: clock.getNow().toISOString(),
+        });
+      } else {
         await setWriteDelivery(
           transaction,
           write,

@@ -26,6 +26,8 @@ export interface OrganizationState {
   hiddenNames: string[];
   /** Rows that are not shared with the user. */
   hiddenRowIds: string[];
+  /** What happens to a person whose email address another person has. */
+  duplicateRule: 'off' | 'alert' | 'block';
   validationRules: {
     objectName: string;
     fieldName: string;
@@ -43,6 +45,7 @@ export function createOrganizationState(): OrganizationState {
     isApiEnabled: true,
     hiddenNames: [],
     hiddenRowIds: [],
+    duplicateRule: 'off',
     validationRules: [],
   };
 }

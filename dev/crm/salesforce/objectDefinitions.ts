@@ -115,7 +115,7 @@ export const OBJECT_DEFINITIONS: Record<string, ObjectDefinition> = {
   Lead: defineObject('00Q', {
     ...PERSON_FIELDS,
     Company: { ...defineText(255), isRequired: true },
-    IsConverted: READ_ONLY_FLAG,
+    IsConverted: { ...READ_ONLY_FLAG, access: 'createOnly' },
     ConvertedContactId: READ_ONLY_REFERENCE,
     ...defineAddress(''),
   }),

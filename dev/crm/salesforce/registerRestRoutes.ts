@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { RowValues } from '../FakeCrm.ts';
 import { ApiError, createNotFoundError } from './ApiError.ts';
+import { assertNoDuplicate } from './assertNoDuplicate.ts';
 import { executeSoql } from './executeSoql.ts';
 import type { Organization } from './Organization.ts';
 import { validateWrite } from './validateWrite.ts';
@@ -178,11 +179,10 @@ export function registerRestRoutes(
 
   http.post<RowRoute>(
     `${API_ROOT}/sobjects/:objectName`,
-    ({ params, body }, reply) => {
-      const id = organization.insertRow(
-        params.objectName,
-        validateWrite(organization, params.objectName, body),
-      );
+    ({ params, body, headers }, reply) => {
+      const values = validateWrite(organization, params.objectName, body);
+      assertNoDuplicate(organization, values, headers);
+      const id = organization.insertRow(params.objectName, values);
       return reply.status(201).send({ id, success: true, errors: [] });
     },
   );
@@ -201,10 +201,9 @@ export function registerRestRoutes(
           'The requested resource has been modified',
         );
       }
-      organization.updateRow(
-        params.id,
-        validateWrite(organization, params.objectName, body, row),
-      );
+      const values = validateWrite(organization, params.objectName, body, row);
+      assertNoDuplicate(organization, { ...row, ...values }, headers);
+      organization.updateRow(params.id, values);
       return reply.status(204).send();
     },
   );

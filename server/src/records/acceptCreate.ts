@@ -4,7 +4,7 @@ import {
   type RecordType,
 } from '@afterdial/contracts';
 import { mapValues } from 'es-toolkit';
-import type { Database } from '../database/schema.ts';
+import type { Database, StoredRecord } from '../database/schema.ts';
 import { enqueueIfQueued } from './enqueueIfQueued.ts';
 import {
   allocateVersions,
@@ -18,11 +18,11 @@ interface NewRecord extends RecordKey {
   updatedAt: string;
 }
 
-/** Stores a record from the app. A repeated request only makes the app pull the stored one. */
+/** Stores and returns a record from the app. A repeated request only makes the app pull the stored one. */
 export async function acceptCreate(
   transaction: Database,
   { updatedAt, ...newRecord }: NewRecord,
-): Promise<void> {
+): Promise<StoredRecord> {
   const version = await allocateVersions(
     transaction,
     newRecord.connectionId,
@@ -48,4 +48,5 @@ export async function acceptCreate(
     .returningAll()
     .executeTakeFirstOrThrow();
   await enqueueIfQueued(transaction, record);
+  return record;
 }

@@ -37,6 +37,5 @@ export function applyEdit<Fields extends object>(
     updatedAt: max([record.updatedAt, ...Object.values(newEdit.editedAt)]),
     unsentEdit: mergeEdits(record.unsentEdit, newEdit),
     acceptedEdit: { ...mergeEdits(acceptedEdit, newEdit), previous: {} },
-    notice: null,
   };
 }

@@ -39,6 +39,20 @@ export async function allocateVersions(
   return lastVersion - versionCount + 1;
 }
 
+/** Takes the lock of `allocateVersions` without a version. Returns false when the connection was deleted. */
+export async function lockRecords(
+  transaction: Database,
+  connectionId: string,
+): Promise<boolean> {
+  const connection = await transaction
+    .selectFrom('connections')
+    .select('id')
+    .where('id', '=', connectionId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return connection !== undefined;
+}
+
 export function findRecord(
   database: Database,
   { connectionId, id }: RecordKey,

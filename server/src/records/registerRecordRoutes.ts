@@ -1,18 +1,14 @@
 import {
-  activityFieldsSchema,
-  contactFieldsSchema,
-  eventFieldsSchema,
+  getFieldNames,
   idSchema,
   RECORD_PATHS,
   retryRequestSchema,
-  taskFieldsSchema,
-  timestampSchema,
-  type RecordFields,
   type RecordType,
 } from '@afterdial/contracts';
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { requireConnection, type Session } from '../auth/sessions.ts';
-import type { StoredRecord } from '../database/schema.ts';
+import type { Database, StoredRecord } from '../database/schema.ts';
 import type { HttpApi } from '../http/HttpApi.ts';
 import { HttpError } from '../http/HttpError.ts';
 import type { ServerContext } from '../ServerContext.ts';
@@ -21,120 +17,169 @@ import { applyDelete } from './applyDelete.ts';
 import { applyEdit } from './applyEdit.ts';
 import { buildNotice } from './buildNotice.ts';
 import { enqueueIfQueued } from './enqueueIfQueued.ts';
-import { updateRecord, type RecordKey } from './recordQueries.ts';
+import { followMerges } from './followMerges.ts';
+import {
+  findRecord,
+  lockRecords,
+  updateRecord,
+  type RecordKey,
+} from './recordQueries.ts';
+import {
+  findCreateViolation,
+  findDeleteViolation,
+  findEditViolation,
+  type RuleViolation,
+} from './recordRules.ts';
 import { retryFailedRecords } from './retryFailedRecords.ts';
+import { buildWriteSchemas, connectionIdSchema } from './write.schema.ts';
 
 const idParameterSchema = z.object({ id: idSchema });
-const connectionIdSchema = z.object({ crmConnectionId: idSchema });
 
-interface FieldsSchema extends z.ZodType<RecordFields> {
-  partial(): z.ZodType<Partial<RecordFields>>;
-}
-
-/** Refuses a write that was made for another connection, so it never reaches the wrong CRM. */
-function getRecordKey(
+/**
+ * Runs `storeWrite` under the connection's lock, and refuses a write that was made for another
+ * connection. A violation is thrown after the commit, so a new version restores the app's copy.
+ */
+async function runWrite(
+  { database }: ServerContext,
   session: Session,
   crmConnectionId: string,
-  id: string,
-): RecordKey {
-  if (requireConnection(session).id !== crmConnectionId) {
-    throw new HttpError(
-      409,
-      'connectionMismatch',
-      `crmConnectionId: "${crmConnectionId}" is not the account's connection.`,
-      'crmConnectionId',
-    );
+  storeWrite: (transaction: Database) => Promise<RuleViolation | null>,
+): Promise<void> {
+  const violation = await database.transaction().execute(async transaction => {
+    if (
+      requireConnection(session).id !== crmConnectionId ||
+      !(await lockRecords(transaction, crmConnectionId))
+    ) {
+      throw new HttpError(
+        409,
+        'connectionMismatch',
+        `crmConnectionId: "${crmConnectionId}" is not the account's connection.`,
+        'crmConnectionId',
+      );
+    }
+    return storeWrite(transaction);
+  });
+  if (violation) {
+    const { field, message } = violation;
+    throw new HttpError(400, 'invalidRequest', `${field}: ${message}`, field);
   }
-  return { connectionId: crmConnectionId, id };
+}
+
+async function saveAndEnqueue(
+  transaction: Database,
+  key: RecordKey,
+  values: Partial<StoredRecord>,
+): Promise<void> {
+  await enqueueIfQueued(
+    transaction,
+    await updateRecord(transaction, key, () => values),
+  );
 }
 
 function registerWriteRoutes(
   api: HttpApi,
   context: ServerContext,
   type: RecordType,
-  fieldsSchema: FieldsSchema,
 ): void {
   const paths = RECORD_PATHS[type];
-  const createSchema = connectionIdSchema
-    .extend({ id: idSchema, updatedAt: timestampSchema })
-    .and(fieldsSchema);
-  const editSchema = connectionIdSchema
-    .extend({
-      changes: fieldsSchema.partial(),
-      previous: fieldsSchema.partial().catch({}),
-      editedAt: z.record(z.string(), timestampSchema),
-    })
-    .refine(
-      edit => Object.keys(edit.changes).every(name => name in edit.editedAt),
-      { path: ['editedAt'], error: 'Give a time for each field in changes.' },
-    );
-
-  /** Returns whether a record of this route's type has `key`. */
-  function changeRecord(
-    key: RecordKey,
-    getNewValues: (record: StoredRecord) => Partial<StoredRecord>,
-  ): Promise<boolean> {
-    return context.database.transaction().execute(async transaction => {
-      const record = await updateRecord(transaction, key, current =>
-        current.type === type ? getNewValues(current) : {},
-      );
-      await enqueueIfQueued(transaction, record);
-      return record?.type === type;
-    });
-  }
+  const { createSchema, editSchema } = buildWriteSchemas(type);
 
   api.post(
     paths.create,
     { schema: { body: createSchema } },
     async ({ session, body }, reply) => {
-      const { crmConnectionId, id, updatedAt, ...fields } = body;
-      const key = getRecordKey(session, crmConnectionId, id);
-      await context.database
-        .transaction()
-        .execute(transaction =>
-          acceptCreate(transaction, { ...key, type, fields, updatedAt }),
+      const { crmConnectionId: connectionId, id, updatedAt, ...fields } = body;
+      await runWrite(context, session, connectionId, async transaction => {
+        const violation = findCreateViolation(
+          fields,
+          requireConnection(session).crmType,
         );
+        if (violation) {
+          return violation;
+        }
+        const record = await acceptCreate(transaction, {
+          connectionId,
+          id,
+          type,
+          updatedAt,
+          fields: await followMerges(transaction, connectionId, fields),
+        });
+        return record.type === type
+          ? null
+          : { field: 'id', message: 'A record of another type has this id.' };
+      });
       return reply.status(202).send();
     },
   );
 
-  api.patch(
-    `${paths.update}/:id`,
-    { schema: { params: idParameterSchema, body: editSchema } },
-    async ({ session, params, body }, reply) => {
-      const isFound = await changeRecord(
-        getRecordKey(session, body.crmConnectionId, params.id),
-        record =>
-          record.deleted
-            ? {
-                notice: buildNotice(
-                  record,
-                  'was deleted, so your change wasn’t saved.',
-                  context.getNow(),
-                ),
-              }
-            : applyEdit(record, body),
-      );
-      if (!isFound) {
-        throw new HttpError(
-          404,
-          'notFound',
-          `id: no ${type} has the id "${params.id}".`,
-          'id',
-        );
-      }
-      return reply.status(202).send();
-    },
-  );
+  for (const path of uniq([paths.update, paths.create])) {
+    api.patch(
+      `${path}/:id`,
+      { schema: { params: idParameterSchema, body: editSchema } },
+      async ({ session, params: { id }, body }, reply) => {
+        const { crmConnectionId: connectionId, ...edit } = body;
+        await runWrite(context, session, connectionId, async transaction => {
+          const record: StoredRecord | undefined = await findRecord(
+            transaction,
+            { connectionId, id },
+          );
+          if (record?.type !== type) {
+            throw new HttpError(
+              404,
+              'notFound',
+              `id: no ${type} has the id "${id}".`,
+              'id',
+            );
+          }
+          if (record.deleted) {
+            const notice = buildNotice(
+              record,
+              'was deleted, so your change wasn’t saved.',
+              context.getNow(),
+            );
+            await saveAndEnqueue(transaction, record, { notice });
+            return null;
+          }
+          const changes = await followMerges(
+            transaction,
+            connectionId,
+            edit.changes,
+          );
+          const violation = findEditViolation(
+            record.fields,
+            changes,
+            requireConnection(session).crmType,
+          );
+          await saveAndEnqueue(
+            transaction,
+            record,
+            violation ? {} : applyEdit(record, { ...edit, changes }),
+          );
+          return violation;
+        });
+        return reply.status(202).send();
+      },
+    );
+  }
 
   api.delete(
     `${paths.delete}/:id`,
     { schema: { params: idParameterSchema, querystring: connectionIdSchema } },
-    async ({ session, params, query }, reply) => {
-      await changeRecord(
-        getRecordKey(session, query.crmConnectionId, params.id),
-        record => applyDelete(record, context.getNow()),
-      );
+    async ({ session, params: { id }, query }, reply) => {
+      const connectionId = query.crmConnectionId;
+      await runWrite(context, session, connectionId, async transaction => {
+        const record = await findRecord(transaction, { connectionId, id });
+        if (record?.type !== type) {
+          return null;
+        }
+        const violation = findDeleteViolation(record.fields);
+        await saveAndEnqueue(
+          transaction,
+          record,
+          violation ? {} : applyDelete(record, context.getNow()),
+        );
+        return violation;
+      });
       return reply.status(202).send();
     },
   );
@@ -144,10 +189,9 @@ export function registerRecordRoutes(
   api: HttpApi,
   context: ServerContext,
 ): void {
-  registerWriteRoutes(api, context, 'activity', activityFieldsSchema);
-  registerWriteRoutes(api, context, 'contact', contactFieldsSchema);
-  registerWriteRoutes(api, context, 'task', taskFieldsSchema);
-  registerWriteRoutes(api, context, 'event', eventFieldsSchema);
+  for (const type of getFieldNames(RECORD_PATHS)) {
+    registerWriteRoutes(api, context, type);
+  }
 
   api.post(
     '/retry',

@@ -7,7 +7,10 @@ export type PulledRecord = Pick<
   'id' | 'type' | 'crmId' | 'fields' | 'updatedAt' | 'deleted' | 'mergedIntoId'
 >;
 
-/** Writes `records` in one statement, each with a new version. Their delivery state is unchanged. */
+/**
+ * Writes `records` in one statement, each with a new version. Their delivery state is unchanged,
+ * and the `updateAttempt` of a completed update is dropped because it no longer describes the CRM.
+ */
 export async function upsertPulledRecords(
   transaction: Database,
   connectionId: string,
@@ -40,6 +43,7 @@ export async function upsertPulledRecords(
       fields = excluded.fields,
       updated_at = excluded.updated_at,
       deleted = excluded.deleted,
-      merged_into_id = excluded.merged_into_id
+      merged_into_id = excluded.merged_into_id,
+      update_attempt = case when records.unsent_edit is not null then records.update_attempt end
   `.execute(transaction);
 }

@@ -6,8 +6,6 @@ import type { StoredRecord } from '../database/schema.ts';
 import { findRecord } from '../records/recordQueries.ts';
 import type { JobContext } from './JobContext.ts';
 
-const MAX_MERGE_DEPTH = 10;
-
 /** Thrown for a write that refers to a lead not yet in the CRM. That lead's job enqueues it again. */
 export class LeadNotCreatedError extends Error {}
 
@@ -35,7 +33,7 @@ export function convertToAppFields<Fields extends object>(
     : crmFields;
 }
 
-/** Replaces the app's id in `fields.contactId` with the CRM's, following merges and conversions. */
+/** Replaces the app's id in `fields.contactId` with the CRM's. */
 export async function convertToCrmWrite<Fields extends object>(
   { database, connection }: JobContext,
   id: string,
@@ -46,20 +44,10 @@ export async function convertToCrmWrite<Fields extends object>(
     return { id, fields, contactKind: null };
   }
 
-  let contact = await findRecord(database, {
+  const contact = await findRecord(database, {
     connectionId: connection.id,
     id: contactId,
   });
-  for (
-    let depth = 0;
-    contact?.mergedIntoId && depth < MAX_MERGE_DEPTH;
-    depth++
-  ) {
-    contact = await findRecord(database, {
-      connectionId: connection.id,
-      id: contact.mergedIntoId,
-    });
-  }
   if (contact?.type !== 'contact' || (contact.deleted && !contact.crmId)) {
     throw new CrmError(
       'rejected',

@@ -1,4 +1,5 @@
 import type { SyncedRecordMetadata, SyncPage } from '@afterdial/contracts';
+import { sql } from 'kysely';
 import type {
   Database,
   StoredConnection,
@@ -38,6 +39,7 @@ function serializeRecord<Fields>(
   };
 }
 
+/** A write that waits for its lead is not due: the lead may stay refused until the user corrects it. */
 async function hasDueWrite(
   database: Database,
   connectionId: string,
@@ -52,6 +54,14 @@ async function hasDueWrite(
       where('nextAttemptAt', '<=', now).or(
         where('logState', '=', 'queued').and('nextAttemptAt', 'is', null),
       ),
+    )
+    .where(
+      sql<boolean>`(deleted or not exists (
+        select from records as lead
+        where lead.connection_id = records.connection_id
+          and lead.id = (records.fields ->> 'contactId')::uuid
+          and lead.crm_id is null and lead.log_state <> 'logged'
+      ))`,
     )
     .limit(1)
     .executeTakeFirst();

@@ -112,6 +112,7 @@ export async function sendCreate<Fields extends RecordFields>(
       now,
       job.connector.createInFlightSec,
     ).toISOString(),
+    wasRejected: false,
   };
   await setRecordValues(job.database, record, { createAttempt });
   try {
@@ -119,7 +120,11 @@ export async function sendCreate<Fields extends RecordFields>(
   } catch (error) {
     if (error instanceof CrmError && error.kind !== 'unanswered') {
       await setRecordValues(job.database, record, {
-        createAttempt: { ...createAttempt, inFlightUntil: null },
+        createAttempt: {
+          ...createAttempt,
+          inFlightUntil: null,
+          wasRejected: error.kind === 'rejected',
+        },
       });
     }
     throw error;

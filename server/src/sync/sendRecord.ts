@@ -3,6 +3,7 @@ import { differenceInMilliseconds } from 'date-fns';
 import { findConnection } from '../connections/connectionQueries.ts';
 import { openConnector } from '../connections/openConnector.ts';
 import type { CrmRecordWriter } from '../connectors/CrmConnector.ts';
+import { CrmRecordDeletedError } from '../connectors/CrmRecordDeletedError.ts';
 import { enqueueJob, type JobPayloads } from '../database/enqueueJob.ts';
 import type { StoredRecord, TypedStoredRecord } from '../database/schema.ts';
 import { findRecord, updateRecord } from '../records/recordQueries.ts';
@@ -10,7 +11,11 @@ import type { ServerContext } from '../ServerContext.ts';
 import { LeadNotCreatedError } from './contactReferences.ts';
 import { recordConnectionFailure, type JobContext } from './JobContext.ts';
 import { sendCreate } from './sendCreate.ts';
-import { sendActivityUpdate, sendSyncedRecordUpdate } from './sendUpdate.ts';
+import {
+  discardEditOfDeletedRecord,
+  sendActivityUpdate,
+  sendSyncedRecordUpdate,
+} from './sendUpdate.ts';
 import { deferRecord, recordWriteFailure } from './writeFailures.ts';
 
 async function sendWrite<Fields extends RecordFields>(
@@ -23,7 +28,12 @@ async function sendWrite<Fields extends RecordFields>(
     return sendCreate(job, record, writer);
   }
   if (!record.deleted) {
-    return sendUpdate(record.crmId);
+    return sendUpdate(record.crmId).catch(error => {
+      if (!(error instanceof CrmRecordDeletedError)) {
+        throw error;
+      }
+      return discardEditOfDeletedRecord(job, record);
+    });
   }
   await writer.delete(record.crmId, record.fields);
   await job.database.transaction().execute(transaction =>
@@ -91,20 +101,17 @@ export async function sendRecord(
     return deferRecord(context, record, connection.rateLimitedUntil);
   }
 
-  const job = {
-    ...context,
-    connection,
-    connector: openConnector(context, connection),
-  };
   try {
-    await sendTypedRecord(job, record);
+    const connector = openConnector(context, connection);
+    await sendTypedRecord({ ...context, connection, connector }, record);
   } catch (error) {
-    if (!(error instanceof LeadNotCreatedError)) {
-      await recordWriteFailure(
-        context,
-        record,
-        await recordConnectionFailure(context, connection, error),
-      );
+    if (error instanceof LeadNotCreatedError) {
+      return deferRecord(context, record, null);
     }
+    await recordWriteFailure(
+      context,
+      record,
+      await recordConnectionFailure(context, connection, error),
+    );
   }
 }

@@ -12,10 +12,14 @@ import { compact } from 'es-toolkit';
 import type { CrmSyncedRecordClient } from '../connectors/CrmConnector.ts';
 import type { StoredRecord } from '../database/schema.ts';
 import { buildNotice } from '../records/buildNotice.ts';
-import { findRecordsByCrmId, updateRecord } from '../records/recordQueries.ts';
+import {
+  findRecordsByCrmId,
+  setRecordValues,
+  updateRecord,
+} from '../records/recordQueries.ts';
 import { convertToAppFields, convertToCrmWrite } from './contactReferences.ts';
 import type { JobContext } from './JobContext.ts';
-import { resolveConflict } from './resolveConflict.ts';
+import { getChangeTimes, resolveConflict } from './resolveConflict.ts';
 
 /** Marks the edit of `sentRecord` as sent. A write that arrived meanwhile has its own job. */
 async function completeUpdate(
@@ -39,6 +43,28 @@ async function completeUpdate(
   );
 }
 
+/** Also discards a write that arrived meanwhile, whose job would take `deleted` for the user's delete. */
+export async function discardEditOfDeletedRecord(
+  { database, connection, getNow }: JobContext,
+  record: StoredRecord,
+): Promise<void> {
+  const notice = buildNotice(
+    record,
+    `is no longer in ${CRM_NAMES[connection.crmType]}, so your change wasn’t saved.`,
+    getNow(),
+  );
+  await database
+    .transaction()
+    .execute(transaction =>
+      updateRecord(transaction, record, () => ({
+        ...LOGGED_DELIVERY,
+        deleted: true,
+        unsentEdit: null,
+        notice,
+      })),
+    );
+}
+
 export async function sendActivityUpdate(
   job: JobContext,
   record: StoredRecord<ActivityFields>,
@@ -58,19 +84,10 @@ export async function sendSyncedRecordUpdate<Fields extends RecordFields>(
   crmId: string,
   client: CrmSyncedRecordClient<Fields>,
 ): Promise<void> {
-  const { connectionId, unsentEdit } = record;
-  if (!unsentEdit) {
-    return completeUpdate(job, record, {});
-  }
-  const crmName = CRM_NAMES[job.connection.crmType];
+  const { connectionId } = record;
   const [crmRecord] = await client.read([crmId]);
   if (!crmRecord) {
-    const notice = buildNotice(
-      record,
-      `is no longer in ${crmName}, so your change wasn’t saved.`,
-      job.getNow(),
-    );
-    return completeUpdate(job, record, { deleted: true, notice });
+    return discardEditOfDeletedRecord(job, record);
   }
 
   const contacts = await findRecordsByCrmId(
@@ -83,26 +100,43 @@ export async function sendSyncedRecordUpdate<Fields extends RecordFields>(
     crmRecord.fields,
     contacts,
   );
+  if (!record.unsentEdit) {
+    // A refused delete. Pulls skipped the record while that delete was unsent.
+    return completeUpdate(job, record, { fields: currentFields });
+  }
+
   const { winningChanges, lostFieldNames } = resolveConflict(
-    unsentEdit,
+    record.unsentEdit,
     currentFields,
     crmRecord.updatedAt,
+    record.updateAttempt,
   );
   const write = await convertToCrmWrite(job, record.id, winningChanges);
+  const updateAttempt = {
+    fields: currentFields,
+    changedAt: getChangeTimes(
+      currentFields,
+      crmRecord.updatedAt,
+      record.updateAttempt,
+    ),
+    changes: winningChanges,
+  };
+  await setRecordValues(job.database, record, { updateAttempt });
   await client.update(crmRecord, {
     ...write,
     fields: { ...crmRecord.fields, ...write.fields },
   });
 
+  const fields = { ...currentFields, ...winningChanges };
   await completeUpdate(job, record, {
-    fields: { ...currentFields, ...winningChanges },
-    notice:
-      lostFieldNames.length > 0
-        ? buildNotice(
-            record,
-            `was changed later in ${crmName}, so that change was kept instead of yours.`,
-            job.getNow(),
-          )
-        : null,
+    fields,
+    updateAttempt: { ...updateAttempt, fields },
+    ...(lostFieldNames.length > 0 && {
+      notice: buildNotice(
+        record,
+        `was changed later in ${CRM_NAMES[job.connection.crmType]}, so that change was kept instead of yours.`,
+        job.getNow(),
+      ),
+    }),
   });
 }

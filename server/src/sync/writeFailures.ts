@@ -27,11 +27,11 @@ async function updateAndSchedule(
   });
 }
 
-/** Postpones a write without using an attempt. */
+/** Postpones a write without using an attempt. With a null `nextAttemptAt`, another job must enqueue it. */
 export function deferRecord(
   context: ServerContext,
   key: RecordKey,
-  nextAttemptAt: Date,
+  nextAttemptAt: Date | null,
 ): Promise<void> {
   return updateAndSchedule(context, key, () => ({
     logState: 'queued',

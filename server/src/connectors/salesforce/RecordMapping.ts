@@ -12,6 +12,8 @@ export interface WriteMapping<Fields> {
   ): FieldValues;
   /** The values that identify a record which has no `CallObject` key. */
   identifyingFieldNames: string[];
+  /** The fields without which the write is refused. Any other hidden field is left out. */
+  getEssentialFieldNames?(fields: Fields): string[];
   /** Fields that Salesforce must receive together. */
   linkedFieldNames?: string[];
 }

@@ -11,6 +11,8 @@ const OUTDATED_METADATA_CODES = [
   'INVALID_FIELD_FOR_INSERT_UPDATE',
   'INVALID_OR_NULL_FOR_RESTRICTED_PICKLIST',
   'INVALID_TYPE',
+  // The answer to a create of an object that has become hidden.
+  'NOT_FOUND',
 ];
 
 export interface SalesforceSession {

@@ -16,6 +16,14 @@ const CONNECTION_ERROR_MESSAGES: Record<string, string> = {
     'This Salesforce organization is locked. Your Salesforce administrator can have it unlocked.',
 };
 
+// Salesforce's own text for these codes does not say what to do.
+const REJECTION_MESSAGES: Record<string, string> = {
+  DUPLICATES_DETECTED:
+    'Salesforce already has someone with these details, and your company doesn’t allow duplicates. Use the existing contact or lead, or correct the details.',
+  INSUFFICIENT_ACCESS_OR_READONLY:
+    'Your Salesforce user may not change this record. Its owner or your Salesforce administrator can.',
+};
+
 const TRANSIENT_ERROR_CODES = [
   'INSERT_UPDATE_DELETE_NOT_ALLOWED_DURING_MAINTENANCE',
   'INVALID_QUERY_LOCATOR',
@@ -34,7 +42,7 @@ const tokenErrorSchema = z.object({
   error_description: z.string().default(''),
 });
 
-class SalesforceApiError extends CrmError {
+export class SalesforceApiError extends CrmError {
   constructor(
     readonly errorCode: string,
     kind: CrmErrorKind,
@@ -57,7 +65,12 @@ export function classifyApiError(status: number, body: unknown): CrmError {
   if (status === 412) {
     return new CrmError('stale', 'The record kept changing in Salesforce.');
   }
-  const [apiError] = apiErrorsSchema.safeParse(body).data ?? [];
+  // A gateway has given up, but Salesforce behind it may still be processing the request.
+  if (status === 502 || status === 504) {
+    return new CrmError('unanswered', UNAVAILABLE_MESSAGE);
+  }
+  const apiErrors = apiErrorsSchema.safeParse(body).data ?? [];
+  const [apiError] = apiErrors;
   if (status === 429 || apiError?.errorCode === 'REQUEST_LIMIT_EXCEEDED') {
     const pauseSec = apiError?.message.includes('TotalRequests')
       ? DAILY_LIMIT_PAUSE_SEC
@@ -85,7 +98,12 @@ export function classifyApiError(status: number, body: unknown): CrmError {
   ) {
     return new SalesforceApiError(errorCode, 'transient', UNAVAILABLE_MESSAGE);
   }
-  return new SalesforceApiError(errorCode, 'rejected', message.trim());
+  return new SalesforceApiError(
+    errorCode,
+    'rejected',
+    REJECTION_MESSAGES[errorCode] ??
+      apiErrors.map(error => error.message.trim()).join(' '),
+  );
 }
 
 export function classifyTokenError(status: number, body: unknown): CrmError {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CrmError } from '../CrmError.ts';
 import type { CrmConnectorContext } from '../CrmProvider.ts';
 import { fetchJson, type JsonResponse } from '../fetchJson.ts';
 import { classifyApiError } from './classifyError.ts';
@@ -71,13 +72,20 @@ export function createRestClient(
 
   async function sendRequest(request: RestRequest): Promise<JsonResponse> {
     let response = await fetchOnce(request);
-    if (response.status === 401) {
+    // 420 means that the organization has moved, and a refresh returns its new host.
+    if (response.status === 401 || response.status === 420) {
       credentials = await refreshTokens(app, credentials);
       await context.saveCredentials(credentials);
       response = await fetchOnce(request);
     }
     if (response.status >= 300) {
       throw classifyApiError(response.status, response.body);
+    }
+    if (response.status !== 204 && response.body === null) {
+      throw new CrmError(
+        'unanswered',
+        'Salesforce answered with a web page instead of data.',
+      );
     }
     return response;
   }

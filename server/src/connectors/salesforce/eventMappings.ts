@@ -9,7 +9,7 @@ import { formatSoqlLiteral } from './soql.ts';
 
 export const eventWriteMapping: WriteMapping<EventFields> = {
   getObjectName: () => 'Event',
-  identifyingFieldNames: ['Subject', 'StartDateTime', 'EndDateTime'],
+  identifyingFieldNames: ['Subject', 'StartDateTime', 'EndDateTime', 'WhoId'],
   linkedFieldNames: ['IsAllDayEvent', 'StartDateTime', 'EndDateTime'],
   buildValues: ({ fields }) => ({
     Subject: fields.title,
@@ -21,11 +21,14 @@ export const eventWriteMapping: WriteMapping<EventFields> = {
   }),
 };
 
+// Coercion alone would turn null into 1970.
+const dateTimeSchema = z.string().pipe(z.coerce.date());
+
 const eventRowSchema = z.object({
   Subject: crmTextSchema,
   IsAllDayEvent: z.boolean().default(false),
-  StartDateTime: z.coerce.date(),
-  EndDateTime: z.coerce.date(),
+  StartDateTime: dateTimeSchema,
+  EndDateTime: dateTimeSchema,
   Location: crmTextSchema,
   WhoId: crmTextSchema,
   IsChild: z.boolean().optional(),

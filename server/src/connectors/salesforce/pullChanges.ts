@@ -25,55 +25,77 @@ import { taskReadMapping } from './taskMappings.ts';
 /** A row can become visible this long after its timestamp. */
 const LOOKBACK_MINUTES = 10;
 
+const READ_MAPPINGS = [
+  contactReadMapping,
+  leadReadMapping,
+  taskReadMapping,
+  eventReadMapping,
+];
+
+const textsByNameSchema = z.record(z.string(), z.string());
 const cursorSchema = z.object({
   /** When the last complete pull started, on Salesforce's clock. */
   since: z.string().nullable(),
+  /** What that pull selected from each object. */
+  selects: textsByNameSchema,
   /** The pull in progress and the next page of each unfinished query. */
   progress: z
-    .object({ startedAt: z.string(), paths: z.record(z.string(), z.string()) })
+    .object({
+      startedAt: z.string(),
+      selects: textsByNameSchema,
+      paths: textsByNameSchema,
+    })
     .nullable(),
 });
 type Cursor = z.infer<typeof cursorSchema>;
+
+function listReadableMappings(metadata: Metadata): ReadMapping<unknown>[] {
+  return READ_MAPPINGS.filter(({ objectName }) => metadata.objects[objectName]);
+}
+
+function buildSelects(metadata: Metadata): Cursor['selects'] {
+  return Object.fromEntries(
+    listReadableMappings(metadata).map(mapping => [
+      mapping.objectName,
+      buildRecordSelect(mapping, metadata, []),
+    ]),
+  );
+}
 
 /** Returns at most five queries, which is what one composite request allows. */
 function buildFirstPagePaths(
   context: CrmConnectorContext,
   metadata: Metadata,
-  since: string | null,
+  { since, selects }: Cursor,
 ): Record<string, string> {
   const paths: Record<string, string> = {};
-  const sinceLiteral =
-    since && formatSoqlLiteral(subMinutes(since, LOOKBACK_MINUTES));
-  for (const mapping of [
-    contactReadMapping,
-    leadReadMapping,
-    taskReadMapping,
-    eventReadMapping,
-  ]) {
-    if (metadata.objects[mapping.objectName]) {
-      paths[mapping.objectName] = sinceLiteral
-        ? buildQueryPath(
-            'queryAll',
-            buildRecordSelect(mapping, metadata, [
-              ...mapping.getScopeConditions(context),
-              `SystemModstamp >= ${sinceLiteral}`,
-            ]),
-          )
-        : buildQueryPath(
-            'query',
-            buildRecordSelect(
-              mapping,
-              metadata,
-              getFullReadConditions(mapping, context),
-            ),
-          );
+  if (since === null) {
+    for (const mapping of listReadableMappings(metadata)) {
+      const conditions = getFullReadConditions(mapping, context);
+      paths[mapping.objectName] = buildQueryPath(
+        'query',
+        buildRecordSelect(mapping, metadata, conditions),
+      );
     }
+    return paths;
+  }
+
+  const sinceLiteral = formatSoqlLiteral(subMinutes(since, LOOKBACK_MINUTES));
+  const currentSelects = buildSelects(metadata);
+  for (const mapping of listReadableMappings(metadata)) {
+    const { objectName } = mapping;
+    const conditions = mapping.getScopeConditions(context);
+    // Showing or hiding a field moves no timestamp, so then every row is read again.
+    if (currentSelects[objectName] === selects[objectName]) {
+      conditions.push(`SystemModstamp >= ${sinceLiteral}`);
+    }
+    paths[objectName] = buildQueryPath(
+      'queryAll',
+      buildRecordSelect(mapping, metadata, conditions),
+    );
   }
   // A change to an account does not move the timestamps of its contacts.
-  if (
-    sinceLiteral &&
-    isFieldReadable(metadata, 'Contact', 'Account.SystemModstamp')
-  ) {
+  if (isFieldReadable(metadata, 'Contact', 'Account.SystemModstamp')) {
     paths.ContactByAccount = buildQueryPath(
       'query',
       buildRecordSelect(contactReadMapping, metadata, [
@@ -88,10 +110,11 @@ function buildFirstPagePaths(
 async function fetchPage(
   { rest, context }: SalesforceSession,
   metadata: Metadata,
-  { since, progress }: Cursor,
+  cursor: Cursor,
 ): Promise<CrmPullPage> {
+  const { since, progress } = cursor;
   const { subresponses, crmTime } = await rest.getComposite(
-    progress?.paths ?? buildFirstPagePaths(context, metadata, since),
+    progress?.paths ?? buildFirstPagePaths(context, metadata, cursor),
   );
   const results = subresponses.map(subresponse => ({
     queryName: subresponse.referenceId,
@@ -119,6 +142,7 @@ async function fetchPage(
   );
   const hasMore = Object.keys(paths).length > 0;
   const startedAt = progress?.startedAt ?? crmTime.toISOString();
+  const selects = progress?.selects ?? buildSelects(metadata);
   const personResults = results.filter(
     ({ queryName }) => queryName === 'Contact' || queryName === 'Lead',
   );
@@ -130,8 +154,8 @@ async function fetchPage(
       ({ removals }) => removals,
     ),
     cursor: (hasMore
-      ? { since, progress: { startedAt, paths } }
-      : { since: startedAt, progress: null }) satisfies Cursor,
+      ? { ...cursor, progress: { startedAt, selects, paths } }
+      : { since: startedAt, selects, progress: null }) satisfies Cursor,
     hasMore,
     expectedContactCount:
       since || progress
@@ -146,7 +170,7 @@ export async function pullChanges(
 ): Promise<CrmPullPage> {
   const cursor = storedCursor
     ? cursorSchema.parse(storedCursor)
-    : { since: null, progress: null };
+    : { since: null, selects: {}, progress: null };
   await session.reloadExpiredMetadata();
   try {
     return await session.runWithMetadata(metadata =>

@@ -24,6 +24,7 @@ const CALL_TYPES = { in: 'Inbound', out: 'Outbound' };
 export const activityWriteMapping: WriteMapping<ActivityFields> = {
   getObjectName: () => 'Task',
   identifyingFieldNames: ['Subject', 'WhoId', 'Description'],
+  getEssentialFieldNames: ({ body }) => (body ? ['Description'] : []),
   buildValues: ({ id, fields }, metadata) => ({
     CallObject: ACTIVITY_KEY_PREFIX + id,
     TaskSubtype: TASK_SUBTYPES[fields.kind],

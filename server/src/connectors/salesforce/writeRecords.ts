@@ -1,70 +1,60 @@
-import { subMinutes } from 'date-fns';
 import { intersection, isEqual, pick, union } from 'es-toolkit';
 import { z } from 'zod';
 import type { CrmRecord, CrmRecordWriter, CrmWrite } from '../CrmConnector.ts';
-import { CrmError } from '../CrmError.ts';
-import { hasErrorCode } from './classifyError.ts';
+import { CrmRecordDeletedError } from '../CrmRecordDeletedError.ts';
+import { hasErrorCode, SalesforceApiError } from './classifyError.ts';
 import { API_ROOT } from './createRestClient.ts';
+import { findCreatedIds } from './findCreatedIds.ts';
 import type { Metadata, ObjectName } from './metadata.ts';
 import type { WriteMapping } from './RecordMapping.ts';
+import { sendWithCurrentPerson } from './replacedPeople.ts';
 import type { SalesforceSession } from './SalesforceSession.ts';
-import {
-  buildQueryPath,
-  buildSelect,
-  fetchQueryResult,
-  formatSoqlLiteral,
-  type FieldValues,
-} from './soql.ts';
+import type { FieldValues } from './soql.ts';
 
-const CLOCK_SKEW_MINUTES = 5;
+const RECORD_DELETED_CODES = ['ENTITY_IS_DELETED', 'NOT_FOUND'];
 
 // Assignment rules could move a lead out of its creator's view.
 const WRITE_HEADERS = { 'Sforce-Auto-Assign': 'FALSE' };
 
+// Without it, a duplicate rule that only warns refuses every edit of a person who has a duplicate.
+const UPDATE_HEADERS = {
+  ...WRITE_HEADERS,
+  'Sforce-Duplicate-Rule-Header': 'allowSave=true',
+};
+
 const createResponseSchema = z.object({ id: z.string() });
 
-/** Returns the values of `write` without the fields that the user may not set. */
+/**
+ * Returns the values of `write` without the fields that the user may not set. Its errors carry
+ * Salesforce's codes, so `runWithMetadata` checks whether access has been granted meanwhile.
+ */
 function buildPermittedValues<Fields>(
   mapping: WriteMapping<Fields>,
   write: Omit<CrmWrite<Fields>, 'contactKind'>,
   metadata: Metadata,
   permission: 'createable' | 'updateable',
+  essentialNames = mapping.getEssentialFieldNames?.(write.fields) ?? [],
 ): FieldValues {
-  return pick(
-    mapping.buildValues(write, metadata),
-    metadata.objects[mapping.getObjectName(write.fields)]?.[permission] ?? [],
+  const objectName = mapping.getObjectName(write.fields);
+  const permittedNames = metadata.objects[objectName]?.[permission] ?? [];
+  if (permittedNames.length === 0) {
+    throw new SalesforceApiError(
+      'INVALID_TYPE',
+      'rejected',
+      `Your Salesforce user may not save ${objectName.toLowerCase()}s. Your Salesforce administrator can allow it.`,
+    );
+  }
+  const forbiddenName = essentialNames.find(
+    name => !permittedNames.includes(name),
   );
-}
-
-async function findCreatedIds(
-  { rest, context }: SalesforceSession,
-  objectName: ObjectName,
-  identifyingValues: FieldValues,
-  firstSentAt: Date,
-): Promise<string[]> {
-  // `Description` cannot appear in a WHERE clause.
-  const { Description: description, ...filterValues } = identifyingValues;
-  const soql = buildSelect(
-    description ? ['Id', 'Description'] : ['Id'],
-    objectName,
-    [
-      `CreatedById = ${formatSoqlLiteral(context.crmUserId)}`,
-      `CreatedDate >= ${formatSoqlLiteral(subMinutes(firstSentAt, CLOCK_SKEW_MINUTES))}`,
-      ...Object.entries(filterValues).map(
-        ([name, value]) =>
-          `${name} = ${formatSoqlLiteral(typeof value === 'string' ? value.trim() : value)}`,
-      ),
-    ],
-  );
-  const { records } = await fetchQueryResult(
-    rest,
-    buildQueryPath('queryAll', soql),
-  );
-  const getFirstLine = (text: unknown): string | undefined =>
-    typeof text === 'string' ? text.split(/\r?\n/)[0] : undefined;
-  return records
-    .filter(row => getFirstLine(row.Description) === getFirstLine(description))
-    .map(row => row.Id);
+  if (forbiddenName) {
+    throw new SalesforceApiError(
+      'INVALID_FIELD_FOR_INSERT_UPDATE',
+      'rejected',
+      `Your Salesforce user may not change the ${forbiddenName} field. Your Salesforce administrator can allow it.`,
+    );
+  }
+  return pick(mapping.buildValues(write, metadata), permittedNames);
 }
 
 async function patchRecord(
@@ -74,12 +64,20 @@ async function patchRecord(
   values: FieldValues,
   headers: Record<string, string> = {},
 ): Promise<void> {
-  await rest.sendRequest({
-    method: 'PATCH',
-    path: `${API_ROOT}/sobjects/${objectName}/${crmId}`,
-    body: values,
-    headers: { ...WRITE_HEADERS, ...headers },
-  });
+  try {
+    await sendWithCurrentPerson(rest, values, body =>
+      rest.sendRequest({
+        method: 'PATCH',
+        path: `${API_ROOT}/sobjects/${objectName}/${crmId}`,
+        body,
+        headers: { ...UPDATE_HEADERS, ...headers },
+      }),
+    );
+  } catch (error) {
+    throw hasErrorCode(error, RECORD_DELETED_CODES)
+      ? new CrmRecordDeletedError('Salesforce')
+      : error;
+  }
 }
 
 export function createRecordWriter<Fields>(
@@ -89,22 +87,30 @@ export function createRecordWriter<Fields>(
   return {
     create: write =>
       session.runWithMetadata(async metadata => {
-        const response = await session.rest.sendRequest({
-          method: 'POST',
-          path: `${API_ROOT}/sobjects/${mapping.getObjectName(write.fields)}`,
-          body: buildPermittedValues(mapping, write, metadata, 'createable'),
-          headers: WRITE_HEADERS,
-        });
+        const response = await sendWithCurrentPerson(
+          session.rest,
+          buildPermittedValues(mapping, write, metadata, 'createable'),
+          body =>
+            session.rest.sendRequest({
+              method: 'POST',
+              path: `${API_ROOT}/sobjects/${mapping.getObjectName(write.fields)}`,
+              body,
+              headers: WRITE_HEADERS,
+            }),
+        );
         return createResponseSchema.parse(response.body).id;
       }),
 
     recoverCreate: (write, firstSentAt) =>
-      session.runWithMetadata(metadata => {
-        const values = buildPermittedValues(
-          mapping,
-          write,
-          metadata,
-          'createable',
+      session.runWithMetadata(async metadata => {
+        const objectName = mapping.getObjectName(write.fields);
+        const createableNames = metadata.objects[objectName]?.createable ?? [];
+        if (createableNames.length === 0) {
+          return [];
+        }
+        const values = pick(
+          mapping.buildValues(write, metadata),
+          createableNames,
         );
         const identifyingValues = pick(
           values,
@@ -112,7 +118,7 @@ export function createRecordWriter<Fields>(
         );
         return findCreatedIds(
           session,
-          mapping.getObjectName(write.fields),
+          objectName,
           identifyingValues,
           firstSentAt,
         );
@@ -125,7 +131,7 @@ export function createRecordWriter<Fields>(
           path: `${API_ROOT}/sobjects/${mapping.getObjectName(fields)}/${crmId}`,
         });
       } catch (error) {
-        if (!hasErrorCode(error, ['ENTITY_IS_DELETED', 'NOT_FOUND'])) {
+        if (!hasErrorCode(error, RECORD_DELETED_CODES)) {
           throw error;
         }
       }
@@ -175,14 +181,8 @@ export function updateChangedFields<Fields>(
       write,
       metadata,
       'updateable',
+      changedNames,
     );
-    const forbiddenName = changedNames.find(name => !(name in permittedValues));
-    if (forbiddenName) {
-      throw new CrmError(
-        'rejected',
-        `Your Salesforce user may not change the ${forbiddenName} field.`,
-      );
-    }
     const sentNames =
       intersection(changedNames, linkedFieldNames).length > 0
         ? union(changedNames, linkedFieldNames)
