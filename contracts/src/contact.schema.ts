@@ -7,9 +7,12 @@ import {
 } from './common.schema.ts';
 import { e164Schema } from './phoneNumber.ts';
 
+export const LEAD_PHONE_LABELS = ['mobile', 'work'] as const;
+export const PHONE_LABELS = [...LEAD_PHONE_LABELS, 'home', 'other'] as const;
+
 /** One number of a CRM phone field. A field that holds two numbers yields two entries. */
 const contactPhoneSchema = z.object({
-  label: z.enum(['mobile', 'work', 'home', 'other']),
+  label: z.enum(PHONE_LABELS),
   /** The whole CRM field as it was typed. */
   text: createTextSchema(200),
   /** Null when `text` cannot be parsed; such a number is shown but never matched. */

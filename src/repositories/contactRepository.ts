@@ -64,6 +64,19 @@ export async function findContact(
   return contact ?? null;
 }
 
+/** Like `findContact`, but follows a converted, merged or discarded person to their replacement. */
+export async function findCurrentContact(
+  database: SqlReader,
+  id: string,
+): Promise<Contact | null> {
+  const [contact] = await selectContacts(
+    database,
+    'WHERE id IN (?, (SELECT contact_id FROM contact_replacements WHERE old_contact_id = ?)) ORDER BY id <> ?',
+    [id, id, id],
+  );
+  return contact ?? null;
+}
+
 export function listContacts(
   database: SqlReader,
   { searchQuery, crmKind }: ContactFilter,
@@ -107,6 +120,52 @@ export function listContactsByEmail(
   return listContactsByKey(database, email.toLowerCase());
 }
 
+export interface MatchableFields {
+  phones: Pick<ContactPhone, 'e164'>[];
+  emails: string[];
+}
+
+/** Returns everyone but `excludedId` who has one of the numbers or email addresses in `fields`. */
+export function listMatchingContacts(
+  database: SqlReader,
+  fields: MatchableFields,
+  excludedId: string | null,
+): Promise<Contact[]> {
+  return selectContacts(
+    database,
+    `WHERE id IN (SELECT contact_id FROM contact_keys WHERE match_key IN (SELECT value FROM json_each(?)))
+     AND id IS NOT ? ORDER BY sort_key`,
+    [JSON.stringify(listMatchKeys(fields)), excludedId],
+  );
+}
+
+/** Returns people with a number or an email address, by their latest activity and then by their latest change. */
+export function listRecentlyActiveContacts(
+  database: SqlReader,
+  limit: number,
+): Promise<Contact[]> {
+  return selectContacts(
+    database,
+    `WHERE phones <> '[]' OR emails <> '[]'
+     ORDER BY (SELECT max(started_at) FROM activities WHERE contact_id = contacts.id) DESC, updated_at DESC, id
+     LIMIT ?`,
+    [limit],
+  );
+}
+
+/** Returns the saved records that refer to a person. A pending or skipped activity is not saved yet. */
+export function listLinkedRecords(
+  database: SqlReader,
+  contactId: string,
+): Promise<{ type: 'activity' | 'task' | 'event'; id: string }[]> {
+  return database.query(
+    `SELECT 'activity' AS type, id FROM activities WHERE contact_id = ? AND log_state NOT IN ('pending', 'skipped')
+     UNION ALL SELECT 'task', id FROM tasks WHERE contact_id = ?
+     UNION ALL SELECT 'event', id FROM events WHERE contact_id = ?`,
+    [contactId, contactId, contactId],
+  );
+}
+
 export async function countContacts(database: SqlReader): Promise<number> {
   const [row] = await database.query<{ contactCount: number }>(
     'SELECT count(*) AS contact_count FROM contacts',
@@ -124,7 +183,7 @@ function deleteMatchKeys(
   );
 }
 
-function listMatchKeys({ phones, emails }: Contact): string[] {
+function listMatchKeys({ phones, emails }: MatchableFields): string[] {
   return [
     ...compact(phones.map(phone => phone.e164)).map(getPhoneMatchKey),
     ...emails.map(email => email.toLowerCase()),
@@ -167,10 +226,26 @@ export async function replaceContactReferences(
   oldContactId: string,
   newContactId: string,
 ): Promise<void> {
-  for (const tableName of ['activities', 'tasks', 'events', 'dialed_calls']) {
+  for (const tableName of [
+    'activities',
+    'tasks',
+    'events',
+    'dialed_calls',
+    'contact_replacements',
+  ]) {
     await transaction.execute(
       `UPDATE ${tableName} SET contact_id = ? WHERE contact_id = ?`,
       [newContactId, oldContactId],
     );
   }
+  await transaction.execute(
+    'UPDATE card_scans SET lead_contact_id = ? WHERE lead_contact_id = ?',
+    [newContactId, oldContactId],
+  );
+  await upsertRows(
+    transaction,
+    'contact_replacements',
+    ['oldContactId', 'contactId'],
+    [{ oldContactId, contactId: newContactId }],
+  );
 }

@@ -45,6 +45,22 @@ export function ContactListScreen(): ReactNode {
     <TabScreen
       title="Contacts"
       hasOwnLayout
+      actions={
+        <>
+          <IconButton
+            icon="camera-outline"
+            isOutlined
+            accessibilityLabel="Scan card"
+            onPress={() => navigation.navigate('ScanCard')}
+          />
+          <IconButton
+            icon="person-add-outline"
+            isOutlined
+            accessibilityLabel="New lead"
+            onPress={() => navigation.navigate('NewLead', {})}
+          />
+        </>
+      }
       toolbar={
         <SearchField
           placeholder={CONTACT_SEARCH_PLACEHOLDER}

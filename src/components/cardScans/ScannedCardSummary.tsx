@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { CardScan } from '../../repositories/cardScanRepository';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Stack';
+import { CardImage } from './CardImage';
+
+export function ScannedCardSummary({ scan }: { scan: CardScan }): ReactNode {
+  const navigation = useAppNavigation();
+  const hasValues = Object.values(scan.formValues).some(Boolean);
+  return (
+    <Card style={styles.card}>
+      <Row gap="md">
+        <CardImage imagePath={scan.imagePath} width={88} />
+        <Column gap="xxs" isFlexible>
+          <AppText variant="labelStrong">
+            {hasValues ? 'Filled in from the card' : 'Card photo attached'}
+          </AppText>
+          <AppText variant="detail" color="textMuted">
+            {hasValues ? 'Check before you save.' : 'Type the details below.'}
+          </AppText>
+        </Column>
+        <IconButton
+          icon="camera-outline"
+          color="primary"
+          accessibilityLabel="Retake"
+          onPress={() => navigation.replace('ScanCard')}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.sm },
+});

@@ -1,0 +1,136 @@
+import { getFullName, type Contact } from '@afterdial/contracts';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCrmName } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useFormatter } from '../../hooks/useFormatter';
+import { listMatchingContacts } from '../../repositories/contactRepository';
+import { retryWrite } from '../../usecases/sync/retryWrites';
+import { ContactRow } from '../contacts/ContactRow';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { InlineButton } from '../ui/InlineButton';
+import { Notice } from '../ui/Notice';
+import { SectionTitle } from '../ui/Section';
+import { Column, Row } from '../ui/Stack';
+import { useLeadDiscard } from './useLeadDiscard';
+
+const MAX_SUGGESTION_COUNT = 3;
+
+/** The people with a refused lead's number or email, since a duplicate rule is the usual cause. */
+function ExistingContacts({
+  lead,
+  onSelect,
+}: {
+  lead: Contact;
+  onSelect: (contact: Contact) => void;
+}): ReactNode {
+  const crmName = useCrmName();
+  const matches = (
+    useDatabaseQuery(listMatchingContacts, lead, lead.id).data ?? []
+  ).filter(match => match.crmId !== null);
+  if (matches.length === 0) {
+    return null;
+  }
+  return (
+    <Column>
+      <SectionTitle title={`Already in ${crmName}`} />
+      {matches.slice(0, MAX_SUGGESTION_COUNT).map(match => (
+        <ContactRow
+          key={match.id}
+          contact={match}
+          trailing={
+            <InlineButton
+              label="Use"
+              accessibilityLabel={`Use ${getFullName(match)}`}
+              onPress={() => onSelect(match)}
+            />
+          }
+        />
+      ))}
+    </Column>
+  );
+}
+
+function FailureCard({ contact }: { contact: Contact }): ReactNode {
+  const dependencies = useDependencies();
+  const navigation = useAppNavigation();
+  const crmName = useCrmName();
+  const { formatTime } = useFormatter();
+  const retry = useAction(() => retryWrite(dependencies, contact.id));
+  const { startDiscard, replaceLead, replacementPicker } = useLeadDiscard(
+    contact.id,
+  );
+  const isNewLead = contact.crmId === null;
+  return (
+    <Card tone="error" isPadded>
+      <Column gap="xxs">
+        <AppText role="alert" variant="bodyStrong">
+          {isNewLead ? 'This lead' : 'Your change'} isn’t in {crmName}
+        </AppText>
+        <AppText variant="detail" color="textSecondary" selectable>
+          {contact.error}
+        </AppText>
+        {contact.nextAttemptAt ? (
+          <AppText variant="detail" color="textMuted">
+            Next try at {formatTime(contact.nextAttemptAt)}
+          </AppText>
+        ) : null}
+      </Column>
+      <Row gap="sm" style={styles.actions}>
+        <InlineButton
+          label="Correct"
+          icon="create-outline"
+          onPress={() =>
+            navigation.navigate('EditContact', { contactId: contact.id })
+          }
+        />
+        <InlineButton
+          label="Retry"
+          icon="refresh"
+          onPress={retry.run}
+          isDisabled={retry.isRunning}
+        />
+        {isNewLead && (
+          <InlineButton
+            label="Discard"
+            icon="trash-outline"
+            onPress={startDiscard}
+          />
+        )}
+      </Row>
+      {isNewLead && <ExistingContacts lead={contact} onSelect={replaceLead} />}
+      {replacementPicker}
+    </Card>
+  );
+}
+
+/** Says that the CRM does not have a new lead or an edit yet, and after a failure what to do. */
+export function ContactDeliveryCard({
+  contact,
+}: {
+  contact: Contact;
+}): ReactNode {
+  const crmName = useCrmName();
+  switch (contact.logState) {
+    case 'failed':
+      return <FailureCard contact={contact} />;
+    case 'queued':
+      return (
+        <Notice
+          tone="info"
+          icon="cloud-upload-outline"
+          text={`Saved and queued for ${crmName}.`}
+        />
+      );
+    default:
+      return null;
+  }
+}
+
+const styles = StyleSheet.create({
+  actions: { flexWrap: 'wrap' },
+});

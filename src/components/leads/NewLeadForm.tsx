@@ -1,0 +1,92 @@
+import type { ContactFormValues } from '@afterdial/contracts';
+import type { ReactNode } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { CardScan } from '../../repositories/cardScanRepository';
+import type { LocalActivity } from '../../types/LocalActivity';
+import { createLead } from '../../usecases/contacts/createLead';
+import { FromPhoneContactsButton } from '../addressBook/FromPhoneContactsButton';
+import { ScannedCardSummary } from '../cardScans/ScannedCardSummary';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { PushedScreen } from '../ui/PushedScreen';
+import { ContactFormFields } from './ContactFormFields';
+import { useContactForm } from './useContactForm';
+
+export interface NewLeadFormProps {
+  scan: CardScan | null;
+  call: LocalActivity | null;
+}
+
+function wasEmailRepaired({ rawText, formValues }: CardScan): boolean {
+  return !rawText.toLowerCase().includes(formValues.email ?? '');
+}
+
+export function NewLeadForm({ scan, call }: NewLeadFormProps): ReactNode {
+  const dependencies = useDependencies();
+  const navigation = useAppNavigation();
+  const { formatPhone } = useFormatter();
+  const contactForm = useContactForm(
+    null,
+    call?.phone ? { mobile: formatPhone(call.phone) } : scan?.formValues,
+  );
+  const { form } = contactForm;
+  const { allowLeaving } = useDiscardGuard(
+    form.formState.isDirty || scan !== null,
+  );
+
+  function fillFields(values: Partial<ContactFormValues>): void {
+    form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
+  }
+
+  const save = useAction(
+    form.handleSubmit(async values => {
+      const contactId = await createLead(dependencies, values, {
+        cardScanId: scan?.id,
+        activityId: call?.id,
+      });
+      allowLeaving();
+      // A post-call prompt stays under this form only while it holds an unsaved note.
+      if (navigation.getState().routes.at(-2)?.name === 'PostCall') {
+        navigation.goBack();
+      } else {
+        navigation.replace('ContactDetail', { contactId });
+      }
+    }),
+  );
+
+  return (
+    <PushedScreen
+      title="New lead"
+      isModal
+      action={<FromPhoneContactsButton onSelect={fillFields} />}
+      footer={
+        <Button
+          label="Save lead"
+          onPress={save.run}
+          isLoading={save.isRunning}
+        />
+      }
+    >
+      {scan && <ScannedCardSummary scan={scan} />}
+      {call && (
+        <Notice
+          tone="primary"
+          icon="call-outline"
+          text="Saving also logs the call on this lead."
+        />
+      )}
+      <ContactFormFields
+        contactForm={contactForm}
+        emailHint={
+          scan && wasEmailRepaired(scan)
+            ? 'This address was hard to read. Check it against the card.'
+            : undefined
+        }
+      />
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,109 @@
+import { windowed } from 'es-toolkit';
+import { GIVEN_NAMES, SURNAME_PARTICLES } from './nameVocabulary';
+import { parsePersonName, type PersonName } from './parsePersonName';
+import { findBestCandidate } from './scoring';
+import {
+  hasLegalForm,
+  hasRole,
+  isSlogan,
+  scoreDomainMatch,
+  type TextItem,
+} from './textItems';
+import {
+  ADDRESS_WORDS,
+  DEPARTMENT_WORDS,
+  ORGANIZATION_WORDS,
+  SHARED_MAILBOXES,
+} from './vocabulary';
+import { hasWordFrom, joinWords, listWords } from './words';
+
+const MIN_NAME_SCORE = 1.5;
+
+interface NameCandidate extends PersonName {
+  text: string;
+  items: TextItem[];
+}
+
+/** Returns 1 when the mailbox has both parts of the name, less for one part or the initials, else 0. */
+function scoreMailboxMatch(
+  { firstName, lastName }: PersonName,
+  mailbox: string,
+): number {
+  if (SHARED_MAILBOXES.has(mailbox)) {
+    return 0;
+  }
+  // An address spells "Müller" as "mueller" or as "muller".
+  const removeUmlautSpelling = (text: string): string =>
+    text.replace(/([aou])e/g, '$1');
+  const letters = removeUmlautSpelling(joinWords(mailbox));
+  const matchCount = [firstName, lastName].filter(part =>
+    listWords(part).some(word =>
+      word.length > 2
+        ? letters.includes(removeUmlautSpelling(word))
+        : listWords(mailbox).includes(word),
+    ),
+  ).length;
+  if (matchCount > 0) {
+    return matchCount === 2 ? 1 : 0.7;
+  }
+  return joinWords(mailbox) === joinWords(`${firstName[0]}${lastName[0]}`)
+    ? 0.5
+    : 0;
+}
+
+function isSingleName({ text }: TextItem): boolean {
+  return (
+    text.split(' ').filter(token => !SURNAME_PARTICLES.has(joinWords(token)))
+      .length === 1
+  );
+}
+
+/** A name is on one line, or its given name and surname each have a line. */
+function listCandidates(items: TextItem[], mailbox: string): NameCandidate[] {
+  const itemGroups = [
+    ...items.map(item => [item]),
+    ...windowed(items, 2).filter(pair => pair.every(isSingleName)),
+  ];
+  return itemGroups.flatMap(group => {
+    const text = group.map(item => item.text).join(' ');
+    const name = parsePersonName(text, mailbox);
+    return name ? [{ ...name, text, items: group }] : [];
+  });
+}
+
+export function findCardName(
+  items: TextItem[],
+  mailbox: string,
+  domainNames: string[],
+): NameCandidate | undefined {
+  const hasCompany = items.some(
+    ({ text }) =>
+      hasLegalForm(text) ||
+      hasWordFrom(text, ORGANIZATION_WORDS) ||
+      scoreDomainMatch(text, domainNames) > 0,
+  );
+  return findBestCandidate(
+    listCandidates(items, mailbox),
+    MIN_NAME_SCORE,
+    candidate => {
+      const { text } = candidate;
+      const nextItem =
+        items[Math.max(...candidate.items.map(item => item.index)) + 1];
+      return [
+        [7, scoreMailboxMatch(candidate, mailbox)],
+        [3, candidate.hasAffix],
+        [3, hasWordFrom(candidate.firstName, GIVEN_NAMES)],
+        [2, nextItem !== undefined && hasRole(nextItem.text)],
+        [1.5, Math.min(...candidate.items.map(item => item.relativeHeight))],
+        [1.5, hasCompany],
+        [-1, candidate.items.length > 1],
+        [-2, hasWordFrom(text, ADDRESS_WORDS)],
+        [-3, scoreDomainMatch(text, domainNames)],
+        [-4, isSlogan(text)],
+        [-6, hasRole(text) || hasWordFrom(text, DEPARTMENT_WORDS)],
+        [-7, hasWordFrom(text, ORGANIZATION_WORDS)],
+        [-9, hasLegalForm(text)],
+      ];
+    },
+  );
+}

@@ -1,0 +1,5 @@
+/** One line of text that was recognized in a photo. */
+export interface OcrLine {
+  text: string;
+  heightPx?: number;
+}

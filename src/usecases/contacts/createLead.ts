@@ -1,0 +1,57 @@
+import type { ContactFields, ContactFormValues } from '@afterdial/contracts';
+import { v4 as uuidv4 } from 'uuid';
+import { buildSubject } from '../../domain/callRules';
+import { applyFormValues, EMPTY_LEAD } from '../../domain/contactFormValues';
+import { findActivity } from '../../repositories/activityRepository';
+import { setCardScanLead } from '../../repositories/cardScanRepository';
+import { queueCreate, type WriteTransaction } from '../../sync/queueWrites';
+import { queuePendingActivity } from '../activities/submitActivity';
+import type { AppDependencies } from '../AppDependencies';
+import { commitWrites } from '../sync/commitWrites';
+
+/** The scanned card or the unknown call that a new lead starts from. */
+export interface LeadSource {
+  cardScanId?: string;
+  activityId?: string;
+}
+
+async function attachCall(
+  transaction: WriteTransaction,
+  activityId: string,
+  leadId: string,
+  lead: ContactFields,
+): Promise<void> {
+  const call = await findActivity(transaction, activityId);
+  if (call?.logState === 'pending' || call?.logState === 'skipped') {
+    await queuePendingActivity(transaction, {
+      ...call,
+      contactId: leadId,
+      subject: buildSubject('Call with', lead),
+    });
+  }
+}
+
+/** Stores and queues a lead from validated form values, and returns its id. It needs no network. */
+export async function createLead(
+  dependencies: AppDependencies,
+  values: Partial<ContactFormValues>,
+  { cardScanId, activityId }: LeadSource = {},
+): Promise<string> {
+  const { locale, notifications, reportError } = dependencies;
+  const leadId = uuidv4();
+  const lead = applyFormValues(EMPTY_LEAD, values, locale.getRegionCode());
+  await commitWrites(dependencies, async transaction => {
+    await queueCreate(transaction, 'contact', leadId, lead);
+    if (cardScanId) {
+      await setCardScanLead(transaction, cardScanId, leadId);
+    }
+    if (activityId) {
+      await attachCall(transaction, activityId, leadId, lead);
+    }
+  });
+  if (activityId) {
+    // The lead is saved, so a rejection here would make the user save a second one.
+    await notifications.cancelNotification(activityId).catch(reportError);
+  }
+  return leadId;
+}
