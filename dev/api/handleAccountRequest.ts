@@ -76,6 +76,11 @@ function handleFeatureRequest(
     case 'POST /crm/pull':
     case 'POST /retry':
       return { status: 202 };
+    case 'POST /media':
+      return {
+        status: 201,
+        body: { path: `/media/${String(request.values.id)}` },
+      };
     case 'DELETE /crm/connection':
       account.connection = null;
       return { status: 204 };

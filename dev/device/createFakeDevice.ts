@@ -11,6 +11,11 @@ import {
   createFakeCallObserver,
   type FakeCallObserver,
 } from './createFakeCallObserver';
+import {
+  createFakeAddressBook,
+  type FakeAddressBook,
+} from './createFakeAddressBook';
+import { createFakeCamera, type FakeCamera } from './createFakeCamera';
 import type { FakeClock } from './createFakeClock';
 import { createFakeDialer, type FakeDialer } from './createFakeDialer';
 import {
@@ -53,6 +58,8 @@ export interface FakeDevice extends DeviceServices {
   callDirectory: FakeCallDirectory;
   callLog: FakeCallLog;
   callObserver: FakeCallObserver;
+  addressBook: FakeAddressBook;
+  camera: FakeCamera;
   clock: FakeClock;
   dialer: FakeDialer;
   geolocation: FakeGeolocation;
@@ -97,6 +104,8 @@ export function createFakeDevice({
     backgroundTime: { runBeforeSuspension: work => work() },
     callDirectory: createFakeCallDirectory(storage, platform),
     batterySettings: createFakeBatterySettings(storage, platform, lifecycle),
+    ...createFakeCamera(storage, permissions),
+    addressBook: createFakeAddressBook(storage, permissions),
     callLog: createFakeCallLog(storage, clock, permissions),
     callObserver: createFakeCallObserver(storage, clock),
     dialer: createFakeDialer(),

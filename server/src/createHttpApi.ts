@@ -11,6 +11,7 @@ import { registerConnectionRoutes } from './connections/registerConnectionRoutes
 import { registerOAuthCallbackRoute } from './connections/registerOAuthCallbackRoute.ts';
 import { HttpError } from './http/HttpError.ts';
 import { sendErrorResponse } from './http/sendErrorResponse.ts';
+import { registerMediaRoutes } from './media/registerMediaRoutes.ts';
 import { registerRecordRoutes } from './records/registerRecordRoutes.ts';
 import type { ServerContext } from './ServerContext.ts';
 import { registerSyncRoutes } from './sync/registerSyncRoutes.ts';
@@ -63,6 +64,7 @@ export async function createHttpApi(
       registerConnectionRoutes(entitledApi, context);
       registerRecordRoutes(entitledApi, context);
       registerSyncRoutes(entitledApi, context);
+      await registerMediaRoutes(entitledApi, context);
     });
   });
 

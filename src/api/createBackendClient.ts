@@ -2,6 +2,7 @@ import {
   accountSchema,
   authorizeResponseSchema,
   connectResponseSchema,
+  mediaUploadResponseSchema,
   RECORD_PATHS,
   syncPageSchema,
   verifyResponseSchema,
@@ -10,6 +11,7 @@ import {
   type CodeRequest,
   type ConnectRequest,
   type ConnectResponse,
+  type MediaUploadResponse,
   type RecordEdit,
   type RecordFields,
   type RecordOf,
@@ -21,10 +23,12 @@ import {
   type VerifyResponse,
 } from '@afterdial/contracts';
 import type { z } from 'zod';
+import type { UploadFile } from '../services/CardImages';
 import { createHttpClient, type HttpClientOptions } from './createHttpClient';
 
 // The connection test waits for several CRM requests.
 const CONNECT_TIMEOUT_MS = 60_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** Every method rejects with a BackendError when the request fails. */
 export interface BackendClient {
@@ -57,6 +61,7 @@ export interface BackendClient {
     id: string,
   ): Promise<void>;
   retryWrites(request: RetryRequest): Promise<void>;
+  uploadMedia(id: string, file: UploadFile): Promise<MediaUploadResponse>;
 }
 
 async function parseBody<Body>(
@@ -99,5 +104,14 @@ export function createBackendClient(options: HttpClientOptions): BackendClient {
         params: { crmConnectionId },
       }),
     retryWrites: request => http.post('/retry', request),
+    uploadMedia: (id, file) =>
+      parseBody(
+        mediaUploadResponseSchema,
+        http.postForm(
+          '/media',
+          { file },
+          { params: { id }, timeout: UPLOAD_TIMEOUT_MS },
+        ),
+      ),
   };
 }

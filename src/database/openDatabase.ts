@@ -3,6 +3,7 @@ import { createDatabase } from './createDatabase';
 import type { Database } from './Database';
 import { AGENDA_MIGRATION } from './migrations/agenda';
 import { CALLER_ID_MIGRATION } from './migrations/callerId';
+import { LEADS_MIGRATION } from './migrations/leads';
 import { RECORDS_MIGRATION } from './migrations/records';
 import { SYNC_MIGRATION } from './migrations/sync';
 import { VISITS_MIGRATION } from './migrations/visits';
@@ -14,6 +15,7 @@ const MIGRATIONS = [
   AGENDA_MIGRATION,
   CALLER_ID_MIGRATION,
   VISITS_MIGRATION,
+  LEADS_MIGRATION,
 ];
 
 /** Opens the database and applies the missing migrations. A failure never deletes the file. */

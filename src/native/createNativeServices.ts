@@ -4,10 +4,12 @@ import CalendarEvents from 'react-native-calendar-events';
 import type { DeviceServices } from '../services/DeviceServices';
 import { createNativeBackgroundTime } from './createNativeBackgroundTime';
 import { createNativeBatterySettings } from './createNativeBatterySettings';
+import { createNativeAddressBook } from './createNativeAddressBook';
 import { createNativeBrowser } from './createNativeBrowser';
 import { createNativeCallDirectory } from './createNativeCallDirectory';
 import { createNativeCallLog } from './createNativeCallLog';
 import { createNativeCallObserver } from './createNativeCallObserver';
+import { createNativeCardImages } from './createNativeCardImages';
 import { createNativeClock } from './createNativeClock';
 import { createNativeDialer } from './createNativeDialer';
 import { createNativeGeolocation } from './createNativeGeolocation';
@@ -21,6 +23,7 @@ import { createNativePermissions } from './createNativePermissions';
 import { createNativePhoneCalendar } from './createNativePhoneCalendar';
 import { createNativeSpeechRecognizer } from './createNativeSpeechRecognizer';
 import { createNativeSqlite } from './createNativeSqlite';
+import { createNativeTextRecognizer } from './createNativeTextRecognizer';
 import { createNativeTokenStorage } from './createNativeTokenStorage';
 import { createNativeWakeScheduler } from './createNativeWakeScheduler';
 import NativeCallDirectory from './specs/NativeCallDirectory';
@@ -31,10 +34,12 @@ export function createNativeServices(): DeviceServices {
     platform,
     backgroundTime: createNativeBackgroundTime(),
     batterySettings: createNativeBatterySettings(),
+    addressBook: createNativeAddressBook(),
     browser: createNativeBrowser(),
     callDirectory: createNativeCallDirectory(NativeCallDirectory),
     callLog: createNativeCallLog(),
     callObserver: createNativeCallObserver(),
+    cardImages: createNativeCardImages(),
     clock: createNativeClock(),
     dialer: createNativeDialer(),
     geolocation: createNativeGeolocation(),
@@ -49,6 +54,7 @@ export function createNativeServices(): DeviceServices {
     settingsStorage: createAsyncStorage('afterdial'),
     speechRecognizer: createNativeSpeechRecognizer(),
     sqlite: createNativeSqlite(),
+    textRecognizer: createNativeTextRecognizer(),
     tokenStorage: createNativeTokenStorage(),
     wakeScheduler: createNativeWakeScheduler(),
     reportError: error => console.error(error),

@@ -7,6 +7,9 @@ import { EventFormScreen } from '../screens/calendar/EventFormScreen';
 import { ContactDetailScreen } from '../screens/contacts/ContactDetailScreen';
 import { CallerIdScreen } from '../screens/more/CallerIdScreen';
 import { ExcludedNumbersScreen } from '../screens/more/ExcludedNumbersScreen';
+import { EditContactScreen } from '../screens/contacts/EditContactScreen';
+import { NewLeadScreen } from '../screens/contacts/NewLeadScreen';
+import { ScanCardScreen } from '../screens/contacts/ScanCardScreen';
 import { SyncStatusScreen } from '../screens/more/SyncStatusScreen';
 import { DictateNoteScreen } from '../screens/notes/DictateNoteScreen';
 import { ReconnectCrmScreen } from '../screens/setup/ReconnectCrmScreen';
@@ -32,6 +35,9 @@ export const FEATURE_ROUTES = (
     <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
       <Stack.Screen name="ComposeEmail" component={ComposeEmailScreen} />
       <Stack.Screen name="EditActivity" component={EditActivityScreen} />
+      <Stack.Screen name="EditContact" component={EditContactScreen} />
+      <Stack.Screen name="NewLead" component={NewLeadScreen} />
+      <Stack.Screen name="ScanCard" component={ScanCardScreen} />
       <Stack.Screen name="LogCall" component={LogCallScreen} />
       <Stack.Screen
         name="PostCall"

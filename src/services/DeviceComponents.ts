@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { StreetMapProps } from './StreetMapProps';
+import type { CardCameraProps } from './CardCamera';
 
 /** The picker is open while it is mounted. */
 export interface DateTimePickerProps {
@@ -13,6 +14,7 @@ export interface DateTimePickerProps {
 
 /** The views that only a phone can draw. An entry point passes them in. */
 export interface DeviceComponents {
+  CardCamera: ComponentType<CardCameraProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null when the app was built without a Google Maps key. */
   StreetMap: ComponentType<StreetMapProps> | null;

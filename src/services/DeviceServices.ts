@@ -1,3 +1,4 @@
+import type { AddressBook } from './AddressBook';
 import type { AppLifecycle } from './AppLifecycle';
 import type { BackgroundTime } from './BackgroundTime';
 import type { BatterySettings } from './BatterySettings';
@@ -5,6 +6,7 @@ import type { Browser } from './Browser';
 import type { CallDirectory } from './CallDirectory';
 import type { CallLog } from './CallLog';
 import type { CallObserver } from './CallObserver';
+import type { CardImages } from './CardImages';
 import type { Clock } from './Clock';
 import type { DeviceLocale } from './DeviceLocale';
 import type { Dialer } from './Dialer';
@@ -18,6 +20,7 @@ import type { PhoneCalendar } from './PhoneCalendar';
 import type { SettingsStorage } from './SettingsStorage';
 import type { SpeechRecognizer } from './SpeechRecognizer';
 import type { Sqlite } from './Sqlite';
+import type { TextRecognizer } from './TextRecognizer';
 import type { TokenStorage } from './TokenStorage';
 import type { WakeScheduler } from './WakeScheduler';
 
@@ -26,10 +29,12 @@ export interface DeviceServices {
   platform: 'android' | 'ios';
   backgroundTime: BackgroundTime;
   batterySettings: BatterySettings;
+  addressBook: AddressBook;
   browser: Browser;
   callDirectory: CallDirectory;
   callLog: CallLog;
   callObserver: CallObserver;
+  cardImages: CardImages;
   clock: Clock;
   dialer: Dialer;
   geolocation: Geolocation;
@@ -44,6 +49,7 @@ export interface DeviceServices {
   settingsStorage: SettingsStorage;
   speechRecognizer: SpeechRecognizer;
   sqlite: Sqlite;
+  textRecognizer: TextRecognizer;
   tokenStorage: TokenStorage;
   wakeScheduler: WakeScheduler;
   /** Records a failure that no screen can show. */

@@ -10,4 +10,6 @@ export interface AppDependencies extends DeviceServices, SyncDependencies {
   syncStore: SyncStore;
   /** Held by `updateDeviceIntegrations`, so that two runs never write the same copy. */
   runWithIntegrationLock: SerialRunner;
+  runWithAddressBookLock: SerialRunner;
+  runWithUploadLock: SerialRunner;
 }

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import type { PreviewEnvironment } from '../createPreviewEnvironment';
 import { BackgroundWorkSection } from './BackgroundWorkSection';
+import { AddressBookSection } from './AddressBookSection';
 import { CallSection } from './CallSection';
+import { CameraSection } from './CameraSection';
 import { ClockSection } from './ClockSection';
 import { CrmSection } from './CrmSection';
 import { DeviceSection } from './DeviceSection';
@@ -26,6 +28,8 @@ export function ControlPanel(environment: PreviewEnvironment): ReactNode {
           <NotificationSection {...environment} />
           <MailAppSection {...environment} />
           <CrmSection {...environment} />
+          <CameraSection {...environment} />
+          <AddressBookSection {...environment} />
           <DeviceSection {...environment} />
           <SpeechSection {...environment} />
           <LocationSection {...environment} />

@@ -2,11 +2,13 @@ import { Migrator, sql } from 'kysely';
 import { mapValues } from 'es-toolkit';
 import { ACCOUNTS_MIGRATION } from './migrations/0001_accounts.ts';
 import { RECORDS_MIGRATION } from './migrations/0002_records.ts';
+import { MEDIA_MIGRATION } from './migrations/0004_media.ts';
 import type { Database } from './schema.ts';
 
 const MIGRATIONS = {
   '0001_accounts': ACCOUNTS_MIGRATION,
   '0002_records': RECORDS_MIGRATION,
+  '0004_media': MEDIA_MIGRATION,
 };
 
 /** Applies the missing migrations. Concurrent processes wait for each other. */

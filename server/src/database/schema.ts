@@ -143,6 +143,14 @@ export interface IdComparison {
     | null;
 }
 
+interface MediaTable {
+  userId: string;
+  id: string;
+  contentType: string;
+  content: Buffer;
+  createdAt: Date;
+}
+
 export interface DatabaseSchema {
   users: UsersTable;
   signInCodes: SignInCodesTable;
@@ -151,6 +159,7 @@ export interface DatabaseSchema {
   connections: ConnectionsTable;
   idComparisons: IdComparison;
   records: StoredRecord;
+  media: MediaTable;
 }
 
 /** The connection pool or a transaction. */

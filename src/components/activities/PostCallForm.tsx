@@ -14,6 +14,7 @@ import {
   type FollowUp,
 } from '../../usecases/tasks/saveFollowUpTask';
 import { DictationField } from '../dictation/DictationField';
+import { CreateLeadButton } from '../leads/CreateLeadButton';
 import { FollowUpChips } from '../tasks/FollowUpChips';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -83,6 +84,12 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
         call={call}
         contactId={contact.field.value}
         onChangeContact={contact.field.onChange}
+        unknownNumberAction={
+          <CreateLeadButton
+            activityId={call.id}
+            hasUnsavedChanges={form.formState.isDirty}
+          />
+        }
       />
       {contact.fieldState.error?.message ? (
         <Notice tone="error" text={contact.fieldState.error.message} />

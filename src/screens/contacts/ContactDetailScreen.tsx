@@ -13,6 +13,8 @@ import {
   useContactCall,
 } from '../../components/contacts/useContactCall';
 import { NoteAction } from '../../components/dictation/NoteAction';
+import { ContactDeliveryCard } from '../../components/leads/ContactDeliveryCard';
+import { LeadNotesAndCard } from '../../components/leads/LeadNotesAndCard';
 import { TaskAction } from '../../components/tasks/TaskAction';
 import { ListRow } from '../../components/ui/ListRow';
 import { PushedScreen } from '../../components/ui/PushedScreen';
@@ -23,7 +25,7 @@ import { CheckInAction } from '../../components/visits/CheckInAction';
 import { useCrmName } from '../../hooks/useAccount';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
-import { findContact } from '../../repositories/contactRepository';
+import { findCurrentContact } from '../../repositories/contactRepository';
 import { SPACING } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -31,8 +33,8 @@ export function ContactDetailScreen({
   navigation,
   route,
 }: ScreenProps<'ContactDetail'>): ReactNode {
-  const { contactId } = route.params;
-  const query = useDatabaseQuery(findContact, contactId);
+  const query = useDatabaseQuery(findCurrentContact, route.params.contactId);
+  const contactId = query.data?.id ?? route.params.contactId;
   const crmName = useCrmName();
   const formatter = useFormatter();
   const { callContact, dialPhone, numberSheet } = useContactCall();
@@ -74,6 +76,7 @@ export function ContactDetailScreen({
       }
     >
       <ContactHeading contact={contact} />
+      <ContactDeliveryCard contact={contact} />
       <RowGroup>
         {contact.phones.map((phone, index) => (
           <ListRow
@@ -109,6 +112,7 @@ export function ContactDetailScreen({
         ) : null}
       </RowGroup>
       <RecentActivities contactId={contactId} />
+      <LeadNotesAndCard contact={contact} />
       {numberSheet}
     </PushedScreen>
   );

@@ -3,6 +3,7 @@ import { addMilliseconds } from 'date-fns';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { CopyContactsRow } from '../../components/addressBook/CopyContactsRow';
 import { CalendarCopyRow } from '../../components/calendar/CalendarCopyRow';
 import { CallerIdRow } from '../../components/callerId/CallerIdRow';
 import { ConnectionCard } from '../../components/connection/ConnectionCard';
@@ -79,6 +80,7 @@ export function MoreScreen(): ReactNode {
         />
         <CallerIdRow />
         <BackgroundLocationRow />
+        <CopyContactsRow />
       </RowGroup>
       <RowGroup>
         <CalendarCopyRow />

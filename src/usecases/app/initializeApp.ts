@@ -44,6 +44,8 @@ export async function initializeApp(
     syncStore: createSyncStore(),
     runWithSyncLock: createSerialRunner(),
     runWithIntegrationLock: createSerialRunner(),
+    runWithAddressBookLock: createSerialRunner(),
+    runWithUploadLock: createSerialRunner(),
   };
   await refreshPermissions(dependencies);
   return dependencies;

@@ -1,7 +1,10 @@
+import { updateAddressBook } from '../addressBook/updateAddressBook';
 import type { AppDependencies } from '../AppDependencies';
 import { updateCalendarCopies } from '../calendar/updateCalendarCopies';
 import { updateCallerId } from '../callerId/updateCallerId';
 import { updateLocationTracking } from '../visits/updateLocationTracking';
+import { deleteUnusedCardImages } from '../cardScans/deleteCardImages';
+import { uploadCardImages } from '../cardScans/uploadCardImages';
 import { isAppReady } from './isAppReady';
 import { scheduleWakes } from './scheduleWakes';
 
@@ -13,6 +16,12 @@ async function clearUnreachableNotifications(
   }
 }
 
+/** These can take minutes, so each has a lock of its own and nothing waits for it. */
+async function startSlowUpdaters(dependencies: AppDependencies): Promise<void> {
+  updateAddressBook(dependencies).catch(dependencies.reportError);
+  uploadCardImages(dependencies).catch(dependencies.reportError);
+}
+
 /** Each is idempotent and cheap when nothing has changed, and undoes its work when its feature is off. */
 const INTEGRATION_UPDATERS = [
   scheduleWakes,
@@ -20,6 +29,8 @@ const INTEGRATION_UPDATERS = [
   updateLocationTracking,
   updateCalendarCopies,
   updateCallerId,
+  deleteUnusedCardImages,
+  startSlowUpdaters,
 ];
 
 /**
