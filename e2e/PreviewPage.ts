@@ -2,6 +2,12 @@ import { expect } from '@playwright/test';
 
 const EMAIL = 'dana.whitlock@example.com';
 
+export const CRM_TITLES = {
+  sfCloud: 'Salesforce',
+  dynCloud: 'Dynamics 365',
+  dynOnPrem: 'Dynamics 365 on-premises',
+};
+
 /** Drives the app as its user, and the control panel as the world around the phone. */
 export class PreviewPage {
   constructor(page, backend) {
@@ -44,15 +50,55 @@ export class PreviewPage {
     await this.getField('Code').fill(this.backend.inbox.getSignInCode(email));
   }
 
-  async connectCrm() {
+  selectCrmType(crmType) {
+    const name = CRM_TITLES[crmType];
+    return this.phone.getByRole('radio', { name, exact: true }).click();
+  }
+
+  /** Presses the connect button, then follows a link on the vendor's sign-in page. */
+  async authorizeInPopup(linkName = 'Allow') {
     const [popup] = await Promise.all([
       this.page.waitForEvent('popup'),
-      this.pressButton('Connect Salesforce'),
+      this.pressButton(/^Connect /),
     ]);
     await Promise.all([
       popup.waitForEvent('close'),
-      popup.getByRole('link', { name: 'Allow' }).dispatchEvent('click'),
+      popup.getByRole('link', { name: linkName }).dispatchEvent('click'),
     ]);
+  }
+
+  async completeOAuth(crmType) {
+    await this.authorizeInPopup();
+    if (crmType === 'dynCloud') {
+      await this.pressButton('Connect Marlow Sales');
+    }
+  }
+
+  async submitOnPremisesLogin({ serverUrl, domain, username, password }) {
+    await this.getField('Server address').fill(serverUrl);
+    await this.getField('Domain').fill(domain);
+    await this.getField('Username').fill(username);
+    await this.getField('Password').fill(password);
+    await this.pressButton('Connect Dynamics 365');
+  }
+
+  async connectCrm(crmType = 'sfCloud') {
+    await this.selectCrmType(crmType);
+    if (crmType === 'dynOnPrem') {
+      return this.submitOnPremisesLogin(this.backend.crms.dynOnPrem.getLogin());
+    }
+    await this.completeOAuth(crmType);
+  }
+
+  /** Relies on the form to preselect the CRM type and to prefill all but the password. */
+  async reconnectCrm(crmType) {
+    if (crmType !== 'dynOnPrem') {
+      return this.completeOAuth(crmType);
+    }
+    await this.getField('Password').fill(
+      this.backend.crms.dynOnPrem.getLogin().password,
+    );
+    await this.pressButton('Connect Dynamics 365');
   }
 
   async allowAllPermissions() {
@@ -68,9 +114,9 @@ export class PreviewPage {
   }
 
   /** Goes from a fresh install to the Activity tab, with the first sync complete. */
-  async completeSetup() {
+  async completeSetup(crmType = 'sfCloud') {
     await this.signIn();
-    await this.connectCrm();
+    await this.connectCrm(crmType);
     await expect(this.getText(/ connected$/)).toBeVisible();
     await this.allowAllPermissions();
     await this.pressButton('Continue');

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { accountSchema } from './account.schema.ts';
 import { createTextSchema } from './common.schema.ts';
+import { onPremisesLoginSchema } from './onPremisesLogin.schema.ts';
 import { regionCodeSchema } from './phoneNumber.ts';
 
 const SALESFORCE_HOST_PATTERN =
@@ -45,7 +46,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-const oauthCrmTypeSchema = z.enum(['sfCloud']);
+const oauthCrmTypeSchema = z.enum(['sfCloud', 'dynCloud']);
 export type OAuthCrmType = z.infer<typeof oauthCrmTypeSchema>;
 
 export const authorizeRequestSchema = z.object({
@@ -60,10 +61,23 @@ export const authorizeResponseSchema = z.object({
   authorizationUrl: z.string(),
 });
 
-export const connectRequestSchema = z.object({
+const oauthCredentialsSchema = z.object({
   crmType: oauthCrmTypeSchema,
   state: createTextSchema(200),
   code: createTextSchema(4000),
+  /** The user's choice after a "needsEnvironment" response. */
+  environmentId: createTextSchema(200).optional(),
+});
+export type OAuthCredentials = z.infer<typeof oauthCredentialsSchema>;
+
+const onPremisesCredentialsSchema = z.object({
+  crmType: z.literal('dynOnPrem'),
+  login: onPremisesLoginSchema,
+});
+export type CrmCredentials =
+  OAuthCredentials | z.infer<typeof onPremisesCredentialsSchema>;
+
+const connectOptionsSchema = z.object({
   /** The region for CRM phone numbers whose record has no country. */
   regionCode: regionCodeSchema,
   timeZone: createTextSchema(100).refine(
@@ -73,11 +87,32 @@ export const connectRequestSchema = z.object({
   /** Set once the user has agreed to replace a connection to another organization or CRM user. */
   isReplacementConfirmed: z.boolean().default(false),
 });
+
+export const connectRequestSchema = z.discriminatedUnion('crmType', [
+  oauthCredentialsSchema.extend(connectOptionsSchema.shape),
+  onPremisesCredentialsSchema.extend(connectOptionsSchema.shape),
+]);
 export type ConnectRequest = z.infer<typeof connectRequestSchema>;
+
+/** One of the Dynamics 365 organizations that a work account can open. */
+export const crmEnvironmentSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  instanceUrl: z.string(),
+  isProduction: z.boolean(),
+});
+export type CrmEnvironment = z.infer<typeof crmEnvironmentSchema>;
 
 export const connectResponseSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('connected'), account: accountSchema }),
   z.object({ status: z.literal('needsConfirmation') }),
-  z.object({ status: z.enum(['needsReauth', 'error']), message: z.string() }),
+  z.object({
+    status: z.literal('needsEnvironment'),
+    environments: z.array(crmEnvironmentSchema),
+  }),
+  z.object({
+    status: z.enum(['needsReauth', 'needsClientId', 'error']),
+    message: z.string(),
+  }),
 ]);
 export type ConnectResponse = z.infer<typeof connectResponseSchema>;

@@ -1,3 +1,4 @@
+import { onPremisesLoginSchema } from '@afterdial/contracts';
 import { z } from 'zod';
 
 export const rowValuesSchema = z.record(
@@ -13,5 +14,6 @@ export const controlStatusSchema = z.object({
   clockOffsetMs: z.number(),
   messages: z.array(z.object({ to: z.string(), subject: z.string() })),
   tableNamesByCrmType: z.record(z.string(), z.array(z.string())),
+  onPremisesLogin: onPremisesLoginSchema,
 });
 export type ControlStatus = z.infer<typeof controlStatusSchema>;

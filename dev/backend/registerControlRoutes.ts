@@ -17,6 +17,7 @@ export function registerControlRoutes(api: HttpApi, backend: DevBackend): void {
     clockOffsetMs: backend.getClockOffsetMs(),
     messages: backend.inbox.messages.slice(-MAX_LISTED_COUNT).reverse(),
     tableNamesByCrmType: mapValues(crms, crm => crm.tableNames),
+    onPremisesLogin: crms.dynOnPrem.getLogin(),
   }));
 
   api.post(
@@ -32,6 +33,14 @@ export function registerControlRoutes(api: HttpApi, backend: DevBackend): void {
     { schema: { params: crmParameters } },
     async ({ params }) => {
       crms[params.crmType].revokeAccess();
+    },
+  );
+
+  api.post(
+    '/dev/adfs',
+    { schema: { body: z.object({ isEnabled: z.boolean() }) } },
+    async ({ body }) => {
+      crms.dynOnPrem.state.authentication = body.isEnabled ? 'AD FS' : 'NTLM';
     },
   );
 

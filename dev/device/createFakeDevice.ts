@@ -45,6 +45,10 @@ import {
   type FakePhoneCalendar,
 } from './createFakePhoneCalendar';
 import {
+  createFakeShareSheet,
+  type FakeShareSheet,
+} from './createFakeShareSheet';
+import {
   createFakeSpeechRecognizer,
   type FakeSpeechRecognizer,
 } from './createFakeSpeechRecognizer';
@@ -70,6 +74,7 @@ export interface FakeDevice extends DeviceServices {
   notifications: FakeNotifications;
   permissions: FakePermissions;
   phoneCalendar: FakePhoneCalendar;
+  shareSheet: FakeShareSheet;
   speechRecognizer: FakeSpeechRecognizer;
   wakeScheduler: FakeWakeScheduler;
 }
@@ -128,6 +133,7 @@ export function createFakeDevice({
       getItem: async key => storage.getItem(key),
       setItem: async (key, value) => storage.setItem(key, value),
     },
+    shareSheet: createFakeShareSheet(),
     speechRecognizer: createFakeSpeechRecognizer(
       platform,
       network,

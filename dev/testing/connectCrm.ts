@@ -30,15 +30,32 @@ export async function authorizeInBrowser(
   );
 }
 
+async function getCredentials(
+  user: ApiUser,
+  crmType: keyof FakeCrms,
+): Promise<object> {
+  const { dynCloud, dynOnPrem } = user.backend.crms;
+  switch (crmType) {
+    case 'sfCloud':
+      return authorizeInBrowser(user, crmType);
+    case 'dynCloud':
+      return {
+        ...(await authorizeInBrowser(user, crmType)),
+        environmentId: dynCloud.state.dataverse.organizationId,
+      };
+    case 'dynOnPrem':
+      return { login: dynOnPrem.getLogin() };
+  }
+}
+
 export async function connectCrm(
   user: ApiUser,
   crmType: keyof FakeCrms = 'sfCloud',
   overrides: object = {},
 ): Promise<ConnectResponse> {
-  const parameters = await authorizeInBrowser(user, crmType);
   const response = await user.http.post('/crm/connect', {
     crmType,
-    ...parameters,
+    ...(await getCredentials(user, crmType)),
     regionCode: 'US',
     timeZone: 'America/Los_Angeles',
     ...overrides,

@@ -1,4 +1,6 @@
 import { createSmtpMailer } from './auth/createSmtpMailer.ts';
+import { createCloudProvider } from './connectors/dynamics/auth/createCloudProvider.ts';
+import { createOnPremisesProvider } from './connectors/dynamics/auth/createOnPremisesProvider.ts';
 import { createSalesforceProvider } from './connectors/salesforce/createSalesforceProvider.ts';
 import { createServer } from './createServer.ts';
 import { createLogger } from './http/createLogger.ts';
@@ -27,6 +29,14 @@ async function startServer(): Promise<void> {
         clientId: config.SALESFORCE_CLIENT_ID,
         clientSecret: config.SALESFORCE_CLIENT_SECRET,
         getOrigin: host => `https://${host}`,
+      }),
+      dynCloud: createCloudProvider({
+        clientId: config.DYNAMICS_CLIENT_ID,
+        clientSecret: config.DYNAMICS_CLIENT_SECRET,
+        getBaseUrl: host => `https://${host}`,
+      }),
+      dynOnPrem: createOnPremisesProvider({
+        allowedPrivateAddresses: config.ALLOWED_PRIVATE_ADDRESSES,
       }),
     },
     onFatalError: exitWithError,

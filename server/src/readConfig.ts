@@ -27,6 +27,20 @@ const configSchema = z.object({
   MAIL_FROM: z.string().includes('@', 'must contain an email address'),
   SALESFORCE_CLIENT_ID: z.string().min(1),
   SALESFORCE_CLIENT_SECRET: z.string().min(1),
+  DYNAMICS_CLIENT_ID: z.string().min(1),
+  DYNAMICS_CLIENT_SECRET: z.string().min(1),
+  ALLOWED_PRIVATE_ADDRESSES: z
+    .string()
+    .default('')
+    .transform(list => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(
+      z.array(
+        z.union(
+          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          'must be IP addresses or CIDR ranges, separated by commas',
+        ),
+      ),
+    ),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
     .number('must be a port number')

@@ -21,6 +21,7 @@ import { createNativeNetwork } from './createNativeNetwork';
 import { createNativeNotifications } from './createNativeNotifications';
 import { createNativePermissions } from './createNativePermissions';
 import { createNativePhoneCalendar } from './createNativePhoneCalendar';
+import { createNativeShareSheet } from './createNativeShareSheet';
 import { createNativeSpeechRecognizer } from './createNativeSpeechRecognizer';
 import { createNativeSqlite } from './createNativeSqlite';
 import { createNativeTextRecognizer } from './createNativeTextRecognizer';
@@ -52,6 +53,7 @@ export function createNativeServices(): DeviceServices {
     permissions: createNativePermissions(),
     phoneCalendar: createNativePhoneCalendar(CalendarEvents, platform),
     settingsStorage: createAsyncStorage('afterdial'),
+    shareSheet: createNativeShareSheet(),
     speechRecognizer: createNativeSpeechRecognizer(),
     sqlite: createNativeSqlite(),
     textRecognizer: createNativeTextRecognizer(),

@@ -18,6 +18,7 @@ import type { Notifications } from './Notifications';
 import type { Permissions } from './Permissions';
 import type { PhoneCalendar } from './PhoneCalendar';
 import type { SettingsStorage } from './SettingsStorage';
+import type { ShareSheet } from './ShareSheet';
 import type { SpeechRecognizer } from './SpeechRecognizer';
 import type { Sqlite } from './Sqlite';
 import type { TextRecognizer } from './TextRecognizer';
@@ -47,6 +48,7 @@ export interface DeviceServices {
   permissions: Permissions;
   phoneCalendar: PhoneCalendar;
   settingsStorage: SettingsStorage;
+  shareSheet: ShareSheet;
   speechRecognizer: SpeechRecognizer;
   sqlite: Sqlite;
   textRecognizer: TextRecognizer;

@@ -12,6 +12,11 @@ const localSettingsSchema = z.object({
   copyEventsToCalendar: z.boolean().default(false),
   /** Never-logged numbers that are not in the CRM. They are personal and never leave the phone. */
   privateExcludedNumbers: z.array(z.string()).default([]),
+  /** Prefills the form for reconnecting. The password is never stored on the phone. */
+  onPremisesAccount: z
+    .object({ domain: z.string(), username: z.string(), clientId: z.string() })
+    .nullable()
+    .default(null),
   /** Changes to the account's settings that the server has not confirmed. */
   unsentUserSettings: userSettingsSchema.partial().default({}),
 });

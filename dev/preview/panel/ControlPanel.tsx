@@ -11,7 +11,9 @@ import { InboxSection } from './InboxSection';
 import { MailAppSection } from './MailAppSection';
 import { LocationSection } from './LocationSection';
 import { NotificationSection } from './NotificationSection';
+import { OnPremisesSection } from './OnPremisesSection';
 import { PhoneCalendarSection } from './PhoneCalendarSection';
+import { ShareSheetSection } from './ShareSheetSection';
 import { SpeechSection } from './SpeechSection';
 
 export function ControlPanel(environment: PreviewEnvironment): ReactNode {
@@ -24,10 +26,12 @@ export function ControlPanel(environment: PreviewEnvironment): ReactNode {
       >
         <div className="panel-sections">
           <InboxSection {...environment} />
+          <ShareSheetSection {...environment} />
           <CallSection {...environment} />
           <NotificationSection {...environment} />
           <MailAppSection {...environment} />
           <CrmSection {...environment} />
+          <OnPremisesSection {...environment} />
           <CameraSection {...environment} />
           <AddressBookSection {...environment} />
           <DeviceSection {...environment} />

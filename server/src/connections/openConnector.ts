@@ -1,5 +1,4 @@
 import type { CrmConnector } from '../connectors/CrmConnector.ts';
-import { getCrmProvider } from '../connectors/CrmProvider.ts';
 import type { StoredConnection } from '../database/schema.ts';
 import { decryptJson, encryptJson } from '../secrets/encryption.ts';
 import type { ServerContext } from '../ServerContext.ts';
@@ -11,10 +10,7 @@ export function openConnector(
   connection: StoredConnection,
 ): CrmConnector {
   const { database, encryptionKey } = context;
-  return getCrmProvider(
-    context.crmProviders,
-    connection.crmType,
-  ).createConnector({
+  return context.crmProviders[connection.crmType].createConnector({
     ...connection,
     credentials: decryptJson(encryptionKey, connection.encryptedCredentials),
     logger: context.logger.child({ connectionId: connection.id }),

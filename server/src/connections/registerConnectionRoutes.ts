@@ -3,12 +3,36 @@ import {
   connectRequestSchema,
   type ConnectResponse,
 } from '@afterdial/contracts';
-import { buildAccount } from '../auth/buildAccount.ts';
+import type { FastifyRequest } from 'fastify';
 import { CrmError } from '../connectors/CrmError.ts';
+import { ClientIdError } from '../connectors/dynamics/auth/signInErrors.ts';
 import type { HttpApi } from '../http/HttpApi.ts';
+import { HttpError } from '../http/HttpError.ts';
 import type { ServerContext } from '../ServerContext.ts';
+import { connectWithPassword } from './connectWithPassword.ts';
 import { deleteConnection } from './deleteConnection.ts';
 import { completeAuthorization, startAuthorization } from './oauthFlow.ts';
+
+// Per user and process. `limitRejectedLogons` also protects each Windows account across processes.
+const CONNECT_RATE_LIMIT = {
+  max: 20,
+  timeWindow: '5 minutes',
+  keyGenerator: (request: FastifyRequest) => request.session.user.id,
+  errorResponseBuilder: () =>
+    new HttpError(
+      429,
+      'tooManyRequests',
+      'Too many attempts to connect. Try again in 5 minutes.',
+    ),
+};
+
+function buildFailureResponse(error: CrmError): ConnectResponse {
+  const { kind, message } = error;
+  if (error instanceof ClientIdError) {
+    return { status: 'needsClientId', message };
+  }
+  return { status: kind === 'needsReauth' ? 'needsReauth' : 'error', message };
+}
 
 export function registerConnectionRoutes(
   api: HttpApi,
@@ -28,27 +52,20 @@ export function registerConnectionRoutes(
 
   api.post(
     '/crm/connect',
-    { schema: { body: connectRequestSchema } },
+    {
+      config: { rateLimit: CONNECT_RATE_LIMIT },
+      schema: { body: connectRequestSchema },
+    },
     async ({ session, body }): Promise<ConnectResponse> => {
       try {
-        const connection = await completeAuthorization(context, session, body);
-        return connection
-          ? {
-              status: 'connected',
-              account: buildAccount(
-                { ...session, connection },
-                context.getNow(),
-              ),
-            }
-          : { status: 'needsConfirmation' };
+        return body.crmType === 'dynOnPrem'
+          ? await connectWithPassword(context, session, body)
+          : await completeAuthorization(context, session, body);
       } catch (error) {
         if (!(error instanceof CrmError)) {
           throw error;
         }
-        return {
-          status: error.kind === 'needsReauth' ? 'needsReauth' : 'error',
-          message: error.message,
-        };
+        return buildFailureResponse(error);
       }
     },
   );

@@ -1,4 +1,3 @@
-import { getCrmProvider } from '../connectors/CrmProvider.ts';
 import type { JobPayloads } from '../database/enqueueJob.ts';
 import { decryptJson } from '../secrets/encryption.ts';
 import type { ServerContext } from '../ServerContext.ts';
@@ -13,7 +12,7 @@ export async function revokeCredentials(
   }: JobPayloads['revokeCredentials'],
 ): Promise<void> {
   try {
-    await getCrmProvider(context.crmProviders, crmType).revokeCredentials(
+    await context.crmProviders[crmType].revokeCredentials(
       decryptJson(context.encryptionKey, encryptedCredentials),
     );
   } catch (error) {

@@ -1,6 +1,6 @@
 import type { ConnectRequest } from '@afterdial/contracts';
 import { z } from 'zod';
-import { getCrmProvider, type CrmGrant } from '../connectors/CrmProvider.ts';
+import type { CrmGrant } from '../connectors/CrmProvider.ts';
 import type { ServerContext } from '../ServerContext.ts';
 
 export const testedGrantSchema = z.object({
@@ -21,10 +21,7 @@ export async function testGrant(
 ): Promise<TestedGrant> {
   let { credentials } = grant;
   let metadata: object | null = null;
-  const connector = getCrmProvider(
-    context.crmProviders,
-    request.crmType,
-  ).createConnector({
+  const connector = context.crmProviders[request.crmType].createConnector({
     ...grant,
     metadata,
     regionCode: request.regionCode,

@@ -1,5 +1,10 @@
-import type { CountryCode, CrmType } from '@afterdial/contracts';
+import {
+  crmEnvironmentSchema,
+  type CountryCode,
+  type OnPremisesLogin,
+} from '@afterdial/contracts';
 import type { Logger } from 'pino';
+import { z } from 'zod';
 import type { CrmConnector } from './CrmConnector.ts';
 
 /** The result of signing in to a CRM. */
@@ -43,22 +48,33 @@ export interface CodeExchangeParameters extends OAuthParameters {
   codeVerifier: string;
 }
 
-export interface OAuthCrmProvider extends CrmProvider {
+export interface OAuthCrmProvider<Result = CrmGrant> extends CrmProvider {
   buildAuthorizationUrl(parameters: AuthorizationParameters): string;
-  exchangeCode(parameters: CodeExchangeParameters): Promise<CrmGrant>;
+  exchangeCode(parameters: CodeExchangeParameters): Promise<Result>;
+}
+
+/** The result of a sign-in that is valid for every environment of the account. */
+export const discoverySchema = z.object({
+  environments: z.array(crmEnvironmentSchema.extend({ apiHost: z.string() })),
+  refreshToken: z.string(),
+});
+export type Discovery = z.infer<typeof discoverySchema>;
+export type DiscoveredEnvironment = Discovery['environments'][number];
+
+export interface DiscoveryCrmProvider extends OAuthCrmProvider<Discovery> {
+  openEnvironment(
+    environment: DiscoveredEnvironment,
+    refreshToken: string,
+  ): Promise<CrmGrant>;
+}
+
+export interface PasswordCrmProvider extends CrmProvider {
+  /** Stops at the first rejected logon, which it throws as "needsReauth". */
+  signIn(login: OnPremisesLogin): Promise<CrmGrant>;
 }
 
 export interface CrmProviders {
   sfCloud: OAuthCrmProvider;
-}
-
-export function getCrmProvider(
-  providers: Partial<Record<CrmType, CrmProvider>>,
-  crmType: CrmType,
-): CrmProvider {
-  const provider = providers[crmType];
-  if (!provider) {
-    throw new Error(`No provider is configured for crmType "${crmType}"`);
-  }
-  return provider;
+  dynCloud: DiscoveryCrmProvider;
+  dynOnPrem: PasswordCrmProvider;
 }

@@ -2,12 +2,14 @@ import { Migrator, sql } from 'kysely';
 import { mapValues } from 'es-toolkit';
 import { ACCOUNTS_MIGRATION } from './migrations/0001_accounts.ts';
 import { RECORDS_MIGRATION } from './migrations/0002_records.ts';
+import { LOGONS_MIGRATION } from './migrations/0003_logons.ts';
 import { MEDIA_MIGRATION } from './migrations/0004_media.ts';
 import type { Database } from './schema.ts';
 
 const MIGRATIONS = {
   '0001_accounts': ACCOUNTS_MIGRATION,
   '0002_records': RECORDS_MIGRATION,
+  '0003_logons': LOGONS_MIGRATION,
   '0004_media': MEDIA_MIGRATION,
 };
 

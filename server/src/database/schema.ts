@@ -47,6 +47,13 @@ interface AuthorizationsTable {
   expiresAt: Date;
 }
 
+interface LogonAttemptsTable {
+  id: Generated<string>;
+  /** A keyed hash of the on-premises host and username. */
+  accountHash: string;
+  expiresAt: Date;
+}
+
 interface ConnectionsTable {
   id: Generated<string>;
   userId: string;
@@ -156,6 +163,7 @@ export interface DatabaseSchema {
   signInCodes: SignInCodesTable;
   sessions: SessionsTable;
   authorizations: AuthorizationsTable;
+  logonAttempts: LogonAttemptsTable;
   connections: ConnectionsTable;
   idComparisons: IdComparison;
   records: StoredRecord;

@@ -1,24 +1,18 @@
-import { CRM_NAMES, type OAuthCrmType } from '@afterdial/contracts';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { CRM_NAMES, crmTypeSchema, type CrmType } from '@afterdial/contracts';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useConnectionLossConfirmation } from '../../hooks/useConnectionLossConfirmation';
-import { useDependencies } from '../../hooks/useDependencies';
-import { authorizeCrm, connectCrm } from '../../usecases/connection/connectCrm';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconText } from '../ui/IconText';
-import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Column } from '../ui/Stack';
+import { ConnectErrorNotice } from './ConnectErrorNotice';
+import { CRM_APPEARANCE } from './crmAppearance';
 import { CrmTypeCard } from './CrmTypeCard';
-import {
-  SalesforceHostFields,
-  salesforceHostFormSchema,
-} from './SalesforceHostFields';
+import { EnvironmentPicker } from './EnvironmentPicker';
+import { OnPremisesFields } from './OnPremisesFields';
+import { SalesforceHostFields } from './SalesforceHostFields';
+import { useConnectCrm } from './useConnectCrm';
 
 interface ConnectCrmFormProps {
   header: ReactNode;
@@ -33,50 +27,49 @@ export function ConnectCrmForm({
   secondaryAction,
   onConnected,
 }: ConnectCrmFormProps): ReactNode {
-  const dependencies = useDependencies();
-  const connection = useAccount()?.connection;
-  const confirmConnectionLoss = useConnectionLossConfirmation();
-  const [crmType, setCrmType] = useState<OAuthCrmType>('sfCloud');
-  const [isTesting, setIsTesting] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const crmName = CRM_NAMES[crmType];
+  const state = useConnectCrm(onConnected);
+  const { crmType, connect, environmentChoice, errorMessage } = state;
+  const targetName =
+    crmType === 'dynCloud' && environmentChoice
+      ? environmentChoice.selected.name
+      : CRM_NAMES[crmType];
 
-  const salesforceForm = useForm({
-    resolver: zodResolver(salesforceHostFormSchema),
-    defaultValues:
-      connection?.crmType === 'sfCloud'
-        ? ({ hostKind: 'custom', loginHost: connection.instanceUrl } as const)
-        : ({ hostKind: 'production', loginHost: '' } as const),
-  });
-
-  const connect = useAction(
-    salesforceForm.handleSubmit(async ({ loginHost }) => {
-      setErrorMessage(null);
-      setIsTesting(false);
-      const credentials = await authorizeCrm(dependencies, crmType, loginHost);
-      setIsTesting(true);
-      if (
-        await connectCrm(dependencies, credentials, () =>
-          confirmConnectionLoss('Switch to another organization?', 'Switch'),
-        )
-      ) {
-        onConnected?.(crmName);
-      }
-    }),
-    setErrorMessage,
-  );
+  const fieldsByCrmType: Record<CrmType, ReactNode> = {
+    sfCloud: <SalesforceHostFields control={state.salesforceControl} />,
+    dynCloud: environmentChoice && (
+      <EnvironmentPicker
+        environments={environmentChoice.environments}
+        selectedId={environmentChoice.selected.id}
+        onSelect={selected =>
+          state.setEnvironmentChoice({ ...environmentChoice, selected })
+        }
+        onCancel={() => state.setEnvironmentChoice(undefined)}
+      />
+    ),
+    dynOnPrem: (
+      <OnPremisesFields
+        form={state.onPremisesForm}
+        usesAdfs={state.usesAdfs}
+        // On a small phone the error and the keyboard together would cover the form.
+        onFocus={state.clearError}
+        onSubmit={connect.run}
+      />
+    ),
+  };
 
   return (
     <Screen
       header={header}
       footer={
         <Column gap="md">
-          {errorMessage !== null && <Notice tone="error" text={errorMessage} />}
+          {errorMessage !== null && (
+            <ConnectErrorNotice crmType={crmType} message={errorMessage} />
+          )}
           <Button
             label={
-              connect.isRunning && isTesting
+              state.isTesting
                 ? 'Testing the connection…'
-                : `Connect ${crmName}`
+                : `Connect ${targetName}`
             }
             onPress={connect.run}
             isLoading={connect.isRunning}
@@ -86,19 +79,23 @@ export function ConnectCrmForm({
     >
       <AppText color="textSecondary">{introduction}</AppText>
       <Column gap="md" role="radiogroup">
-        <CrmTypeCard
-          crmType="sfCloud"
-          isSelected={crmType === 'sfCloud'}
-          onSelect={() => setCrmType('sfCloud')}
-        >
-          <SalesforceHostFields control={salesforceForm.control} />
-        </CrmTypeCard>
+        {crmTypeSchema.options.map(type => (
+          <CrmTypeCard
+            key={type}
+            crmType={type}
+            isSelected={type === crmType}
+            isDisabled={connect.isRunning}
+            onSelect={() => state.selectCrmType(type)}
+          >
+            {fieldsByCrmType[type]}
+          </CrmTypeCard>
+        ))}
       </Column>
       <Column style={styles.footnote}>
         <IconText
           icon="lock-closed-outline"
           variant="detail"
-          text={`You’ll sign in on ${crmName}’s own page.`}
+          text={CRM_APPEARANCE[crmType].securityNote}
         />
         {secondaryAction}
       </Column>

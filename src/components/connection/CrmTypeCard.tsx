@@ -13,6 +13,7 @@ import { CRM_APPEARANCE } from './crmAppearance';
 interface CrmTypeCardProps {
   crmType: CrmType;
   isSelected: boolean;
+  isDisabled: boolean;
   onSelect: () => void;
   /** The type's options, shown while it is selected. */
   children?: ReactNode;
@@ -21,6 +22,7 @@ interface CrmTypeCardProps {
 export function CrmTypeCard({
   crmType,
   isSelected,
+  isDisabled,
   onSelect,
   children,
 }: CrmTypeCardProps): ReactNode {
@@ -31,6 +33,7 @@ export function CrmTypeCard({
         role="radio"
         aria-label={title}
         aria-checked={isSelected}
+        disabled={isDisabled}
         onPress={onSelect}
         style={styles.choice}
       >

@@ -8,8 +8,8 @@ import { AppText } from '../ui/AppText';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { FormTextField } from '../ui/FormTextField';
 import { Icon } from '../ui/Icon';
-import { Column } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
+import { CrmTypeFields } from './CrmTypeFields';
 
 const HOST_KIND_OPTIONS = [
   { value: 'production', label: 'Production' },
@@ -32,7 +32,7 @@ export const salesforceHostFormSchema = z
   }))
   .pipe(z.object({ loginHost: salesforceLoginHostSchema }));
 
-type HostFormControl = Control<
+export type HostFormControl = Control<
   z.input<typeof salesforceHostFormSchema>,
   unknown,
   z.output<typeof salesforceHostFormSchema>
@@ -62,7 +62,7 @@ export function SalesforceHostFields({
     );
   }
   return (
-    <Column gap="lg" style={styles.fields}>
+    <CrmTypeFields>
       <ChoiceChips
         options={HOST_KIND_OPTIONS}
         columnCount={2}
@@ -80,7 +80,7 @@ export function SalesforceHostFields({
           autoCorrect={false}
         />
       )}
-    </Column>
+    </CrmTypeFields>
   );
 }
 
@@ -95,9 +95,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   linkLabel: { flex: 1 },
-  fields: {
-    padding: SPACING.lg,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
 }));

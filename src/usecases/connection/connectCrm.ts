@@ -1,24 +1,25 @@
 import {
   CRM_NAMES,
-  type ConnectRequest,
+  type ConnectResponse,
+  type CrmCredentials,
+  type OAuthCredentials,
   type OAuthCrmType,
 } from '@afterdial/contracts';
+import { pick } from 'es-toolkit';
 import { UserError } from '../../domain/UserError';
 import { storeAccount } from '../../sync/storeAccount';
 import type { AppDependencies } from '../AppDependencies';
 import { runSyncCycle } from '../sync/runSyncCycle';
 
-export type CrmCredentials = Omit<
-  ConnectRequest,
-  'regionCode' | 'timeZone' | 'isReplacementConfirmed'
->;
+// Entra ID reports a missing approval as "access_denied", like the user's own refusal.
+const APPROVAL_NEEDED_PATTERN = /AADSTS9009[45]/;
 
 /** Has the user sign in on the CRM's own page, and returns the proof of it. */
 export async function authorizeCrm(
   { backend, browser }: AppDependencies,
   crmType: OAuthCrmType,
   loginHost?: string,
-): Promise<CrmCredentials> {
+): Promise<OAuthCredentials> {
   const { authorizationUrl } = await backend.authorizeCrm({
     crmType,
     loginHost,
@@ -37,9 +38,12 @@ export async function authorizeCrm(
       `The sign-in wasn’t finished. If ${crmName} showed an error, your administrator may need to approve Afterdial first.`,
     );
   }
-  if (parameters.get('error') === 'access_denied') {
+  if (
+    parameters.get('error') === 'access_denied' &&
+    !APPROVAL_NEEDED_PATTERN.test(parameters.get('error_description') ?? '')
+  ) {
     throw new UserError(
-      `Access wasn’t allowed. Connect again and choose Allow on the ${crmName} page.`,
+      `Access wasn’t allowed. Connect again and allow it on the ${crmName} sign-in page.`,
     );
   }
   throw new UserError(
@@ -48,15 +52,15 @@ export async function authorizeCrm(
 }
 
 /**
- * Has the server test and store the connection, then starts syncing. Returns false when the user,
- * asked through `confirmReplacement`, keeps their connection to another organization.
+ * Has the server test and store the connection, then starts syncing. Returns "needsConfirmation"
+ * when the user, asked through `confirmReplacement`, keeps their connection to another organization.
  */
 export async function connectCrm(
   dependencies: AppDependencies,
   credentials: CrmCredentials,
   confirmReplacement: () => Promise<boolean>,
-): Promise<boolean> {
-  const { backend, locale } = dependencies;
+): Promise<ConnectResponse> {
+  const { backend, locale, settingsStore } = dependencies;
   const request = {
     ...credentials,
     regionCode: locale.getRegionCode(),
@@ -73,14 +77,18 @@ export async function connectCrm(
     });
   }
 
-  if (result.status === 'needsConfirmation') {
-    return false;
-  }
   if (result.status !== 'connected') {
-    throw new UserError(result.message);
+    return result;
   }
+
   const { account } = result;
   await dependencies.runWithSyncLock(() => storeAccount(dependencies, account));
+  await settingsStore.saveSettings({
+    onPremisesAccount:
+      credentials.crmType === 'dynOnPrem'
+        ? pick(credentials.login, ['domain', 'username', 'clientId'])
+        : null,
+  });
   runSyncCycle(dependencies).catch(dependencies.reportError);
-  return true;
+  return result;
 }

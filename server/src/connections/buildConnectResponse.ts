@@ -1,0 +1,20 @@
+import type { ConnectResponse } from '@afterdial/contracts';
+import { buildAccount } from '../auth/buildAccount.ts';
+import type { Session } from '../auth/sessions.ts';
+import type { StoredConnection } from '../database/schema.ts';
+import type { ServerContext } from '../ServerContext.ts';
+
+/** `connection` is the result of `saveConnection`. */
+export function buildConnectResponse(
+  context: ServerContext,
+  session: Session,
+  connection: StoredConnection | null,
+): ConnectResponse {
+  if (!connection) {
+    return { status: 'needsConfirmation' };
+  }
+  return {
+    status: 'connected',
+    account: buildAccount({ ...session, connection }, context.getNow()),
+  };
+}

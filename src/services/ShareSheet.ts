@@ -1,0 +1,4 @@
+export interface ShareSheet {
+  /** Opens the system's list of apps that can send `text`. */
+  shareText(text: string): Promise<void>;
+}
