@@ -1,4 +1,5 @@
 import type { CalendarEvent, LogState } from '@afterdial/contracts';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { joinDetails } from '../../domain/createFormatter';
@@ -55,6 +56,10 @@ export function EventTile({
   const tone = getTone(event, now);
   const { accent, tint } = useAppTheme().tones[tone];
   const unsentMark = UNSENT_MARKS[event.logState];
+  const details = compact([
+    formatTimeRange(event, formatter, now),
+    event.error ?? event.location,
+  ]);
 
   return (
     <Touchable
@@ -97,10 +102,9 @@ export function EventTile({
             numberOfLines={detailLineCount}
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
           >
-            {joinDetails([
-              formatTimeRange(event, formatter, now),
-              event.error ?? event.location,
-            ])}
+            {detailLineCount > details.length
+              ? details.join('\n')
+              : joinDetails(details)}
           </AppText>
         )}
       </View>

@@ -16,7 +16,7 @@ import { GUTTER_WIDTH, HOUR_HEIGHT, MINUTE_HEIGHT } from './gridMetrics';
 import { GutterLabel } from './GutterLabel';
 
 const MORNING_MINUTE = 8 * 60;
-const MINUTES_SHOWN_BEFORE_NOW = 120;
+const HOURS_SHOWN_BEFORE_NOW = 2;
 /** The current time covers an hour label that is closer than this. */
 const LABEL_CLEARANCE_MINUTES = 15;
 const TILE_TITLE_HEIGHT = 28;
@@ -47,7 +47,8 @@ export function HourGrid({
     if (!hasScrolled.current) {
       hasScrolled.current = true;
       const minute = isToday
-        ? Math.max(currentMinute - MINUTES_SHOWN_BEFORE_NOW, 0)
+        ? Math.max(Math.floor(currentMinute / 60) - HOURS_SHOWN_BEFORE_NOW, 0) *
+          60
         : (blocks[0]?.startMinute ?? MORNING_MINUTE);
       scrollView.current?.scrollTo({
         y: minute * MINUTE_HEIGHT,

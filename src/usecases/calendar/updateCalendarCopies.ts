@@ -1,5 +1,5 @@
 import { addYears, isSameDay } from 'date-fns';
-import { xorBy } from 'es-toolkit';
+import { differenceBy, xorBy } from 'es-toolkit';
 import {
   deleteEventCopy,
   findCalendarScanTime,
@@ -63,7 +63,11 @@ export async function updateCalendarCopies(
     ? await listSurplusEventCopies(database)
     : await listEventCopies(database);
   const uncopiedEvents = isEnabled
-    ? await listUncopiedEvents(database, range)
+    ? differenceBy(
+        await listUncopiedEvents(database, range),
+        surplusCopies,
+        copy => copy.deviceEventId,
+      )
     : [];
   if (!isScanDue && surplusCopies.length + uncopiedEvents.length === 0) {
     return;

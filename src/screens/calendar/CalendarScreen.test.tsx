@@ -1,0 +1,64 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildEvent } from '../../../dev/testing/agendaBuilders';
+import { createTestApp } from '../../../dev/testing/createTestApp';
+import { renderTestApp } from '../../../dev/testing/renderTestApp';
+
+async function openCalendar(event) {
+  const testApp = await createTestApp();
+  testApp.account.putRecord('event', event);
+  await renderTestApp(testApp);
+  fireEvent.press(screen.getByText('Calendar'));
+  await screen.findByText('9 AM');
+}
+
+it('shows the same weekday of the next week', async () => {
+  await openCalendar(
+    buildEvent({ isAllDay: true, start: '2027-01-21', end: '2027-01-21' }),
+  );
+
+  fireEvent.press(screen.getByLabelText('Next week'));
+
+  expect(await screen.findByText('Contract review')).toBeOnTheScreen();
+});
+
+it('returns to today', async () => {
+  await openCalendar(buildEvent());
+  fireEvent.press(screen.getByLabelText('Previous week'));
+  await screen.findByText(/^No events/);
+
+  fireEvent.press(screen.getByLabelText('Go to today'));
+
+  expect(await screen.findByText('Contract review')).toBeOnTheScreen();
+});
+
+it.each([
+  ['recurring', 'This event repeats. Change or delete it in Salesforce.'],
+  [
+    'invitation',
+    'You were invited to this event. Only its organizer can change it.',
+  ],
+])(
+  'shows the reason in place of Save and Delete when readOnlyReason is %s',
+  async (readOnlyReason, expectedText) => {
+    await openCalendar(buildEvent({ readOnlyReason }));
+
+    fireEvent.press(screen.getByText('Contract review'));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText(/^(Save|Delete)$/)).toBeNull();
+  },
+);
+
+it('refuses an end before the start', async () => {
+  await openCalendar(buildEvent());
+  fireEvent.press(screen.getByText('Contract review'));
+  fireEvent.press(await screen.findByLabelText(/^End time/));
+  fireEvent.changeText(screen.getByLabelText('System time picker'), '09:00');
+  fireEvent.press(screen.getByText('Done'));
+
+  fireEvent.press(screen.getByText('Save'));
+
+  expect(
+    await screen.findByText('The end can’t be before the start.'),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,99 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildTask } from '../../../dev/testing/agendaBuilders';
+import { createTestApp } from '../../../dev/testing/createTestApp';
+import { renderTestApp } from '../../../dev/testing/renderTestApp';
+import { syncWithServer } from '../../usecases/sync/runSyncCycle';
+
+let testApp;
+
+async function openTasks(task) {
+  testApp = await createTestApp();
+  testApp.account.putRecord('task', task);
+  await renderTestApp(testApp);
+  fireEvent.press(screen.getByText('Tasks'));
+  await screen.findByText(/^Open \(/);
+}
+
+async function pressControl(role, name) {
+  const control = (await screen.findAllByRole(role, { name })).at(-1);
+  await act(async () => fireEvent.press(control));
+  await act(() => testApp.waitUntilSynced());
+}
+
+it('reopens a completed task with the Undo in its row', async () => {
+  await openTasks(buildTask());
+  await pressControl('checkbox', 'Send revised pricing');
+  await screen.findByText('Open (0)');
+
+  await pressControl('button', 'Undo: Send revised pricing');
+
+  expect(await screen.findByText('Open (1)')).toBeOnTheScreen();
+});
+
+it('reopens a task from the Completed list', async () => {
+  await openTasks(buildTask({ status: 'done' }));
+  await pressControl('tab', 'Completed');
+
+  await pressControl('checkbox', 'Send revised pricing');
+
+  expect(testApp.account.listRecords('task')).toMatchObject([
+    { status: 'open' },
+  ]);
+});
+
+it('shows the reason of the CRM on a failed task', async () => {
+  await openTasks(
+    buildTask({ logState: 'failed', error: 'A due date is required.' }),
+  );
+
+  expect(await screen.findByText('A due date is required.')).toBeOnTheScreen();
+});
+
+it('refuses an empty subject', async () => {
+  await openTasks(buildTask());
+  await pressControl('button', 'New task');
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText('Enter a subject.')).toBeOnTheScreen();
+});
+
+it('edits a task whose pulled subject exceeds the input limit', async () => {
+  await openTasks(buildTask({ subject: 'x'.repeat(255) }));
+  await pressControl('button', /^x{255}/);
+
+  await pressControl('radio', 'High');
+  await pressControl('button', 'Save');
+
+  expect(testApp.account.listRecords('task')).toMatchObject([
+    { subject: 'x'.repeat(255), priority: 'high' },
+  ]);
+});
+
+it('keeps a change that is pulled while the form is open', async () => {
+  const task = buildTask();
+  await openTasks(task);
+  await pressControl('button', /^Send revised pricing/);
+  testApp.account.putRecord('task', { id: task.id, dueDate: '2027-02-01' });
+  await act(() => syncWithServer(testApp.dependencies));
+
+  fireEvent.changeText(screen.getByLabelText('Subject'), 'Send final pricing');
+  await pressControl('button', 'Save');
+
+  expect(testApp.account.listRecords('task')).toMatchObject([
+    { subject: 'Send final pricing', dueDate: '2027-02-01' },
+  ]);
+});
+
+it('deletes a task after saying that Salesforce loses it too', async () => {
+  await openTasks(buildTask());
+  await pressControl('button', /^Send revised pricing/);
+  await pressControl('button', 'Delete');
+  await screen.findByText('This also deletes it in Salesforce.');
+
+  await pressControl('button', 'Delete');
+
+  expect(testApp.account.listRecords('task')).toMatchObject([
+    { deleted: true },
+  ]);
+});
