@@ -24,7 +24,7 @@ test('offers instructions to forward when an administrator must approve Afterdia
   await preview.selectCrmType('dynCloud');
   await preview.authorizeInPopup('Fail: administrator approval needed');
 
-  await preview.pressButton('Send to your administrator');
+  await preview.pressButton('Ask your administrator');
 
   await expect(preview.panel.getByLabel('Share sheet')).toContainText(
     'Grant admin consent',

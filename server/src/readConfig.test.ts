@@ -16,6 +16,12 @@ it('says what is wrong with an invalid variable', () => {
   ).toThrow('DATABASE_URL must be a URL that starts with postgres://');
 });
 
+it('refuses a host name among the allowed private addresses', () => {
+  expect(() =>
+    readConfig({ ALLOWED_PRIVATE_ADDRESSES: '10.0.0.0/8, crm.local' }),
+  ).toThrow('ALLOWED_PRIVATE_ADDRESSES must be IP addresses or CIDR ranges');
+});
+
 it('does not repeat an invalid value, which may be a secret', () => {
   expect(() => readConfig({ ENCRYPTION_KEY: 'too-short' })).not.toThrow(
     'too-short',

@@ -26,12 +26,12 @@ export function ControlPanel(environment: PreviewEnvironment): ReactNode {
       >
         <div className="panel-sections">
           <InboxSection {...environment} />
+          <OnPremisesSection {...environment} />
           <ShareSheetSection {...environment} />
           <CallSection {...environment} />
           <NotificationSection {...environment} />
           <MailAppSection {...environment} />
           <CrmSection {...environment} />
-          <OnPremisesSection {...environment} />
           <CameraSection {...environment} />
           <AddressBookSection {...environment} />
           <DeviceSection {...environment} />

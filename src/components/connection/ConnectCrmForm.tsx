@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconText } from '../ui/IconText';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Column } from '../ui/Stack';
-import { ConnectErrorNotice } from './ConnectErrorNotice';
+import { AdministratorButton } from './AdministratorButton';
 import { CRM_APPEARANCE } from './crmAppearance';
 import { CrmTypeCard } from './CrmTypeCard';
 import { EnvironmentPicker } from './EnvironmentPicker';
@@ -63,7 +64,15 @@ export function ConnectCrmForm({
       footer={
         <Column gap="md">
           {errorMessage !== null && (
-            <ConnectErrorNotice crmType={crmType} message={errorMessage} />
+            <Column>
+              <Notice tone="error" text={errorMessage} />
+              {errorMessage.includes('administrator') && (
+                <AdministratorButton
+                  crmType={crmType}
+                  errorMessage={errorMessage}
+                />
+              )}
+            </Column>
           )}
           <Button
             label={

@@ -31,15 +31,11 @@ export function ConnectionCard({
   const dependencies = useDependencies();
   const navigation = useAppNavigation();
   const confirmConnectionLoss = useConnectionLossConfirmation();
-  const { title, icon } = CRM_APPEARANCE[connection.crmType];
+  const { icon } = CRM_APPEARANCE[connection.crmType];
+  const crmName = CRM_NAMES[connection.crmType];
 
   const disconnect = useAction(async () => {
-    if (
-      await confirmConnectionLoss(
-        `Disconnect ${CRM_NAMES[connection.crmType]}?`,
-        'Disconnect',
-      )
-    ) {
+    if (await confirmConnectionLoss(`Disconnect ${crmName}?`, 'Disconnect')) {
       await disconnectCrm(dependencies);
     }
   });
@@ -50,7 +46,7 @@ export function ConnectionCard({
         <Row gap="md">
           <IconTile icon={icon} tone="primary" />
           <Column isFlexible>
-            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="bodyStrong">{crmName}</AppText>
             <AppText variant="detail" color="textMuted" numberOfLines={1}>
               {connection.instanceUrl.replace('https://', '')}
             </AppText>

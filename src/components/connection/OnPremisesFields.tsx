@@ -4,6 +4,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { FormTextField } from '../ui/FormTextField';
 import { Column, Row } from '../ui/Stack';
 import { TextButton } from '../ui/TextButton';
+import { AdministratorButton } from './AdministratorButton';
 import { CrmTypeFields } from './CrmTypeFields';
 
 interface OnPremisesFieldsProps {
@@ -36,7 +37,7 @@ export function OnPremisesFields({
         {...fieldProps}
         name="serverUrl"
         label="Server address"
-        placeholder="https://crm.company.com/Sales"
+        placeholder="crm.company.com/Sales"
         hint="You can paste the address of any Dynamics 365 page."
         inputMode="url"
         autoFocus={!isPrefilled}
@@ -77,15 +78,24 @@ export function OnPremisesFields({
         </Row>
       </Column>
       {usesAdfs && (
-        <FormTextField
-          {...fieldProps}
-          name="clientId"
-          label="Client ID"
-          hint="Your IT administrator registers it in AD FS."
-          autoFocus={form.getValues('clientId') === ''}
-          enterKeyHint="done"
-          onSubmitEditing={onSubmit}
-        />
+        <Column>
+          {' '}
+          <FormTextField
+            {...fieldProps}
+            name="clientId"
+            label="Client ID"
+            hint="Your IT administrator registers it in AD FS."
+            autoFocus={form.getValues('clientId') === ''}
+            enterKeyHint="done"
+            onSubmitEditing={onSubmit}
+          />
+          <Row>
+            <AdministratorButton
+              crmType="dynOnPrem"
+              errorMessage="This server needs an AD FS client ID."
+            />
+          </Row>
+        </Column>
       )}
     </CrmTypeFields>
   );

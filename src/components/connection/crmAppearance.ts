@@ -21,6 +21,6 @@ export const CRM_APPEARANCE: Record<
     title: 'Dynamics 365 on-premises',
     description: 'Enter your server details',
     icon: 'server-outline',
-    securityNote: 'Your password is kept encrypted on our server.',
+    securityNote: 'Afterdial stores your password encrypted.',
   },
 };

@@ -9,7 +9,7 @@ export function ConnectCrmScreen(): ReactNode {
   return (
     <ConnectCrmForm
       header={<SetupHeader stepNumber={1} title="Connect your CRM" />}
-      introduction="Choose where your calls and emails are logged. Contacts, tasks and meetings sync too."
+      introduction="Choose where calls and emails are logged. Contacts, tasks and meetings sync too."
       secondaryAction={
         <TextButton label="Sign out" color="textMuted" onPress={signOut.run} />
       }

@@ -40,6 +40,12 @@ function signIn({ host = '127.0.0.1', ...policyValues } = {}) {
   });
 }
 
+function serveAdfsChallenge(adfsOrigin) {
+  const challenge = `Bearer authorization_uri=${adfsOrigin}/adfs/oauth2/authorize`;
+  handleRequest = (_request, response) =>
+    response.writeHead(401, { 'WWW-Authenticate': challenge }).end();
+}
+
 /** Answers every NTLM message with a challenge that has `flags` and an empty target info list. */
 function serveNtlmChallenge(flags, headers = {}) {
   const challenge = Buffer.alloc(52);
@@ -97,16 +103,29 @@ it('does not take a sign-in page with status 200 for a connection', async () => 
 });
 
 it('sends no password to an AD FS address without https', async () => {
-  handleRequest = (_request, response) =>
-    response
-      .writeHead(401, {
-        'WWW-Authenticate': `Bearer authorization_uri=http://127.0.0.1:${port}/adfs/oauth2/authorize`,
-      })
-      .end();
+  serveAdfsChallenge(`http://127.0.0.1:${port}`);
 
   await expect(signIn()).rejects.toThrow('isn’t a valid https address');
 
   expect(connectionCount).toBe(1);
+});
+
+it('opens no connection to an AD FS address that the operator has not allowed', async () => {
+  serveAdfsChallenge(`https://[::ffff:127.0.0.1]:${port}`);
+
+  await expect(signIn()).rejects.toThrow('private network');
+
+  expect(connectionCount).toBe(1);
+});
+
+it('says when the server offers only an outdated TLS version', async () => {
+  server.setSecureContext({
+    ...tlsIdentity,
+    minVersion: 'TLSv1',
+    maxVersion: 'TLSv1.1',
+  });
+
+  await expect(signIn()).rejects.toThrow('TLS 1.2 or later');
 });
 
 it('stops reading a response above 32 MiB', async () => {

@@ -53,6 +53,12 @@ function classifyNetworkError(error: unknown, socket: Socket | null): CrmError {
       'Dynamics 365 didn’t respond. If this continues, ask your IT administrator to check the server.',
     );
   }
+  if (String(error).includes('SSL routines')) {
+    return new CrmError(
+      'connection',
+      'The server doesn’t offer https with TLS 1.2 or later at this address. Your IT administrator can enable it.',
+    );
+  }
   return new CrmError(
     'transient',
     'The server couldn’t be reached. Check its address, or ask your IT administrator whether it can be reached from the internet.',
