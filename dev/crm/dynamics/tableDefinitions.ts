@@ -150,6 +150,7 @@ export const ACTIVITY_PARTY_TABLE: TableDefinition = {
   ]),
   columns: {
     participationtypemask: { type: 'Integer', options: [1, 2, 3, 4, 5, 6, 7] },
+    // The on-premises limit; the cloud allows 320.
     addressused: { type: 'String', maxLength: 200 },
     _partyid_value: READ_ONLY_GUID,
   },

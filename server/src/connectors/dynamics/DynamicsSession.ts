@@ -1,6 +1,6 @@
 import { differenceInHours } from 'date-fns';
 import type { CrmConnectorContext } from '../CrmProvider.ts';
-import { hasErrorCode, isRejection } from './classifyDynamicsError.ts';
+import { isApiError, isRejection } from './classifyDynamicsError.ts';
 import { createODataClient, type ODataClient } from './createODataClient.ts';
 import type { DynamicsTransport } from './DynamicsTransport.ts';
 import {
@@ -87,8 +87,7 @@ export function createDynamicsSession(
         );
       } catch (error) {
         if (!(
-          error instanceof TextTooLongError ||
-          hasErrorCode(error, 'textTooLong')
+          error instanceof TextTooLongError || isApiError(error, 'textTooLong')
         )) {
           throw error;
         }

@@ -16,6 +16,15 @@ const ERROR_CODES = {
   rowNotFound: ['0x80040217'],
   textTooLong: ['0x80044331'],
 };
+type ErrorName = keyof typeof ERROR_CODES;
+
+/** Older versions leave the code empty, so only the status and the request tell what failed. */
+const STATUSES_WITHOUT_CODE: Partial<Record<ErrorName, number[]>> = {
+  duplicateId: [412],
+  readOnlyRow: [400, 500],
+  rowAccessDenied: [403],
+  rowNotFound: [404],
+};
 
 const STALE_ETAG_CODE = '0x80060882';
 
@@ -79,23 +88,13 @@ class DynamicsApiError extends CrmError {
   }
 }
 
-export function hasErrorCode(
-  error: unknown,
-  name: keyof typeof ERROR_CODES,
-): boolean {
-  return (
-    error instanceof DynamicsApiError && ERROR_CODES[name].includes(error.code)
-  );
-}
-
-/** Older versions report a missing row with an empty code. */
-export function isRowNotFound(error: unknown): boolean {
-  return (
-    hasErrorCode(error, 'rowNotFound') ||
-    (error instanceof DynamicsApiError &&
-      error.status === 404 &&
-      error.code === '')
-  );
+export function isApiError(error: unknown, name: ErrorName): boolean {
+  if (!(error instanceof DynamicsApiError)) {
+    return false;
+  }
+  return error.code
+    ? ERROR_CODES[name].includes(error.code)
+    : (STATUSES_WITHOUT_CODE[name]?.includes(error.status) ?? false);
 }
 
 export function isRejection(error: unknown): boolean {

@@ -1,11 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { z } from 'zod';
 import type { JsonResponse } from '../fetchJson.ts';
-import {
-  classifyDynamicsError,
-  hasErrorCode,
-  isRowNotFound,
-} from './classifyDynamicsError.ts';
+import { classifyDynamicsError, isApiError } from './classifyDynamicsError.ts';
 import type {
   DynamicsRequest,
   DynamicsTransport,
@@ -171,7 +167,7 @@ export function createODataClient(transport: DynamicsTransport): ODataClient {
         );
         return false;
       } catch (error) {
-        if (hasErrorCode(error, 'rowAccessDenied')) {
+        if (isApiError(error, 'rowAccessDenied')) {
           return true;
         }
         throw error;
@@ -184,7 +180,7 @@ export function createODataClient(transport: DynamicsTransport): ODataClient {
         });
         return true;
       } catch (error) {
-        if (hasErrorCode(error, 'duplicateId')) {
+        if (isApiError(error, 'duplicateId')) {
           return false;
         }
         throw error;
@@ -203,7 +199,7 @@ export function createODataClient(transport: DynamicsTransport): ODataClient {
       try {
         await sendRequest('DELETE', getRowPath(tableName, id));
       } catch (error) {
-        if (!isRowNotFound(error)) {
+        if (!isApiError(error, 'rowNotFound')) {
           throw error;
         }
       }

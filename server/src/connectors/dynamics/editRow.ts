@@ -2,7 +2,7 @@ import { compact, isEqual, pick, pickBy } from 'es-toolkit';
 import { CrmError, type CrmErrorKind } from '../CrmError.ts';
 import { CrmRecordDeletedError } from '../CrmRecordDeletedError.ts';
 import { assignListColumns } from './assignListColumns.ts';
-import { hasErrorCode, STALE_MESSAGE } from './classifyDynamicsError.ts';
+import { isApiError, STALE_MESSAGE } from './classifyDynamicsError.ts';
 import type { DynamicsSession } from './DynamicsSession.ts';
 import { assertTextsFit } from './fitTexts.ts';
 import type { Row, RowValues } from './odata.ts';
@@ -101,10 +101,10 @@ async function sendEditOrReopen(
   try {
     return await sendEdit(session, write, edit);
   } catch (error) {
-    if (
-      !hasErrorCode(error, 'readOnlyRow') ||
-      !isActivityTable(row.tableName)
-    ) {
+    const isClosedActivity =
+      isActivityTable(row.tableName) &&
+      isClosedState(storedRow.values.statecode);
+    if (!isClosedActivity || !isApiError(error, 'readOnlyRow')) {
       throw error;
     }
   }
