@@ -9,7 +9,7 @@ export interface RecipientSuggestion {
   contact: Contact;
 }
 
-/** Returns the addresses of the contacts whose name, company or address contains `query`. */
+/** Returns the addresses of the contacts whose address, or a word of whose name or company, starts with `query`. */
 export async function listRecipientSuggestions(
   database: SqlReader,
   query: string,
@@ -19,10 +19,12 @@ export async function listRecipientSuggestions(
   if (terms.length === 0) {
     return [];
   }
-  const hasAllTerms = terms.map(() => 'instr(search_text, ?)').join(' AND ');
+  const hasAllTerms = terms
+    .map(() => "instr(' ' || search_text, ' ' || ?)")
+    .join(' AND ');
   const contacts = await selectContacts(
     database,
-    `WHERE emails <> '[]' AND (${hasAllTerms} OR instr(lower(emails), ?)) ORDER BY sort_key LIMIT ?`,
+    `WHERE emails <> '[]' AND (${hasAllTerms} OR instr(lower(emails), '"' || ?)) ORDER BY sort_key LIMIT ?`,
     [...terms, query.trim().toLowerCase(), contactLimit],
   );
   return contacts.flatMap(contact =>

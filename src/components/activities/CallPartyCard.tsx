@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useCrmName } from '../../hooks/useAccount';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useNow } from '../../hooks/useNow';
 import { findContact } from '../../repositories/contactRepository';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
@@ -16,14 +15,14 @@ import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { CardFooter } from '../ui/CardFooter';
-import { IconText } from '../ui/IconText';
 import { IconTile } from '../ui/IconTile';
 import { InlineButton } from '../ui/InlineButton';
 import { RadioMark } from '../ui/RadioMark';
 import { Column, Row } from '../ui/Stack';
 import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
-import { describeAutoLog, getActivityBadge } from './activityAppearance';
+import { getActivityBadge } from './activityAppearance';
+import { AutoLogCountdown } from './AutoLogCountdown';
 import { CallSummary } from './CallSummary';
 
 // A large company's switchboard can match hundreds. The others are reached through Change.
@@ -38,16 +37,8 @@ interface CallPartyCardProps {
 }
 
 function LogStatus({ call }: { call: LocalActivity }): ReactNode {
-  const now = useNow();
   if (call.autoLogAt) {
-    return (
-      <IconText
-        icon="timer-outline"
-        color="warning"
-        variant="detailStrong"
-        text={describeAutoLog(call.autoLogAt, now)}
-      />
-    );
+    return <AutoLogCountdown autoLogAt={call.autoLogAt} />;
   }
   return call.logState === 'pending' ? (
     <AppText variant="detailStrong" color="warning">

@@ -1,3 +1,4 @@
+import { getFullName } from '@afterdial/contracts';
 import { memo, type ReactNode } from 'react';
 import { joinDetails, type Formatter } from '../../domain/createFormatter';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -38,10 +39,14 @@ function renderFooter(activity: FeedActivity): ReactNode {
 }
 
 function UnmatchedNumberLine({ phone }: { phone: string }): ReactNode {
-  const candidates = useDatabaseQuery(listCallCandidates, phone).data;
+  const [candidate, ...otherCandidates] =
+    useDatabaseQuery(listCallCandidates, phone).data ?? [];
+  const ownerText = candidate
+    ? `Maybe ${getFullName(candidate)}`
+    : 'Unknown number';
   return (
     <AppText variant="detail" color="textSecondary">
-      {candidates?.length ? 'Shared number' : 'Unknown number'}
+      {otherCandidates.length > 0 ? 'Shared number' : ownerText}
     </AppText>
   );
 }

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useCrmName } from '../../hooks/useAccount';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useNow } from '../../hooks/useNow';
 import { useOpenActivity } from '../../hooks/useOpenActivity';
 import type { LocalActivity } from '../../types/LocalActivity';
 import { listCallCandidates } from '../../usecases/calls/listCallCandidates';
 import { CardFooter } from '../ui/CardFooter';
 import { IconText } from '../ui/IconText';
 import { InlineButton } from '../ui/InlineButton';
-import { describeAutoLog } from './activityAppearance';
+import { AutoLogCountdown } from './AutoLogCountdown';
 
 function describeReviewReason(
   call: LocalActivity,
@@ -31,7 +30,6 @@ export function PendingCallFooter({
 }: {
   call: LocalActivity;
 }): ReactNode {
-  const now = useNow();
   const crmName = useCrmName();
   const openActivity = useOpenActivity();
   const candidates =
@@ -40,12 +38,7 @@ export function PendingCallFooter({
   return (
     <CardFooter>
       {call.autoLogAt ? (
-        <IconText
-          icon="timer-outline"
-          color="warning"
-          variant="detailStrong"
-          text={describeAutoLog(call.autoLogAt, now)}
-        />
+        <AutoLogCountdown autoLogAt={call.autoLogAt} />
       ) : (
         <IconText
           icon="help-circle-outline"

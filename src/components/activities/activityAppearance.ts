@@ -1,5 +1,4 @@
 import type { ActivityKind, LogState } from '@afterdial/contracts';
-import { differenceInMinutes } from 'date-fns';
 import { formatDuration, joinDetails } from '../../domain/createFormatter';
 import { isEmailDraft } from '../../domain/isEmailDraft';
 import type { IconName } from '../../types/IconName';
@@ -49,8 +48,4 @@ export function describeActivity(activity: LocalActivity): string {
     label,
     durationSec !== null && formatDuration(durationSec),
   ]);
-}
-
-export function describeAutoLog(autoLogAt: string, now: Date): string {
-  return `Logs in ${Math.max(1, differenceInMinutes(autoLogAt, now, { roundingMethod: 'ceil' }))} min`;
 }

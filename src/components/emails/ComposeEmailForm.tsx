@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFeedback } from '../../hooks/useFeedback';
 import { findActivity } from '../../repositories/activityRepository';
 import { deleteActivity } from '../../usecases/activities/deleteActivity';
 import { composeEmail } from '../../usecases/emails/composeEmail';
@@ -38,10 +39,12 @@ export function ComposeEmailForm({
 }: ComposeEmailFormProps): ReactNode {
   const dependencies = useDependencies();
   const navigation = useAppNavigation();
+  const { showMessage } = useFeedback();
   const [activityId] = useState(() => draftId ?? uuidv4());
+  const [wasDraft] = useState(draftId !== undefined);
   const [chosenContactId, setChosenContactId] = useState(initialContactId);
-  const [isDialogOpen, setIsDialogOpen] = useState(draftId !== undefined);
-  const { control, formState, getValues, handleSubmit, reset } = useForm({
+  const [isDialogOpen, setIsDialogOpen] = useState(wasDraft);
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: initialValues,
   });
@@ -53,10 +56,10 @@ export function ComposeEmailForm({
     addresses,
     null,
   ).data;
-  const isDraftDeleted = savedDraft === null && getValues('subject') !== '';
-  const { allowLeaving } = useDiscardGuard(formState.isDirty || isDraftDeleted);
+  const { allowLeaving } = useDiscardGuard(formState.isDirty || wasDraft);
 
   function closeForm(): void {
+    setIsDialogOpen(false);
     allowLeaving();
     navigation.goBack();
   }
@@ -84,7 +87,6 @@ export function ComposeEmailForm({
       if (result === 'sent') {
         closeForm();
       } else if (result === 'unknown') {
-        reset(getValues());
         setIsDialogOpen(true);
       }
     }),
@@ -136,7 +138,10 @@ export function ComposeEmailForm({
         <EmailSentDialog
           contactId={savedDraft.contactId}
           onAnswer={answerDialog.run}
-          onDismiss={() => setIsDialogOpen(false)}
+          onDismiss={() => {
+            showMessage('This email waits under To review.');
+            closeForm();
+          }}
         />
       )}
     </PushedScreen>

@@ -3,6 +3,7 @@ import { buildContact } from '../../../dev/testing/builders';
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
+import { recordCalls } from '../../usecases/calls/recordCalls';
 
 const OWN_NUMBER = '+12025550142';
 const SHARED_NUMBER = '+12025550110';
@@ -66,6 +67,28 @@ it('asks for a contact before saving a shared number', async () => {
   expect(
     await screen.findByText('Choose who this call was with.'),
   ).toBeOnTheScreen();
+});
+
+it('logs the direction and duration that the phone did not report', async () => {
+  const testApp = await createTestApp({ contacts });
+  await recordCalls(testApp.dependencies, [
+    {
+      rawNumber: OWN_NUMBER,
+      startedAt: testApp.clock.getNow(),
+      direction: null,
+      durationSec: null,
+    },
+  ]);
+  await renderTestApp(testApp);
+  fireEvent.press(await screen.findByText('Review'));
+
+  fireEvent.press(await screen.findByText('Incoming'));
+  fireEvent.changeText(screen.getByLabelText('Minutes'), '4');
+  await pressSave(testApp);
+
+  expect(testApp.account.listRecords('activity')).toMatchObject([
+    { direction: 'in', durationSec: 240 },
+  ]);
 });
 
 it('asks before closing with an unsaved note', async () => {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { PermissionNotice } from '../../components/permissions/PermissionNotice';
 import { BatteryNotice } from '../../components/sync/BatteryNotice';
 import { SyncProblemNotice } from '../../components/sync/SyncProblemNotice';
+import { SyncTimes } from '../../components/sync/SyncTimes';
 import { UnsentItemCard } from '../../components/sync/UnsentItemCard';
 import { Button } from '../../components/ui/Button';
 import { PagedList } from '../../components/ui/PagedList';
@@ -54,6 +55,7 @@ export function SyncStatusScreen(): ReactNode {
             <SyncProblemNotice />
             <PermissionNotice name="callLog" />
             <BatteryNotice />
+            <SyncTimes />
           </Column>
         }
         renderRow={(item, { isFirst }) => (
