@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import {
+  EMPTY_DIRECTORY_REVISION,
   getCallerIdState,
   type CallerIdState,
 } from '../repositories/callerIdRepository';
@@ -7,7 +8,8 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDependencies } from './useDependencies';
 import { useUserSettings } from './useUserSettings';
 
-export type CallerIdStatus = 'on' | 'off' | 'needsSetup' | 'failed';
+export type CallerIdStatus =
+  'on' | 'off' | 'updating' | 'needsSetup' | 'failed';
 
 /** Reads the system's switch, and again whenever the user returns to the app. Undefined until it is known. */
 export function useIsCallDirectoryEnabled(): boolean | undefined {
@@ -41,5 +43,11 @@ export function useCallerIdStatus():
   if (!isOn) {
     return { ...state, status: 'off' };
   }
-  return { ...state, status: isEnabled ? 'on' : 'needsSetup' };
+  if (!isEnabled) {
+    return { ...state, status: 'needsSetup' };
+  }
+  const isWritten =
+    state.writtenRevision !== null &&
+    state.writtenRevision !== EMPTY_DIRECTORY_REVISION;
+  return { ...state, status: isWritten ? 'on' : 'updating' };
 }

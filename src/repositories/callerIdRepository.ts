@@ -1,6 +1,9 @@
 import type { SqlReader, SqlWriter } from '../database/Database';
 import type { ContactNumber } from '../domain/buildCallerIdEntries';
 
+/** The `writtenRevision` of a directory that was emptied because caller ID is off. */
+export const EMPTY_DIRECTORY_REVISION = -1;
+
 /** The outcome of the last write to the system's call directory. */
 interface CallerIdWrite {
   /** Null while the directory's content is unknown. */

@@ -12,6 +12,7 @@ const STATUS_VALUES: Record<
 > = {
   on: { value: 'On' },
   off: { value: 'Off' },
+  updating: { value: 'Updating' },
   needsSetup: { value: 'Finish setup', valueColor: 'warning' },
   failed: { value: 'Not updated', valueColor: 'error' },
 };

@@ -42,6 +42,12 @@ export function CallerIdStatusCard({
       title: 'Caller ID is off',
       detail: `Incoming calls show no names from ${crmName}.`,
     },
+    updating: {
+      icon: 'sync-outline',
+      tone: 'primary',
+      title: 'Updating names',
+      detail: `Copying numbers from ${crmName}.`,
+    },
     needsSetup: {
       icon: 'settings-outline',
       tone: 'warning',

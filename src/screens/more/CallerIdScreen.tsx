@@ -70,7 +70,7 @@ export function CallerIdScreen(): ReactNode {
   const changeSetting = useAction(async (callerId: boolean) => {
     await updateUserSettings(dependencies, { callerId });
     // The sync would do this too, but only after its requests.
-    await updateDeviceIntegrations(dependencies);
+    updateDeviceIntegrations(dependencies).catch(dependencies.reportError);
   });
   const retry = useAction(() => updateDeviceIntegrations(dependencies));
   const openSettings = useAction(() =>

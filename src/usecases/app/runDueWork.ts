@@ -1,11 +1,14 @@
 import type { AppDependencies } from '../AppDependencies';
 import { captureCalls } from '../calls/captureCalls';
+import { captureObservedCalls } from '../calls/captureObservedCalls';
 import { queueOverdueCalls } from '../calls/queueOverdueCalls';
 import { refreshPermissions } from '../permissions/refreshPermissions';
 import { isAppReady } from './isAppReady';
 
 async function processCalls(dependencies: AppDependencies): Promise<void> {
-  await captureCalls(dependencies).catch(dependencies.reportError);
+  const captureNewCalls =
+    dependencies.platform === 'ios' ? captureObservedCalls : captureCalls;
+  await captureNewCalls(dependencies).catch(dependencies.reportError);
   await queueOverdueCalls(dependencies);
 }
 

@@ -1,6 +1,7 @@
 import { buildCallerIdEntries } from '../../domain/buildCallerIdEntries';
 import {
   clearWrittenRevision,
+  EMPTY_DIRECTORY_REVISION,
   getCallerIdState,
   listContactNumbers,
   saveCallerIdWrite,
@@ -8,8 +9,6 @@ import {
 import { isAppReady } from '../app/isAppReady';
 import type { AppDependencies } from '../AppDependencies';
 import { getUserSettings } from '../settings/getUserSettings';
-
-const EMPTY_DIRECTORY_REVISION = -1;
 
 /** Writes the contacts' numbers to the system's call directory, or empties it while caller ID is off. */
 export async function updateCallerId(

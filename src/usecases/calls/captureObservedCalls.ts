@@ -9,6 +9,9 @@ export async function captureObservedCalls(
   dependencies: AppDependencies,
 ): Promise<void> {
   const { callObserver, database, notifications } = dependencies;
+  if (!isAppReady(dependencies)) {
+    return;
+  }
   const endedCalls = (await listObservedCalls(dependencies)).filter(
     call => call.hasEnded,
   );
@@ -23,7 +26,7 @@ export async function captureObservedCalls(
           }
         : [],
   );
-  if (loggableCalls.length > 0 && isAppReady(dependencies)) {
+  if (loggableCalls.length > 0) {
     await recordCalls(dependencies, loggableCalls);
   }
   for (const { id, dialedCall } of endedCalls) {

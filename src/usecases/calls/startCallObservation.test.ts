@@ -1,7 +1,8 @@
-import { buildContact } from '../../../dev/testing/builders';
+import { buildContact, DAY_MS } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { listPendingCalls } from '../../repositories/activityRepository';
 import { skipActivity } from '../activities/skipActivity';
+import { startForegroundWork } from '../app/startForegroundWork';
 import { updateUserSettings } from '../settings/updateUserSettings';
 import { dialContact } from './dialContact';
 import { startCallObservation } from './startCallObservation';
@@ -86,19 +87,23 @@ it('leaves the duration and outcome empty when the call ended during suspension'
   ]);
 });
 
-it('captures at launch a call that the previous process did not record', async () => {
-  await dialInApp();
-  stopObservation();
-  await completeCall('out');
+it.each([0, 4])(
+  'captures a call that the previous process missed at a launch %i days later',
+  async dayCount => {
+    await dialInApp();
+    stopObservation();
+    await completeCall('out');
 
-  testApp = await testApp.restart();
-  stopObservation = startCallObservation(testApp.dependencies);
-  await flushPromises();
+    testApp.clock.advance(dayCount * DAY_MS);
+    testApp = await testApp.restart();
+    stopObservation = startForegroundWork(testApp.dependencies);
+    await flushPromises();
 
-  expect(await listPendingCalls(testApp.database)).toMatchObject([
-    { contactId: contact.id },
-  ]);
-});
+    expect(await listPendingCalls(testApp.database)).toMatchObject([
+      { contactId: contact.id },
+    ]);
+  },
+);
 
 describe('a call made outside the app', () => {
   it('is not stored after a cancelled dial', async () => {
