@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import { createSmtpMailer } from '../../server/src/auth/createSmtpMailer.ts';
 import type { CrmProviders } from '../../server/src/connectors/CrmProvider.ts';
@@ -13,6 +12,7 @@ import { startMailInbox, type InboxMessage } from '../mail/startMailInbox.ts';
 import { exitWithError } from '../prerequisites/PrerequisiteError.ts';
 import type { DevBackend } from './DevBackend.ts';
 import { registerControlRoutes } from './registerControlRoutes.ts';
+import { rescheduleJobs } from './rescheduleJobs.ts';
 
 const DEV_ENCRYPTION_KEY = Buffer.alloc(32, 'dev');
 
@@ -74,11 +74,7 @@ export async function startDevBackend({
     getClockOffsetMs: () => clockOffsetMs,
     async advanceClock(durationMs) {
       clockOffsetMs += durationMs;
-      // Jobs run on PostgreSQL's clock, which cannot be moved.
-      await sql`
-        select graphile_worker.reschedule_jobs(array[id], run_at => run_at - ${durationMs} * interval '1 millisecond')
-        from graphile_worker.jobs where run_at > now()
-      `.execute(server.context.database);
+      await rescheduleJobs(server.context.database, durationMs);
     },
     async close() {
       await server.close();

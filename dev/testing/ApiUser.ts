@@ -18,7 +18,12 @@ export class ApiUser {
   readonly http: AxiosInstance;
   crmConnectionId: string | undefined;
 
-  constructor(readonly backend: DevBackend) {
+  constructor(
+    readonly backend: Pick<
+      DevBackend,
+      'advanceClock' | 'apiUrl' | 'crms' | 'getNow' | 'inbox'
+    >,
+  ) {
     this.http = axios.create({
       baseURL: backend.apiUrl,
       validateStatus: null,

@@ -4,13 +4,15 @@ import {
   run,
   type TaskList,
   type WorkerEvents,
+  type WorkerPool,
 } from 'graphile-worker';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { JobPayloads } from './enqueueJob.ts';
 
 const CONCURRENCY = 100;
-const POLL_INTERVAL_MS = 100;
+const POLL_INTERVAL_MS = 60_000;
+const NUDGE_INTERVAL_MS = 20;
 const UNLOCK_INTERVAL_MS = 1000;
 
 // Each process holds an advisory lock on its worker id. An id whose lock is free belongs to a
@@ -33,6 +35,26 @@ type JobHandlers = {
   [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void>;
 };
 
+/**
+ * PostgreSQL announces a new job, but not that a queue is free again or that a delay has ended.
+ * One timer looks for those jobs, because a short `pollInterval` would apply to every idle worker.
+ */
+function nudgePeriodically(workerPool: WorkerPool, events: WorkerEvents): void {
+  let runningFetchCount = 0;
+  events.on('worker:getJob:start', () => (runningFetchCount += 1));
+  events.on('worker:getJob:empty', () => (runningFetchCount -= 1));
+  events.on('worker:getJob:error', () => (runningFetchCount -= 1));
+  events.on('job:start', () => (runningFetchCount -= 1));
+
+  const timer = setInterval(() => {
+    // A nudge makes every worker that is fetching fetch again.
+    if (runningFetchCount === 0) {
+      workerPool.nudge(1);
+    }
+  }, NUDGE_INTERVAL_MS);
+  events.once('pool:gracefulShutdown', () => clearInterval(timer));
+}
+
 export async function startJobWorker(
   { databaseUrl, logger, onFatalError }: JobWorkerOptions,
   handlers: JobHandlers,
@@ -53,6 +75,7 @@ export async function startJobWorker(
         .catch(error => logger.warn(error));
     }, UNLOCK_INTERVAL_MS);
     lockClient.once('end', () => clearInterval(unlockTimer));
+    nudgePeriodically(workerPool, events);
   });
 
   const runner = await run({
