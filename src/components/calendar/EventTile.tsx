@@ -60,6 +60,8 @@ export function EventTile({
     formatTimeRange(event, formatter, now),
     event.error ?? event.location,
   ]);
+  const hasSpareLine = detailLineCount > details.length;
+  const detailLines = hasSpareLine ? details : [joinDetails(details)];
 
   return (
     <Touchable
@@ -88,25 +90,24 @@ export function EventTile({
           <AppText
             variant="detailStrong"
             color={tone}
-            numberOfLines={1}
+            numberOfLines={hasSpareLine ? 2 : 1}
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
             style={styles.title}
           >
             {event.title}
           </AppText>
         </Row>
-        {detailLineCount > 0 && (
+        {detailLines.slice(0, detailLineCount).map(line => (
           <AppText
+            key={line}
             variant="caption"
             color="textSecondary"
-            numberOfLines={detailLineCount}
+            numberOfLines={1}
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
           >
-            {detailLineCount > details.length
-              ? details.join('\n')
-              : joinDetails(details)}
+            {line}
           </AppText>
-        )}
+        ))}
       </View>
     </Touchable>
   );

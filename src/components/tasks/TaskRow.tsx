@@ -59,18 +59,25 @@ export function TaskRow({
             >
               {subject}
             </AppText>
-            {contactName || dueDate ? (
-              <AppText variant="detail" color="textMuted">
-                {contactName}
-                {contactName && dueDate ? ' · ' : null}
+            <Row style={styles.details}>
+              {contactName ? (
+                <AppText
+                  variant="detail"
+                  color="textMuted"
+                  style={styles.contactName}
+                >
+                  {dueDate ? `${contactName} ·` : contactName}
+                </AppText>
+              ) : null}
+              {dueDate ? (
                 <AppText
                   variant={isOverdue ? 'detailMedium' : 'detail'}
                   color={isOverdue ? 'error' : 'textMuted'}
                 >
-                  {dueDate && formatDay(dueDate, now)}
+                  {formatDay(dueDate, now)}
                 </AppText>
-              </AppText>
-            ) : null}
+              ) : null}
+            </Row>
             {logState === 'queued' && !canUndo && (
               <IconText
                 icon="cloud-upload-outline"
@@ -113,6 +120,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
+  details: { flexWrap: 'wrap', columnGap: SPACING.xs },
+  contactName: { flexShrink: 1 },
   doneSubject: { textDecorationLine: 'line-through' },
   undo: {
     minHeight: SIZE.target,
