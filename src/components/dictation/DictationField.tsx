@@ -12,10 +12,9 @@ import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDictation } from '../../hooks/useDictation';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePermission } from '../../hooks/usePermission';
 import { SIZE, SPACING } from '../../theme/tokens';
 import type { DictationFailure } from '../../usecases/notes/createDictation';
-import { requestPermission } from '../../usecases/permissions/requestPermission';
+import { ensurePermission } from '../../usecases/app/ensurePermission';
 import { PermissionNotice } from '../permissions/PermissionNotice';
 import { Notice } from '../ui/Notice';
 import { Column } from '../ui/Stack';
@@ -73,13 +72,9 @@ export function DictationField<Values extends FieldValues, Output>({
     onRecordingChange?.(isActive);
   }, [isActive, onRecordingChange]);
 
-  const permissionState = usePermission('microphone');
   const [hasPressedTalk, setHasPressedTalk] = useState(false);
   const startDictating = useAction(async () => {
-    if (permissionState === 'denied') {
-      // The system's dialog ends the press, so recording starts with the next one.
-      await requestPermission(dependencies, 'microphone');
-    } else if (permissionState !== 'blocked') {
+    if (await ensurePermission(dependencies, 'microphone')) {
       dictation.startRecording(text);
     }
     setHasPressedTalk(true);

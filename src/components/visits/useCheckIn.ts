@@ -10,9 +10,8 @@ import { useAction, type Action } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDistanceFormatter } from '../../hooks/useDistanceFormatter';
 import { useFeedback } from '../../hooks/useFeedback';
-import { usePermission } from '../../hooks/usePermission';
 import { findOpenVisit } from '../../repositories/visitRepository';
-import { requestPermission } from '../../usecases/permissions/requestPermission';
+import { ensurePermission } from '../../usecases/app/ensurePermission';
 import { checkIn } from '../../usecases/visits/checkIn';
 import { PERMISSION_DESCRIPTIONS } from '../permissions/permissionDescriptions';
 import { getSiteName } from './getSiteName';
@@ -23,7 +22,6 @@ export function useCheckIn(): Action<[contact: Contact]> {
   const { askConfirmation, showMessage } = useFeedback();
   const crmName = useCrmName();
   const formatDistance = useDistanceFormatter();
-  const permissionState = usePermission('location');
   const openSettings = useAction(() =>
     dependencies.permissions.openSystemSettings(),
   );
@@ -42,11 +40,7 @@ export function useCheckIn(): Action<[contact: Contact]> {
   }
 
   return useAction(async contact => {
-    const isGranted =
-      permissionState === 'denied'
-        ? await requestPermission(dependencies, 'location')
-        : permissionState === 'granted';
-    if (!isGranted) {
+    if (!(await ensurePermission(dependencies, 'location'))) {
       return showMessage(PERMISSION_DESCRIPTIONS.location.offMessage, {
         label: 'Open settings',
         onPress: openSettings.run,
