@@ -2,7 +2,9 @@ import type {
   FieldsByRecordType,
   RecordType,
   SyncedRecordMetadata,
+  SyncPage,
 } from '@afterdial/contracts';
+import type { AxiosResponse } from 'axios';
 import type { FakeCrm } from '../crm/FakeCrm.ts';
 import type { SeedPerson } from '../crm/territory.ts';
 import type { ApiUser } from './ApiUser.ts';
@@ -16,6 +18,23 @@ const RETRY_WAIT_MS = 11 * MINUTE_MS;
 
 type SyncedRecord = SyncedRecordMetadata | undefined;
 
+function assertAccepted({ status, data }: AxiosResponse<unknown>): void {
+  if (status !== 202) {
+    throw new Error(
+      `Expected status 202, received ${status}: ${JSON.stringify(data)}`,
+    );
+  }
+}
+
+function listRecords({
+  activities,
+  contacts,
+  tasks,
+  events,
+}: SyncPage): SyncedRecordMetadata[] {
+  return [...activities, ...contacts, ...tasks, ...events];
+}
+
 /** Acts as the app on one record, and returns that record as it is synced once the CRM work has ended. */
 export class ConformanceClient {
   constructor(
@@ -23,19 +42,16 @@ export class ConformanceClient {
     readonly crm: FakeCrm,
   ) {}
 
-  private async listRecords(): Promise<SyncedRecordMetadata[]> {
-    const { activities, contacts, tasks, events } =
-      await this.user.waitUntilIdle();
-    return [...activities, ...contacts, ...tasks, ...events];
-  }
-
   async getRecord(id: string): Promise<SyncedRecord> {
-    return (await this.listRecords()).find(record => record.id === id);
+    return listRecords(await this.user.waitUntilIdle()).find(
+      record => record.id === id,
+    );
   }
 
   async pullRecord(crmId: string): Promise<SyncedRecord> {
-    await this.user.pullFromCrm();
-    return (await this.listRecords()).find(record => record.crmId === crmId);
+    return listRecords(await this.user.pullFromCrm()).find(
+      record => record.crmId === crmId,
+    );
   }
 
   /** Adds a person in the CRM and pulls it. */
@@ -63,12 +79,14 @@ export class ConformanceClient {
     newValues: Partial<Synced>,
     editedAt?: Date,
   ): Promise<SyncedRecord> {
-    await this.user.patchRecord(type, record, newValues, editedAt);
+    assertAccepted(
+      await this.user.patchRecord(type, record, newValues, editedAt),
+    );
     return this.getRecord(record.id);
   }
 
   async deleteRecord(type: RecordType, id: string): Promise<SyncedRecord> {
-    await this.user.deleteRecord(type, id);
+    assertAccepted(await this.user.deleteRecord(type, id));
     return this.getRecord(id);
   }
 

@@ -183,6 +183,14 @@ describe("a lead's long notes", () => {
     expect(await readNotes()).toBe(`${LONG_NOTES} Signed.`);
   });
 
+  it('keep their end when the start is corrected in the CRM', async () => {
+    dataverse.updateRow(LEAD_ID, {
+      description: getValues('lead').description.replace('0', 'X'),
+    });
+
+    expect(await readNotes()).toBe(LONG_NOTES.replace('0', 'X'));
+  });
+
   it('follow a description that was rewritten in the CRM', async () => {
     dataverse.updateRow(LEAD_ID, { description: 'Call in March' });
 

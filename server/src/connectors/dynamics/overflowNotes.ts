@@ -50,7 +50,7 @@ export function deleteOverflowNote(
   return client.deleteRow(getOverflowNote(parentId));
 }
 
-/** Gives each truncated description its whole text, unless it has since been edited in the CRM. */
+/** Appends the rest of the text to each truncated description, which may have been corrected in the CRM. */
 export async function restoreDescriptions(
   client: ODataClient,
   rows: Row[],
@@ -69,10 +69,10 @@ export async function restoreDescriptions(
   return rows.map(row => {
     const truncatedText = getTruncatedText(row);
     const fullText = textsByParentId.get(row.id);
-    return truncatedText !== null &&
-      typeof fullText === 'string' &&
-      fullText.startsWith(truncatedText)
-      ? { ...row, values: { ...row.values, description: fullText } }
-      : row;
+    if (truncatedText === null || typeof fullText !== 'string') {
+      return row;
+    }
+    const description = truncatedText + fullText.slice(truncatedText.length);
+    return { ...row, values: { ...row.values, description } };
   });
 }
