@@ -29,9 +29,20 @@ export function NewLeadForm({ scan, call }: NewLeadFormProps): ReactNode {
   const dependencies = useDependencies();
   const navigation = useAppNavigation();
   const { formatPhone } = useFormatter();
+
+  function formatPhones(
+    values: Partial<ContactFormValues>,
+  ): Partial<ContactFormValues> {
+    return {
+      ...values,
+      mobile: formatPhone(values.mobile ?? ''),
+      work: formatPhone(values.work ?? ''),
+    };
+  }
+
   const contactForm = useContactForm(
     null,
-    call?.phone ? { mobile: formatPhone(call.phone) } : scan?.formValues,
+    formatPhones(scan?.formValues ?? { mobile: call?.phone ?? '' }),
   );
   const { form } = contactForm;
   const { allowLeaving } = useDiscardGuard(
@@ -39,7 +50,10 @@ export function NewLeadForm({ scan, call }: NewLeadFormProps): ReactNode {
   );
 
   function fillFields(values: Partial<ContactFormValues>): void {
-    form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
+    form.reset(
+      { ...form.getValues(), ...formatPhones(values) },
+      { keepDefaultValues: true },
+    );
   }
 
   const save = useAction(

@@ -1,7 +1,7 @@
 import { emailSchema } from '@afterdial/contracts';
 import { compact, uniq } from 'es-toolkit';
 import { SHARED_MAILBOXES } from './vocabulary';
-import { foldText, ITEM_SEPARATOR, listWords } from './words';
+import { foldText, ITEM_SEPARATOR, joinWords, listWords } from './words';
 
 const EMAIL_LABEL =
   /^(?:e-?mail|mail|courriel|correo|e-?post|e)(?:\s*:\s*|\.?\s+(?!@))/;
@@ -34,6 +34,23 @@ function parseMailbox(text: string, cardWords: string[]): string {
   return isTruncated ? '' : mailbox;
 }
 
+export function findWebsite(text: string): string | undefined {
+  // Only text without spaces is folded, so that "Prof. Ng" is not taken for a domain.
+  const isUrl = !text.includes(' ') || /www\.|https?:/i.test(text);
+  return WEBSITE_PATTERN.exec(isUrl ? foldText(text) : text)?.[0];
+}
+
+function listWebsiteDomains(lines: string[]): string[] {
+  return lines
+    .flatMap(line => line.split(ITEM_SEPARATOR))
+    .filter(item => !item.includes('@'))
+    .map(item =>
+      parseDomain(
+        findWebsite(item)?.replace(/^(?:https?:\/\/)?(?:www\. ?)?/, '') ?? '',
+      ),
+    );
+}
+
 function listEmails(lines: string[]): string[] {
   const items = foldText(lines.join('\n'))
     .replace(/@\n/g, '@')
@@ -43,14 +60,21 @@ function listEmails(lines: string[]): string[] {
   const cardWords = items
     .filter(item => !/[@\d]/.test(item))
     .flatMap(listWords);
+  const websiteDomains = listWebsiteDomains(lines);
   return compact(
     items.map(item => {
       const [mailboxText = '', domainText = ''] = item
         .trim()
         .replace(EMAIL_LABEL, '')
         .split('@');
+      // A domain that has lost its dot can be restored from the card's website.
+      const domain =
+        parseDomain(domainText.trim()) ||
+        websiteDomains.find(
+          website => joinWords(website) === joinWords(domainText),
+        );
       return emailSchema.safeParse(
-        `${parseMailbox(mailboxText.trim(), cardWords)}@${parseDomain(domainText.trim())}`,
+        `${parseMailbox(mailboxText.trim(), cardWords)}@${domain ?? ''}`,
       ).data;
     }),
   );
@@ -70,22 +94,8 @@ export function findCardEmail(lines: string[]): string {
   );
 }
 
-export function findWebsite(text: string): string | undefined {
-  // Only text without spaces is folded, so that "Prof. Ng" is not taken for a domain.
-  const isUrl = !text.includes(' ') || /www\.|https?:/i.test(text);
-  return WEBSITE_PATTERN.exec(isUrl ? foldText(text) : text)?.[0];
-}
-
 /** Returns the domains of the card's email addresses and websites. */
 export function listCardDomains(lines: string[]): string[] {
   const emailDomains = listEmails(lines).map(email => email.split('@')[1]);
-  const websiteDomains = lines
-    .flatMap(line => line.split(ITEM_SEPARATOR))
-    .filter(item => !item.includes('@'))
-    .map(item =>
-      parseDomain(
-        findWebsite(item)?.replace(/^(?:https?:\/\/)?(?:www\. ?)?/, '') ?? '',
-      ),
-    );
-  return uniq(compact([...emailDomains, ...websiteDomains]));
+  return uniq(compact([...emailDomains, ...listWebsiteDomains(lines)]));
 }

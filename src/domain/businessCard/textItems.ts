@@ -75,8 +75,7 @@ function isAddress(text: string): boolean {
   return (
     hasHouseNumber ||
     hasStateCode ||
-    /\d{4}|\b\d[A-Z]{2}\b|\b\d[A-Z]\d\b/.test(text) ||
-    hasOnlyWordsFrom(text, PLACE_WORDS)
+    /\d{4}|\b\d[A-Z]{2}\b|\b\d[A-Z]\d\b/.test(text)
   );
 }
 
@@ -95,7 +94,9 @@ function isContactDetail(text: string, domainNames: string[]): boolean {
 
 /** Splits "Name, Title" and "Title at Company", but not "Director, Sales". */
 function splitCombinedText(text: string, domainNames: string[]): string[] {
-  for (const { index, 0: separator } of text.matchAll(/, | [-–—/@] | at /g)) {
+  for (const { index, 0: separator } of text.matchAll(
+    /, | [-–—/@] | at (?!law)/gi,
+  )) {
     const left = text.slice(0, index);
     const right = text.slice(left.length + separator.length);
     const isNameAndTitle =
@@ -169,7 +170,7 @@ export function listTextItems(
         isContinuation(previousItem.text, text, domainNames)
       ) {
         previousItem.text += ` ${text}`;
-      } else {
+      } else if (!hasOnlyWordsFrom(text, PLACE_WORDS)) {
         const relativeHeight =
           heightRangePx > 0 ? (heightPx - minHeightPx) / heightRangePx : 0;
         items.push({ text, index: items.length, relativeHeight });

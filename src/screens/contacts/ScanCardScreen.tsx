@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { CardScanner } from '../../components/cardScans/CardScanner';
 import { PERMISSION_DESCRIPTIONS } from '../../components/permissions/permissionDescriptions';
 import { Button } from '../../components/ui/Button';
@@ -17,6 +17,14 @@ export function ScanCardScreen({
   const permission = usePermission('camera');
   const request = useAction(() => requestPermission(dependencies, 'camera'));
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
+
+  // Only on opening: a user who declines is not asked again until they tap the button.
+  const requestIfDenied = useEffectEvent(() => {
+    if (permission === 'denied') {
+      request.run();
+    }
+  });
+  useEffect(() => requestIfDenied(), []);
 
   function handleCameraError(error: Error): void {
     dependencies.reportError(error);

@@ -1,0 +1,233 @@
+import { range } from 'es-toolkit';
+import { v4 as uuidv4 } from 'uuid';
+import { buildCallFields, buildContact } from '../../../dev/testing/builders';
+import { createTestApp } from '../../../dev/testing/createTestApp';
+import { signOut } from '../account/signOut';
+import { createLead } from '../contacts/createLead';
+import { syncWithServer } from '../sync/runSyncCycle';
+import { setContactCopying } from './setContactCopying';
+import { updateAddressBook } from './updateAddressBook';
+
+const PERSONAL_NAMES = ['Navarro', 'Whitlock'];
+const priya = buildContact({
+  phone: '+12025550142',
+  updatedAt: '2021-01-01T00:00:00.000Z',
+});
+const noor = buildContact({
+  firstName: 'Noor',
+  lastName: 'Haddad',
+  phone: '+12025550110',
+});
+
+async function setCopying(testApp, isOn) {
+  await setContactCopying(testApp.dependencies, isOn);
+  await updateAddressBook(testApp.dependencies);
+}
+
+async function createCopyingApp(contacts = [priya, noor]) {
+  const testApp = await createTestApp({ contacts });
+  await setCopying(testApp, true);
+  return testApp;
+}
+
+/** Waits for the runs that have been started, without starting one. */
+function waitForCopying(testApp) {
+  return testApp.dependencies.runWithAddressBookLock(async () => {});
+}
+
+async function syncAndCopy(testApp) {
+  await syncWithServer(testApp.dependencies);
+  await waitForCopying(testApp);
+}
+
+function listLastNames(testApp) {
+  return testApp.addressBook.store
+    .getState()
+    .entries.map(entry => entry.lastName);
+}
+
+it('does not read the address book until copying is turned on', async () => {
+  const testApp = await createTestApp({ contacts: [priya] });
+  const listEntries = jest.spyOn(testApp.addressBook, 'listEntries');
+
+  await syncAndCopy(testApp);
+
+  expect(listEntries).not.toHaveBeenCalled();
+});
+
+it('copies each person who has a number or an email address', async () => {
+  const testApp = await createCopyingApp([
+    priya,
+    buildContact({ lastName: 'Unreachable' }),
+  ]);
+
+  expect(listLastNames(testApp)).toEqual([...PERSONAL_NAMES, 'Raman']);
+});
+
+it('writes nothing for a change that the copy does not show', async () => {
+  const testApp = await createCopyingApp([priya]);
+  testApp.account.putRecord('contact', {
+    id: priya.id,
+    address: '480 Alder Street',
+  });
+
+  await syncAndCopy(testApp);
+
+  expect(testApp.addressBook.store.getState().writeCount).toBe(1);
+});
+
+it('replaces a changed number in the same entry', async () => {
+  const testApp = await createCopyingApp([priya]);
+  const { id } = (await testApp.addressBook.listEntries())[2];
+  testApp.account.putRecord('contact', { id: priya.id, phones: noor.phones });
+
+  await syncAndCopy(testApp);
+
+  expect((await testApp.addressBook.listEntries()).slice(2)).toMatchObject([
+    { id, phones: [{ label: 'mobile', number: '+12025550110' }] },
+  ]);
+});
+
+it('removes the copy of a deleted contact', async () => {
+  const testApp = await createCopyingApp();
+  testApp.account.putRecord('contact', { id: priya.id, deleted: true });
+
+  await syncAndCopy(testApp);
+
+  expect(listLastNames(testApp)).toEqual([...PERSONAL_NAMES, 'Haddad']);
+});
+
+it('removes only its copies when turned off', async () => {
+  const testApp = await createCopyingApp();
+
+  await setCopying(testApp, false);
+
+  expect(listLastNames(testApp)).toEqual(PERSONAL_NAMES);
+});
+
+it('removes its copies at sign-out', async () => {
+  const testApp = await createCopyingApp();
+
+  await signOut(testApp.dependencies);
+  await waitForCopying(testApp);
+
+  expect(listLastNames(testApp)).toEqual(PERSONAL_NAMES);
+});
+
+it("removes the previous organization's copies", async () => {
+  const testApp = await createCopyingApp([priya]);
+  testApp.account.connection = { ...testApp.account.connection, id: uuidv4() };
+  testApp.account.putRecord('contact', { id: priya.id, deleted: true });
+  testApp.account.putRecord('contact', noor);
+
+  await syncAndCopy(testApp);
+
+  expect(listLastNames(testApp)).toEqual([...PERSONAL_NAMES, 'Haddad']);
+});
+
+it('does not copy someone whom the user has saved with the same name and number', async () => {
+  const testApp = await createCopyingApp([
+    buildContact({
+      firstName: 'Felix',
+      lastName: 'Navarro',
+      phone: '+16285550197',
+    }),
+  ]);
+
+  expect(testApp.addressBook.store.getState().writeCount).toBe(0);
+});
+
+it('adds no second copy after a reinstall', async () => {
+  const { entries } = (await createCopyingApp()).addressBook.store.getState();
+  const reinstalledApp = await createTestApp({ contacts: [priya, noor] });
+  reinstalledApp.addressBook.store.setState({ entries });
+
+  await setCopying(reinstalledApp, true);
+
+  expect(listLastNames(reinstalledApp)).toEqual([
+    ...PERSONAL_NAMES,
+    'Raman',
+    'Haddad',
+  ]);
+});
+
+describe('while the first write has not returned', () => {
+  let testApp;
+
+  beforeEach(async () => {
+    testApp = await createTestApp({ contacts: [priya, noor] });
+    const { addEntry } = testApp.addressBook;
+    const firstWrite = new Promise(resolve => {
+      jest
+        .spyOn(testApp.addressBook, 'addEntry')
+        .mockImplementationOnce(fields => {
+          resolve(addEntry(fields));
+          return new Promise(() => {});
+        });
+    });
+    await setContactCopying(testApp.dependencies, true);
+    await firstWrite;
+  });
+
+  it('a sync finishes', async () => {
+    await createLead(testApp.dependencies, { lastName: 'Lindqvist' });
+    await testApp.waitUntilSynced();
+
+    expect(testApp.account.listRecords('contact')).toHaveLength(3);
+  });
+
+  it('a restart completes the copies without a duplicate', async () => {
+    await syncAndCopy(await testApp.restart());
+
+    expect(listLastNames(testApp)).toEqual([
+      ...PERSONAL_NAMES,
+      'Raman',
+      'Haddad',
+    ]);
+  });
+});
+
+it('continues after a failed write and repeats it at the next sync', async () => {
+  const testApp = await createTestApp({ contacts: [priya, noor] });
+  jest
+    .spyOn(testApp.addressBook, 'addEntry')
+    .mockRejectedValueOnce(new Error('Storage is full'));
+  await setContactCopying(testApp.dependencies, true);
+
+  await syncAndCopy(testApp);
+
+  expect(testApp.reportedErrors.splice(0)).toHaveLength(1);
+  expect(listLastNames(testApp)).toEqual([
+    ...PERSONAL_NAMES,
+    'Haddad',
+    'Raman',
+  ]);
+});
+
+it('copies the 2,000 most recently active people', async () => {
+  const newerContacts = range(2000).map(() =>
+    buildContact({
+      lastName: 'Newer',
+      phone: '+12025550100',
+      updatedAt: '2026-01-01T00:00:00.000Z',
+    }),
+  );
+  const testApp = await createTestApp({
+    contacts: [priya, noor, ...newerContacts],
+  });
+  testApp.account.putRecord('activity', {
+    ...buildCallFields({ contactId: noor.id }),
+    id: uuidv4(),
+  });
+  await syncWithServer(testApp.dependencies);
+  const addEntry = jest
+    .spyOn(testApp.addressBook, 'addEntry')
+    .mockResolvedValue();
+
+  await setCopying(testApp, true);
+
+  expect(addEntry.mock.calls.map(([fields]) => fields.lastName)).toEqual([
+    'Haddad',
+    ...Array(1999).fill('Newer'),
+  ]);
+});
