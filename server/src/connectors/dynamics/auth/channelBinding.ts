@@ -12,7 +12,7 @@ const HASH_NAMES_BY_SIGNATURE_OID = {
 };
 
 /** RFC 5929, section 4.1. Node 20 does not expose a certificate's signature algorithm. */
-function hashCertificate(certificate: Buffer): Buffer {
+export function hashCertificate(certificate: Buffer): Buffer {
   const [, hashName = 'sha256'] =
     Object.entries(HASH_NAMES_BY_SIGNATURE_OID).find(([oid]) =>
       certificate.includes(Buffer.from(oid, 'hex')),

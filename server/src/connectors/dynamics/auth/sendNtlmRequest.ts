@@ -40,9 +40,9 @@ function parseChallenge(
     ntlm.parseType2Message(header, noop, { auth_scheme: scheme }),
   );
   // httpntlm answers with NTLMv1, which exposes the password hash, when either of these is missing.
-  // eslint-disable-next-line no-bitwise
   if (
     !challenge?.targetInfo ||
+    // eslint-disable-next-line no-bitwise
     !(challenge.negotiateFlags & EXTENDED_SECURITY_FLAG)
   ) {
     throw new CrmError(
