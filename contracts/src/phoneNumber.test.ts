@@ -19,6 +19,8 @@ describe('parsePhoneNumbers', () => {
     Object.entries({
       'punctuation and labels': [
         ['(202) 555-0142', 'US', '+12025550142'],
+        ['202-555-0142, 2nd floor', 'US', '+12025550142'],
+        ['202-555-0142; 9-5', 'US', '+12025550142'],
         ['1.202.555.0142', 'US', '+12025550142'],
         ['202/555-0142', 'US', '+12025550142'],
         ['Cell: 202–555–0142 (9-5)', 'US', '+12025550142'],
@@ -203,10 +205,13 @@ describe('parsePhoneNumbers', () => {
       fc.property(
         fc.string({ unit: fragment }),
         fc.constantFrom('US', 'DE', 'BR'),
-        (text, regionCode) =>
-          parseE164s(text, regionCode).every(
-            e164 => e164Schema.safeParse(e164).success,
-          ),
+        (text, regionCode) => {
+          const invalidNumbers = parseE164s(text, regionCode).filter(
+            e164 => !e164Schema.safeParse(e164).success,
+          );
+
+          expect(invalidNumbers).toEqual([]);
+        },
       ),
     );
   });

@@ -36,12 +36,15 @@ const DIGITS = /\+?\d[\d ()./-]*/;
 const LABELED_EXTENSION = new RegExp(
   `[,;]? ?(?:${EXTENSION_LABELS.join('|')})[ .:=#-]*(\\d{1,9})(?![.-]?\\d)`,
 );
-/** Tones after a pause (`,` or `p`) or a wait (`;` or `w`). Seven digits or more start another number. */
-const SHORT_TONES = /[,;pw] ?(?!(?:[ ()./-]*\d){7})([\d*#][\d*#,;pw]{0,39})/;
+/** A pause is `,` or `p`, and a wait `;` or `w`. Seven digits or more after one are another number. */
+const PAUSE_BEFORE_EXTENSION = /[,;pw] ?(?!(?:[ ()./-]*\d){7})/;
 /** A conference PIN can be as long as a number, but follows two pauses or ends with `#`. */
-const LONG_TONES = /(?:[,;pw]{2,9}|[,;pw](?=\d+#))([\d*#][\d*#,;pw]{0,39})/;
+const PAUSE_BEFORE_PIN = /[,;pw]{2,9}|[,;pw](?=\d+#)/;
+/** Excludes the start of text such as "2nd floor" or "9-5". */
+const TONES = /((?:[\d*#][\d*#,;pw]{0,38})?[\d*#])(?![\d*#a-z]|[.:-]\d)/;
+const PAUSED_EXTENSION = `(?:${PAUSE_BEFORE_EXTENSION.source}|${PAUSE_BEFORE_PIN.source})${TONES.source}`;
 const DIGIT_SEQUENCE = new RegExp(
-  `(${DIGITS.source})(?:${LABELED_EXTENSION.source}|${SHORT_TONES.source}|${LONG_TONES.source})?`,
+  `(${DIGITS.source})(?:${LABELED_EXTENSION.source}|${PAUSED_EXTENSION})?`,
   'g',
 );
 
@@ -61,10 +64,9 @@ export function normalizePhoneText(phoneText: string): string {
 export function findDigitSequences(phoneText: string): DigitSequence[] {
   return Array.from(
     normalizePhoneText(phoneText).matchAll(DIGIT_SEQUENCE),
-    ([, text = '', labeledExtension, shortTones, longTones]) => ({
+    ([, text = '', labeledExtension, tones]) => ({
       text,
-      extension:
-        labeledExtension ?? (shortTones ?? longTones)?.replace(/[;pw]/g, ','),
+      extension: labeledExtension ?? tones?.replace(/[;pw]/g, ','),
     }),
   );
 }

@@ -9,6 +9,7 @@ import type { LocalActivity } from '../../types/LocalActivity';
 import { submitActivity } from '../../usecases/activities/submitActivity';
 import { retryWrite } from '../../usecases/sync/retryWrites';
 import { Button } from '../ui/Button';
+import { Column } from '../ui/Stack';
 
 /** The buttons under an activity's details. */
 export function ActivityActions({
@@ -32,7 +33,7 @@ export function ActivityActions({
     return <Button label={`Log to ${crmName}`} onPress={submit.run} />;
   }
   return (
-    <>
+    <Column gap="sm">
       {logState === 'failed' && (
         <Button
           label="Retry"
@@ -55,6 +56,6 @@ export function ActivityActions({
           onPress={() => openUrl.run(crmUrl)}
         />
       ) : null}
-    </>
+    </Column>
   );
 }

@@ -70,7 +70,7 @@ export function RecipientField({
                 setIsFocused(false);
                 onChange(acceptTypedAddresses(input));
               }}
-              style={styles.input}
+              style={[styles.input, text !== '' && styles.filledInput]}
             />
           </Row>
         </InputFrame>
@@ -91,10 +91,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     ...TYPOGRAPHY.body,
     flexGrow: 1,
-    flexBasis: 2 * SIZE.target,
+    flexBasis: SPACING.lg,
     minWidth: 0,
     minHeight: SIZE.inlineButton,
     padding: SPACING.xs,
     color: colors.text,
   },
+  filledInput: { flexBasis: '60%' },
 }));

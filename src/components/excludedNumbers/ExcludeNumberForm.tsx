@@ -4,6 +4,7 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { excludeTypedNumbers } from '../../usecases/calls/excludeTypedNumbers';
 import { Button } from '../ui/Button';
+import { Column } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
 
 const MAX_TEXT_LENGTH = 200;
@@ -18,7 +19,7 @@ export function ExcludeNumberForm(): ReactNode {
     setText('');
   }, setError);
   return (
-    <>
+    <Column gap="md">
       <TextField
         label="Phone number"
         inputMode="tel"
@@ -33,6 +34,6 @@ export function ExcludeNumberForm(): ReactNode {
         error={error}
       />
       <Button label="Add number" icon="add" onPress={addNumber.run} />
-    </>
+    </Column>
   );
 }
