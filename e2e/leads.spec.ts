@@ -54,10 +54,9 @@ test('a card and a dictated note from airplane mode become one lead with one not
   await scanCard(preview, 'Amara Lindqvist');
   await preview.pressButton('Save lead');
   await preview.pressButton('Note');
-  await preview.phone.getByRole('button', { name: 'Hold to talk' }).hover();
-  await preview.page.mouse.down();
+  await preview.pressButton('Hold to talk');
   await expect(preview.getText('Needs six units')).toBeVisible();
-  await preview.page.mouse.up();
+  await preview.pressButton('Tap to stop');
   await preview.pressButton('Save note');
   await expect(preview.getText(/^Queued$/)).toBeVisible();
   await preview.page.reload();

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { CardScanner } from '../../components/cardScans/CardScanner';
 import { PERMISSION_DESCRIPTIONS } from '../../components/permissions/permissionDescriptions';
 import { Button } from '../../components/ui/Button';
@@ -8,6 +8,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { usePermission } from '../../hooks/usePermission';
 import type { ScreenProps } from '../../types/navigation';
+import { ensurePermission } from '../../usecases/app/ensurePermission';
 import { requestPermission } from '../../usecases/permissions/requestPermission';
 
 export function ScanCardScreen({
@@ -18,13 +19,9 @@ export function ScanCardScreen({
   const request = useAction(() => requestPermission(dependencies, 'camera'));
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
-  // Only on opening: a user who declines is not asked again until they tap the button.
-  const requestIfDenied = useEffectEvent(() => {
-    if (permission === 'denied') {
-      request.run();
-    }
-  });
-  useEffect(() => requestIfDenied(), []);
+  useEffect(() => {
+    ensurePermission(dependencies, 'camera').catch(dependencies.reportError);
+  }, [dependencies]);
 
   function handleCameraError(error: Error): void {
     dependencies.reportError(error);
