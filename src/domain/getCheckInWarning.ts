@@ -1,6 +1,6 @@
 import { getDistanceM, type Coordinates, type LocationFix } from './geography';
 
-const CHECK_IN_RADIUS_M = 300;
+export const CHECK_IN_RADIUS_M = 300;
 
 export type CheckInWarning =
   | { reason: 'noFix' }

@@ -105,7 +105,7 @@ export function DictationField<Values extends FieldValues, Output>({
         }}
         onBlur={field.onBlur}
         counter={
-          layout === 'large' || text.length > MAX_NOTE_LENGTH * 0.9
+          layout === 'large' || text !== ''
             ? `${formatNumber(text.length)} / ${formatNumber(MAX_NOTE_LENGTH)}`
             : undefined
         }

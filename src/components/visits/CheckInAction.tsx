@@ -18,7 +18,7 @@ export function CheckInAction({ contact }: { contact: Contact }): ReactNode {
   return (
     <ContactAction
       icon="location"
-      label={checkIn.isRunning ? 'Locating…' : 'Check in'}
+      label={checkIn.isRunning ? 'Locating' : 'Check in'}
       isDisabled={checkIn.isRunning}
       onPress={() => checkIn.run(contact)}
     />

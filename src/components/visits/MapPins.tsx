@@ -45,14 +45,18 @@ export function ContactPin({ name }: { name: string }): ReactNode {
 export function SelectedPin({
   name,
   caption,
+  isVisited,
 }: {
   name: string;
   caption: string;
+  isVisited: boolean;
 }): ReactNode {
   const styles = useStyles();
   return (
     <CaptionedPin caption={caption}>
-      <View style={[styles.pin, styles.selectedPin]}>
+      <View
+        style={[styles.pin, styles.selectedPin, isVisited && styles.visitPin]}
+      >
         <AppText
           variant="labelStrong"
           color="onPrimary"

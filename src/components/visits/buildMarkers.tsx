@@ -1,7 +1,12 @@
 import { getFullName, type Contact } from '@afterdial/contracts';
-import { compact, isEqual } from 'es-toolkit';
+import { compact, isEqual, uniqBy } from 'es-toolkit';
 import { joinDetails } from '../../domain/createFormatter';
-import { getCoordinates, type Coordinates } from '../../domain/geography';
+import {
+  getCoordinates,
+  getDistanceM,
+  type Coordinates,
+} from '../../domain/geography';
+import { CHECK_IN_RADIUS_M } from '../../domain/getCheckInWarning';
 import type { PositionedContact } from '../../repositories/contactPositionRepository';
 import type { NamedVisit } from '../../repositories/visitRepository';
 import type { MapMarker } from '../../services/StreetMapProps';
@@ -19,32 +24,89 @@ interface MarkerSources {
   onSelect: (contactId: string) => void;
 }
 
-function buildSelectedMarker(
-  contact: Contact,
-  position: Coordinates,
-): MapMarker {
-  const name = getFullName(contact);
-  const caption = getSiteName(contact);
+function isCheckInAtSite(visit: NamedVisit, contact: Contact | null): boolean {
+  const position = getCoordinates(visit);
+  const site = getCoordinates(contact);
+  if (!contact || !position || !site) {
+    return false;
+  }
+  return (
+    visit.siteName === getSiteName(contact) &&
+    getDistanceM(position, site) <= CHECK_IN_RADIUS_M
+  );
+}
+
+function buildSelectedMarker({
+  selectedContact,
+  visits,
+  formatTime,
+}: MarkerSources): MapMarker | null {
+  const position = getCoordinates(selectedContact);
+  if (!selectedContact || !position) {
+    return null;
+  }
+  const name = getFullName(selectedContact);
+  const lastVisit = visits
+    .filter(visit => isCheckInAtSite(visit, selectedContact))
+    .at(-1);
+  const caption = joinDetails([
+    getSiteName(selectedContact),
+    lastVisit && formatTime(lastVisit.checkInAt),
+  ]);
   return {
     key: `selected:${name}:${caption}`,
     position,
-    content: <SelectedPin name={name} caption={caption} />,
-    accessibilityLabel: `${name}, selected`,
+    content: (
+      <SelectedPin
+        name={name}
+        caption={caption}
+        isVisited={lastVisit !== undefined}
+      />
+    ),
+    accessibilityLabel: `Selected: ${name}, ${caption}`,
     zIndex: Z_INDEXES.selected,
   };
 }
 
-export function buildMarkers({
+function buildVisitMarkers({
+  selectedContact,
+  visits,
+  formatTime,
+  onSelect,
+}: MarkerSources): (MapMarker | null)[] {
+  return uniqBy([...visits].reverse(), visit => visit.contactId)
+    .filter(visit => !isCheckInAtSite(visit, selectedContact))
+    .map(visit => {
+      const position = getCoordinates(visit);
+      const caption = joinDetails([
+        visit.siteName,
+        formatTime(visit.checkInAt),
+      ]);
+      return (
+        position && {
+          key: `${visit.id}:${caption}`,
+          position,
+          content: <VisitPin caption={caption} />,
+          accessibilityLabel: `Checked in: ${caption}`,
+          zIndex: Z_INDEXES.visit,
+          onPress: () => onSelect(visit.contactId),
+        }
+      );
+    });
+}
+
+function buildContactMarkers({
   contacts,
   selectedContact,
   visits,
-  userPosition,
-  formatTime,
   onSelect,
 }: MarkerSources): MapMarker[] {
-  const selectedPosition = getCoordinates(selectedContact);
-  const contactMarkers = contacts
-    .filter(contact => !isEqual(getCoordinates(contact), selectedPosition))
+  return contacts
+    .filter(
+      contact =>
+        !isEqual(getCoordinates(contact), getCoordinates(selectedContact)) &&
+        !visits.some(visit => isCheckInAtSite(visit, contact)),
+    )
     .map(contact => {
       const name = getFullName(contact);
       return {
@@ -56,32 +118,20 @@ export function buildMarkers({
         onPress: () => onSelect(contact.id),
       };
     });
-  const visitMarkers = visits.map(visit => {
-    const position = getCoordinates(visit);
-    const caption = joinDetails([visit.siteName, formatTime(visit.checkInAt)]);
-    return (
-      position && {
-        key: `${visit.id}:${caption}`,
-        position,
-        content: <VisitPin caption={caption} />,
-        accessibilityLabel: `Checked in: ${caption}`,
-        zIndex: Z_INDEXES.visit,
-        onPress: () => onSelect(visit.contactId),
-      }
-    );
-  });
+}
+
+/** At one site, the selection's marker replaces a check-in's, and that replaces the contact's. */
+export function buildMarkers(sources: MarkerSources): MapMarker[] {
   return compact([
-    userPosition && {
+    sources.userPosition && {
       key: 'user',
-      position: userPosition,
+      position: sources.userPosition,
       content: <UserPin />,
       accessibilityLabel: 'Your location',
       zIndex: Z_INDEXES.user,
     },
-    ...contactMarkers,
-    ...visitMarkers,
-    selectedContact &&
-      selectedPosition &&
-      buildSelectedMarker(selectedContact, selectedPosition),
+    ...buildContactMarkers(sources),
+    ...buildVisitMarkers(sources),
+    buildSelectedMarker(sources),
   ]);
 }

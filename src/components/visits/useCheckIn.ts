@@ -1,4 +1,4 @@
-import { getFullName, type Contact } from '@afterdial/contracts';
+import type { Contact } from '@afterdial/contracts';
 import { compact } from 'es-toolkit';
 import { getCoordinates } from '../../domain/geography';
 import {
@@ -65,7 +65,6 @@ export function useCheckIn(): Action<[contact: Contact]> {
       }));
     if (isConfirmed) {
       await checkIn(dependencies, contact.id, fix);
-      showMessage(`Checked in with ${getFullName(contact)}.`);
     }
   });
 }

@@ -7,11 +7,15 @@ import { ContactField } from '../../components/contacts/ContactField';
 import { DictationField } from '../../components/dictation/DictationField';
 import { Button } from '../../components/ui/Button';
 import { PushedScreen } from '../../components/ui/PushedScreen';
+import { Column } from '../../components/ui/Stack';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../types/navigation';
 import { createNote } from '../../usecases/notes/createNote';
+
+/** On a shorter screen, the large talk button would be out of view. */
+const LARGE_LAYOUT_MIN_HEIGHT = 740;
 
 const noteSchema = z.object({
   contactId: z
@@ -34,6 +38,7 @@ export function DictateNoteScreen({
   });
   const contact = useController({ control: form.control, name: 'contactId' });
   const [isRecording, setIsRecording] = useState(false);
+  const [height, setHeight] = useState(LARGE_LAYOUT_MIN_HEIGHT);
   const { allowLeaving } = useDiscardGuard(
     form.formState.dirtyFields.body === true,
   );
@@ -46,31 +51,36 @@ export function DictateNoteScreen({
   );
 
   return (
-    <PushedScreen
-      title="Dictate note"
-      isModal
-      footer={
-        <Button
-          label="Save note"
-          onPress={save.run}
-          isLoading={save.isRunning}
-          isDisabled={isRecording}
-        />
-      }
+    <Column
+      isFlexible
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >
-      <ContactField
-        isRequired
-        contactId={contact.field.value}
-        onChange={contact.field.onChange}
-        error={contact.fieldState.error?.message}
-      />
-      <DictationField
-        control={form.control}
-        name="body"
-        layout="large"
-        placeholder="Hold the button and talk, or type here"
-        onRecordingChange={setIsRecording}
-      />
-    </PushedScreen>
+      <PushedScreen
+        title="Dictate note"
+        isModal
+        footer={
+          <Button
+            label="Save note"
+            onPress={save.run}
+            isLoading={save.isRunning}
+            isDisabled={isRecording}
+          />
+        }
+      >
+        <ContactField
+          isRequired
+          contactId={contact.field.value}
+          onChange={contact.field.onChange}
+          error={contact.fieldState.error?.message}
+        />
+        <DictationField
+          control={form.control}
+          name="body"
+          layout={height < LARGE_LAYOUT_MIN_HEIGHT ? 'inline' : 'large'}
+          placeholder="Hold the button and talk, or type here"
+          onRecordingChange={setIsRecording}
+        />
+      </PushedScreen>
+    </Column>
   );
 }

@@ -20,8 +20,10 @@ export async function findVisitTarget(
   selectedContactId: string | null,
   userPosition: Coordinates | null,
 ): Promise<VisitTarget> {
-  const openVisit = await findOpenVisit(database);
-  const selectedContact = await findContact(database, selectedContactId);
+  const [openVisit, selectedContact] = await Promise.all([
+    findOpenVisit(database),
+    findContact(database, selectedContactId),
+  ]);
   if (selectedContact && selectedContact.id !== openVisit?.contactId) {
     return { contact: selectedContact, openVisit: null };
   }
