@@ -28,6 +28,10 @@ export function hasBackendErrorKind(
   return error instanceof BackendError && kinds.includes(error.kind);
 }
 
+export function createServerFailure(): BackendError {
+  return new BackendError('transient', 'Afterdial’s server had a problem.');
+}
+
 export function classifyHttpFailure({ response }: AxiosError): BackendError {
   if (!response) {
     return new BackendError(
@@ -38,7 +42,7 @@ export function classifyHttpFailure({ response }: AxiosError): BackendError {
   // A response in another format came from a proxy or a captive portal, whatever its status.
   const serverError = errorResponseSchema.safeParse(response.data).data?.error;
   if (!serverError || response.status >= 500) {
-    return new BackendError('transient', 'Afterdial’s server had a problem.');
+    return createServerFailure();
   }
   switch (response.status) {
     case 401:

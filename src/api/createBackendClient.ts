@@ -24,6 +24,7 @@ import {
 } from '@afterdial/contracts';
 import type { z } from 'zod';
 import type { UploadFile } from '../services/CardImages';
+import { createServerFailure } from './BackendError';
 import { createHttpClient, type HttpClientOptions } from './createHttpClient';
 
 // The connection test waits for several CRM requests.
@@ -71,6 +72,15 @@ async function parseBody<Body>(
   return schema.parse((await response).data);
 }
 
+/** A write leaves the queue when this resolves, so a proxy's page with status 200 must not count. */
+async function requireAccepted(
+  response: Promise<{ status: number }>,
+): Promise<void> {
+  if ((await response).status !== 202) {
+    throw createServerFailure();
+  }
+}
+
 export function createBackendClient(options: HttpClientOptions): BackendClient {
   const http = createHttpClient(options);
   return {
@@ -93,16 +103,22 @@ export function createBackendClient(options: HttpClientOptions): BackendClient {
     getSyncPage: since =>
       parseBody(syncPageSchema, http.get('/sync', { params: { since } })),
     createRecord: (crmConnectionId, type, record) =>
-      http.post(RECORD_PATHS[type].create, { ...record, crmConnectionId }),
+      requireAccepted(
+        http.post(RECORD_PATHS[type].create, { ...record, crmConnectionId }),
+      ),
     updateRecord: (crmConnectionId, type, id, edit) =>
-      http.patch(`${RECORD_PATHS[type].update}/${id}`, {
-        ...edit,
-        crmConnectionId,
-      }),
+      requireAccepted(
+        http.patch(`${RECORD_PATHS[type].update}/${id}`, {
+          ...edit,
+          crmConnectionId,
+        }),
+      ),
     deleteRecord: (crmConnectionId, type, id) =>
-      http.delete(`${RECORD_PATHS[type].delete}/${id}`, {
-        params: { crmConnectionId },
-      }),
+      requireAccepted(
+        http.delete(`${RECORD_PATHS[type].delete}/${id}`, {
+          params: { crmConnectionId },
+        }),
+      ),
     retryWrites: request => http.post('/retry', request),
     uploadMedia: (id, file) =>
       parseBody(

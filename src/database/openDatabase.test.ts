@@ -30,3 +30,20 @@ it('runs concurrent transactions one after another on the single connection', as
 
   expect(await getCursor(database)).toBe(3);
 });
+
+it.each([
+  ['keeps temporary data in memory', 'temp_store', { tempStore: 2 }],
+  ['flushes every commit to disk', 'synchronous', { synchronous: 2 }],
+])(
+  "%s whatever the build's default",
+  async (_description, pragmaName, expectedRow) => {
+    const { sqlite } = createTestDevice({});
+    const connection = await sqlite.openConnection();
+    // The value 1 is the default of the phone's build: FILE and NORMAL.
+    await connection.execute(`PRAGMA ${pragmaName} = 1`, []);
+
+    const database = await openDatabase(sqlite);
+
+    expect(await database.query(`PRAGMA ${pragmaName}`)).toEqual([expectedRow]);
+  },
+);

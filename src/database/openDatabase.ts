@@ -18,10 +18,20 @@ const MIGRATIONS = [
   LEADS_MIGRATION,
 ];
 
+const PRAGMAS = [
+  'journal_mode = WAL',
+  // With the library's default, a power loss can undo a commit, such as the skip of a personal call.
+  'synchronous = FULL',
+  // Before Android 13 SQLite has no temporary directory, and a large statement fails with an I/O error.
+  'temp_store = MEMORY',
+];
+
 /** Opens the database and applies the missing migrations. A failure never deletes the file. */
 export async function openDatabase(sqlite: Sqlite): Promise<Database> {
   const connection = await sqlite.openConnection();
-  await connection.execute('PRAGMA journal_mode = WAL', []);
+  for (const pragma of PRAGMAS) {
+    await connection.execute(`PRAGMA ${pragma}`, []);
+  }
   const database = createDatabase(connection);
 
   const [{ userVersion } = { userVersion: 0 }] = await database.query<{

@@ -1,9 +1,12 @@
-import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import NetInfo, {
+  NetInfoStateType,
+  type NetInfoState,
+} from '@react-native-community/netinfo';
 import type { Network } from '../services/Network';
 
-/** An unknown state counts as online, and the request itself then decides. */
+/** An unknown type counts as online, and the request then decides. `state.isConnected` is false for it. */
 function isConnected(state: NetInfoState): boolean {
-  return state.isConnected !== false;
+  return state.type !== NetInfoStateType.none;
 }
 
 export function createNativeNetwork(): Network {

@@ -90,13 +90,13 @@ export function deleteQueuedWrite(
   ]);
 }
 
-/** Ends the wait of every write that still has an attempt left. */
+/** Makes every waiting write repeat its last attempt now, so that early retries never shorten its schedule. */
 export function makeScheduledWritesDue(
   database: SqlWriter,
   now: Date,
 ): Promise<void> {
   return database.execute(
-    'UPDATE write_queue SET next_attempt_at = ? WHERE next_attempt_at IS NOT NULL',
+    'UPDATE write_queue SET attempts = attempts - 1, next_attempt_at = ?1 WHERE next_attempt_at > ?1',
     [now.toISOString()],
   );
 }

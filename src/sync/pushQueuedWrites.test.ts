@@ -8,6 +8,7 @@ import { captureTestCall } from '../../dev/testing/captureTestCall';
 import { createTestApp } from '../../dev/testing/createTestApp';
 import { waitUntil } from '../../dev/testing/waitUntil';
 import { findActivity } from '../repositories/activityRepository';
+import { makeScheduledWritesDue } from '../repositories/writeQueueRepository';
 import { submitActivity } from '../usecases/activities/submitActivity';
 import { commitWrites } from '../usecases/sync/commitWrites';
 import { retryWrite } from '../usecases/sync/retryWrites';
@@ -16,6 +17,7 @@ import { queueCreate } from './queueWrites';
 
 const phone = '+12025550142';
 const CREATE_ACTIVITY = /^POST \/activities/;
+const FIRST_RETRY_AT = '2027-01-14T19:03:00.000Z';
 let testApp;
 let callId;
 
@@ -84,45 +86,43 @@ it('uses no attempt when the app is killed during a request', async () => {
 });
 
 it.each([
-  [
-    'timeout',
-    {
-      logState: 'queued',
-      attempts: 1,
-      nextAttemptAt: '2027-01-14T19:03:00.000Z',
-    },
-  ],
-  [
-    500,
-    {
-      logState: 'failed',
-      attempts: 1,
-      nextAttemptAt: '2027-01-14T19:03:00.000Z',
-    },
-  ],
-  [
-    502,
-    {
-      logState: 'failed',
-      attempts: 1,
-      nextAttemptAt: '2027-01-14T19:03:00.000Z',
-    },
-  ],
-  [
-    429,
-    {
-      logState: 'failed',
-      attempts: 1,
-      nextAttemptAt: '2027-01-14T19:03:00.000Z',
-    },
-  ],
-  [400, { logState: 'failed', attempts: 1, nextAttemptAt: null }],
-  [401, { logState: 'queued', attempts: 0, nextAttemptAt: null }],
-  [403, { logState: 'queued', attempts: 0, nextAttemptAt: null }],
-])('handles the failure %s as %j', async (fault, expectedDelivery) => {
-  testApp.backend.failNext(fault, CREATE_ACTIVITY);
+  ['timeout', 'queued', 1, FIRST_RETRY_AT],
+  [500, 'failed', 1, FIRST_RETRY_AT],
+  [502, 'failed', 1, FIRST_RETRY_AT],
+  [429, 'failed', 1, FIRST_RETRY_AT],
+  [400, 'failed', 1, null],
+  [401, 'queued', 0, null],
+  [403, 'queued', 0, null],
+])(
+  'after the failure %s is %s with %i attempts and the next at %s',
+  async (fault, logState, attempts, nextAttemptAt) => {
+    testApp.backend.failNext(fault, CREATE_ACTIVITY);
 
-  expect(await saveCall()).toMatchObject(expectedDelivery);
+    expect(await saveCall()).toMatchObject({
+      logState,
+      attempts,
+      nextAttemptAt,
+    });
+  },
+);
+
+it('runs a new cycle after a request has timed out', async () => {
+  testApp.backend.failNext('timeout', CREATE_ACTIVITY);
+  await saveCall();
+
+  expect((await syncAfter(MINUTE_MS)).logState).toBe('logged');
+});
+
+it('uses no attempt for the early retries of an unstable network', async () => {
+  testApp.backend.selectFault = () => 'timeout';
+  await saveCall();
+
+  for (let reconnectCount = 0; reconnectCount < 5; reconnectCount++) {
+    await makeScheduledWritesDue(testApp.database, testApp.clock.getNow());
+    await runSyncCycle(testApp.dependencies);
+  }
+
+  expect(await getCall()).toMatchObject({ logState: 'queued', attempts: 1 });
 });
 
 describe('while the server times out', () => {

@@ -14,6 +14,15 @@ interface CodeFieldProps {
   onChange: (code: string) => void;
 }
 
+/** A whole code that is pasted after `previousCode` replaces it. */
+function parseCode(text: string, previousCode: string): string {
+  const digits = normalizeSignInCode(text);
+  const addedDigits = digits.slice(previousCode.length);
+  return addedDigits.length === SIGN_IN_CODE_LENGTH
+    ? addedDigits
+    : digits.slice(0, SIGN_IN_CODE_LENGTH);
+}
+
 /** Six boxes under one invisible input, so that paste and autofill deliver the whole code. */
 export function CodeField({
   code,
@@ -46,9 +55,7 @@ export function CodeField({
         <TextInput
           aria-label="Code"
           value={code}
-          onChangeText={text =>
-            onChange(normalizeSignInCode(text).slice(0, SIGN_IN_CODE_LENGTH))
-          }
+          onChangeText={text => onChange(parseCode(text, code))}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus

@@ -5,7 +5,8 @@ export const SYNC_MIGRATION = [
     cursor INTEGER NOT NULL DEFAULT 0,
     last_synced_at TEXT,
     capture_enabled_at TEXT,
-    last_call_scan_at TEXT
+    last_call_scan_at TEXT,
+    call_log_denied_at TEXT
   )`,
   'INSERT INTO account_state DEFAULT VALUES',
 
@@ -34,6 +35,7 @@ export const SYNC_MIGRATION = [
   `CREATE TABLE dialed_calls (
     dialed_at TEXT PRIMARY KEY,
     contact_id TEXT NOT NULL,
-    phone TEXT NOT NULL
+    phone TEXT NOT NULL,
+    confirmed_at TEXT
   )`,
 ];

@@ -1,3 +1,4 @@
+import type { Account } from '@afterdial/contracts';
 import { createBackendClient } from '../../api/createBackendClient';
 import type { HttpTransport } from '../../api/createHttpClient';
 import { openDatabase } from '../../database/openDatabase';
@@ -11,20 +12,36 @@ import { loadSettingsStore } from '../../store/loadSettingsStore';
 import type { AppDependencies } from '../AppDependencies';
 import { refreshPermissions } from '../permissions/refreshPermissions';
 
+async function restoreToken(
+  { tokenStorage, reportError }: DeviceServices,
+  account: Account | null,
+): Promise<string | null> {
+  if (!account) {
+    // iOS keeps the keychain after an uninstall, so a stored token can be another user's.
+    await tokenStorage.clearToken();
+    return null;
+  }
+  try {
+    return await tokenStorage.getToken();
+  } catch (error) {
+    // Android can lose the entry's key for good. A new sign-in replaces the entry and keeps the queue.
+    reportError(error);
+    return null;
+  }
+}
+
 /** Opens the local data and restores the session. It sends no request, so it works offline. */
 export async function initializeApp(
   services: DeviceServices,
   transport: HttpTransport,
 ): Promise<AppDependencies> {
-  const [database, token, settingsStore] = await Promise.all([
+  const [database, settingsStore] = await Promise.all([
     openDatabase(services.sqlite),
-    services.tokenStorage.getToken(),
     loadSettingsStore(services.settingsStorage),
   ]);
-  const authStore = createAuthStore({
-    ...(await getAccountState(database)),
-    token,
-  });
+  const { account, clockOffsetMs } = await getAccountState(database);
+  const token = await restoreToken(services, account);
+  const authStore = createAuthStore({ token, account, clockOffsetMs });
   const backend = createBackendClient({
     transport,
     getToken: () => authStore.getState().token,
