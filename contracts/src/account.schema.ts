@@ -27,11 +27,17 @@ export const DEFAULT_USER_SETTINGS: UserSettings = {
   excludedNumbers: [],
 };
 
+/** The `planId` of a user who has never subscribed. */
+export const TRIAL_PLAN_ID = 'trial';
+
 export const entitlementSchema = z.object({
   userId: z.string(),
   state: z.enum(['trial', 'active', 'expired']),
   trialEndsAt: z.string(),
+  /** The end of an active subscription's current period. */
   renewsAt: z.string().nullable(),
+  /** False once the user has cancelled: the subscription then ends at `renewsAt`. */
+  willRenew: z.boolean(),
   planId: z.string(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;

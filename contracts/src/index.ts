@@ -1,6 +1,7 @@
 export * from './account.schema.ts';
 export * from './activity.schema.ts';
 export * from './auth.schema.ts';
+export * from './billing.schema.ts';
 export * from './common.schema.ts';
 export * from './connection.schema.ts';
 export * from './contact.schema.ts';

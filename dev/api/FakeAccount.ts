@@ -1,6 +1,7 @@
 import {
   DEFAULT_USER_SETTINGS,
   LOGGED_DELIVERY,
+  TRIAL_PLAN_ID,
   type Account,
   type RecordType,
 } from '@afterdial/contracts';
@@ -50,7 +51,8 @@ export class FakeAccount {
       state: 'trial',
       trialEndsAt: addDays(now, 30).toISOString(),
       renewsAt: null,
-      planId: 'trial',
+      willRenew: false,
+      planId: TRIAL_PLAN_ID,
     };
   }
 

@@ -1,4 +1,5 @@
 import type { Server } from '../../server/src/createServer.ts';
+import type { FakeStoreVerifier } from '../billing/createFakeStoreVerifier.ts';
 import type { FakeCrms } from '../crm/startFakeCrms.ts';
 import type { MailInbox } from '../mail/startMailInbox.ts';
 
@@ -7,6 +8,7 @@ export interface DevBackend {
   server: Server;
   crms: FakeCrms;
   inbox: MailInbox;
+  storeVerifier: FakeStoreVerifier;
   getNow: () => Date;
   getClockOffsetMs(): number;
   /** Moves the clock of the server and the fake CRMs, and makes the jobs of that period due. */

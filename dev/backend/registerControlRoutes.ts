@@ -1,7 +1,8 @@
-import { getFieldNames } from '@afterdial/contracts';
+import { entitlementSchema, getFieldNames } from '@afterdial/contracts';
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import type { HttpApi } from '../../server/src/http/HttpApi.ts';
+import { setEntitlementState } from '../billing/setEntitlementState.ts';
 import { rowValuesSchema, type ControlStatus } from './control.schema.ts';
 import type { DevBackend } from './DevBackend.ts';
 
@@ -26,6 +27,12 @@ export function registerControlRoutes(api: HttpApi, backend: DevBackend): void {
     async ({ body }) => {
       await backend.advanceClock(body.durationMs);
     },
+  );
+
+  api.post(
+    '/dev/entitlement',
+    { schema: { body: entitlementSchema.pick({ userId: true, state: true }) } },
+    ({ body }) => setEntitlementState(backend, body.userId, body.state),
   );
 
   api.post(

@@ -20,6 +20,7 @@ export function writeSavedState(backend: DevBackend): void {
     JSON.stringify({
       clockOffsetMs: backend.getClockOffsetMs(),
       crms: mapValues(backend.crms, crm => crm.state),
+      subscriptions: backend.storeVerifier.subscriptions,
     }),
   );
 }

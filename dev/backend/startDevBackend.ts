@@ -3,6 +3,10 @@ import { createSmtpMailer } from '../../server/src/auth/createSmtpMailer.ts';
 import type { CrmProviders } from '../../server/src/connectors/CrmProvider.ts';
 import { createServer } from '../../server/src/createServer.ts';
 import {
+  createFakeStoreVerifier,
+  type FakeSubscription,
+} from '../billing/createFakeStoreVerifier.ts';
+import {
   createDevCrmProviders,
   startFakeCrms,
   type FakeCrms,
@@ -20,6 +24,7 @@ const DEV_ENCRYPTION_KEY = Buffer.alloc(32, 'dev');
 export interface DevBackendState {
   clockOffsetMs: number;
   crms: FakeCrmStates;
+  subscriptions: Record<string, FakeSubscription>;
 }
 
 export interface DevBackendOptions {
@@ -33,7 +38,7 @@ export interface DevBackendOptions {
   onMail?: (message: InboxMessage) => void;
 }
 
-/** Starts the real server with the fake CRMs and a mail inbox, all on loopback. */
+/** Starts the real server with the fake CRMs, a fake store and a mail inbox, all on loopback. */
 export async function startDevBackend({
   databaseUrl,
   logger,
@@ -47,6 +52,10 @@ export async function startDevBackend({
 
   const inbox = await startMailInbox(onMail);
   const crms = await startFakeCrms({ getNow, ports, states: savedState?.crms });
+  const storeVerifier = createFakeStoreVerifier(
+    getNow,
+    savedState?.subscriptions,
+  );
   const server = await createServer({
     databaseUrl,
     // Replaced below, once the port is known.
@@ -62,6 +71,7 @@ export async function startDevBackend({
       'Afterdial <sign-in@afterdial.example>',
     ),
     crmProviders: crmProviders ?? createDevCrmProviders(crms),
+    storeVerifiers: { apple: storeVerifier, google: storeVerifier },
     onFatalError: exitWithError,
   });
 
@@ -70,6 +80,7 @@ export async function startDevBackend({
     server,
     crms,
     inbox,
+    storeVerifier,
     getNow,
     getClockOffsetMs: () => clockOffsetMs,
     async advanceClock(durationMs) {

@@ -1,6 +1,7 @@
 import { createSmtpMailer } from '../../server/src/auth/createSmtpMailer.ts';
 import { createServer } from '../../server/src/createServer.ts';
 import { createLogger } from '../../server/src/http/createLogger.ts';
+import { createFakeStoreVerifier } from '../billing/createFakeStoreVerifier.ts';
 import { installFaultInjector } from '../crm/installFaultInjector.ts';
 import { createDevCrmProviders } from '../crm/startFakeCrms.ts';
 import { exitWithError } from '../prerequisites/PrerequisiteError.ts';
@@ -28,6 +29,8 @@ async function startServer({
     offsetMs = message.clockOffsetMs;
   });
 
+  const getNow = (): Date => new Date(Date.now() + offsetMs);
+  const storeVerifier = createFakeStoreVerifier(getNow);
   const { http, context } = await createServer({
     databaseUrl,
     // Replaced below, once the port is known.
@@ -36,9 +39,10 @@ async function startServer({
     encryptionKey: Buffer.alloc(32, 'fault-injection'),
     trustedProxies: '127.0.0.1',
     logger: createLogger('error'),
-    getNow: () => new Date(Date.now() + offsetMs),
+    getNow,
     mailer: createSmtpMailer(smtpUrl, 'sign-in@afterdial.example'),
     crmProviders: createDevCrmProviders(crmAddresses),
+    storeVerifiers: { apple: storeVerifier, google: storeVerifier },
     onFatalError: exitWithError,
   });
   const faults = installFaultInjector(http, {

@@ -1,4 +1,6 @@
+import type { StoreName } from '@afterdial/contracts';
 import type { Logger } from 'pino';
+import type { StoreVerifier } from './billing/StoreVerifier.ts';
 import type { CrmProviders } from './connectors/CrmProvider.ts';
 import type { Database } from './database/schema.ts';
 
@@ -27,6 +29,7 @@ export interface ServerOptions {
   logger: Logger;
   mailer: Mailer;
   crmProviders: CrmProviders;
+  storeVerifiers: Record<StoreName, StoreVerifier>;
   getNow: () => Date;
   /** Must end the process: its jobs could otherwise run twice at once. */
   onFatalError: (error: unknown) => void;

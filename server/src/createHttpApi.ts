@@ -37,6 +37,10 @@ export async function createHttpApi(
       `No route matches this ${request.method} request.`,
     );
   });
+  // iOS and Android write responses to an HTTP cache on disk, which a sign-out does not clear.
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('Cache-Control', 'no-store');
+  });
   await api.register(compress, { encodings: ['gzip'] });
   await api.register(rateLimit, { global: false });
 
@@ -59,7 +63,7 @@ export async function createHttpApi(
 
     await signedInApi.register(async entitledApi => {
       entitledApi.addHook('onRequest', async request => {
-        assertEntitled(request.session.user, context.getNow());
+        assertEntitled(request.session, context.getNow());
       });
       registerConnectionRoutes(entitledApi, context);
       registerRecordRoutes(entitledApi, context);

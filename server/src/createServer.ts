@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { refreshSubscription } from './billing/refreshSubscription.ts';
 import { revokeCredentials } from './connections/revokeCredentials.ts';
 import { createHttpApi } from './createHttpApi.ts';
 import { createDatabase } from './database/createDatabase.ts';
@@ -29,6 +30,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     compareIds: payload => compareIds(context, payload),
     resumePull: payload => resumePull(context, payload),
     revokeCredentials: payload => revokeCredentials(context, payload),
+    refreshSubscription: payload => refreshSubscription(context, payload),
   });
   const http = await createHttpApi(context);
 

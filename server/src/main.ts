@@ -1,4 +1,13 @@
+import { readFileSync } from 'node:fs';
 import { createSmtpMailer } from './auth/createSmtpMailer.ts';
+import {
+  createAppleEnvironments,
+  createAppleVerifier,
+} from './billing/createAppleVerifier.ts';
+import {
+  createGoogleVerifier,
+  createPlayClient,
+} from './billing/createGoogleVerifier.ts';
 import { createCloudProvider } from './connectors/dynamics/auth/createCloudProvider.ts';
 import { createOnPremisesProvider } from './connectors/dynamics/auth/createOnPremisesProvider.ts';
 import { createSalesforceProvider } from './connectors/salesforce/createSalesforceProvider.ts';
@@ -38,6 +47,21 @@ async function startServer(): Promise<void> {
       dynOnPrem: createOnPremisesProvider({
         allowedPrivateAddresses: config.ALLOWED_PRIVATE_ADDRESSES,
       }),
+    },
+    storeVerifiers: {
+      apple: createAppleVerifier(
+        createAppleEnvironments({
+          appAppleId: config.APPLE_APP_ID,
+          issuerId: config.APPLE_ISSUER_ID,
+          keyId: config.APPLE_KEY_ID,
+          privateKey: readFileSync(config.APPLE_PRIVATE_KEY_FILE, 'utf8'),
+          rootCertificate: readFileSync(config.APPLE_ROOT_CERTIFICATE_FILE),
+        }),
+      ),
+      google: createGoogleVerifier(
+        createPlayClient(config.GOOGLE_SERVICE_ACCOUNT_FILE),
+        logger,
+      ),
     },
     onFatalError: exitWithError,
   });

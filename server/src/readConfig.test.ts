@@ -6,6 +6,8 @@ it.each([
   'ENCRYPTION_KEY',
   'SMTP_URL',
   'MAIL_FROM',
+  'APPLE_PRIVATE_KEY_FILE',
+  'GOOGLE_SERVICE_ACCOUNT_FILE',
 ])('names the missing variable %s', variableName => {
   expect(() => readConfig({})).toThrow(`${variableName} is missing`);
 });
@@ -14,6 +16,12 @@ it('says what is wrong with an invalid variable', () => {
   expect(() =>
     readConfig({ DATABASE_URL: 'mysql://localhost/afterdial' }),
   ).toThrow('DATABASE_URL must be a URL that starts with postgres://');
+});
+
+it('refuses a key file that does not exist', () => {
+  expect(() => readConfig({ APPLE_PRIVATE_KEY_FILE: 'missing.p8' })).toThrow(
+    'APPLE_PRIVATE_KEY_FILE must be the path of an existing file',
+  );
 });
 
 it('refuses a host name among the allowed private addresses', () => {

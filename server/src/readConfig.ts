@@ -1,6 +1,11 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 
 export class ConfigError extends Error {}
+
+const filePathSchema = z
+  .string()
+  .refine(existsSync, 'must be the path of an existing file');
 
 const configSchema = z.object({
   DATABASE_URL: z.url({
@@ -29,6 +34,15 @@ const configSchema = z.object({
   SALESFORCE_CLIENT_SECRET: z.string().min(1),
   DYNAMICS_CLIENT_ID: z.string().min(1),
   DYNAMICS_CLIENT_SECRET: z.string().min(1),
+  APPLE_APP_ID: z
+    .string()
+    .regex(/^\d+$/, "must be the app's numeric Apple ID")
+    .transform(Number),
+  APPLE_ISSUER_ID: z.string().min(1),
+  APPLE_KEY_ID: z.string().min(1),
+  APPLE_PRIVATE_KEY_FILE: filePathSchema,
+  APPLE_ROOT_CERTIFICATE_FILE: filePathSchema,
+  GOOGLE_SERVICE_ACCOUNT_FILE: filePathSchema,
   ALLOWED_PRIVATE_ADDRESSES: z
     .string()
     .default('')

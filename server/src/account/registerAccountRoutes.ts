@@ -1,9 +1,15 @@
-import { userSettingsSchema } from '@afterdial/contracts';
+import {
+  purchaseRequestSchema,
+  userSettingsSchema,
+} from '@afterdial/contracts';
 import { sql } from 'kysely';
 import { buildAccount } from '../auth/buildAccount.ts';
 import { deleteSession } from '../auth/sessions.ts';
+import { redeemPurchase } from '../billing/redeemPurchase.ts';
+import { findCurrentSubscription } from '../billing/subscriptionQueries.ts';
 import type { HttpApi } from '../http/HttpApi.ts';
 import type { ServerContext } from '../ServerContext.ts';
+import { deleteUser } from './deleteUser.ts';
 
 export function registerAccountRoutes(
   api: HttpApi,
@@ -26,6 +32,28 @@ export function registerAccountRoutes(
         .returningAll()
         .executeTakeFirstOrThrow();
       return buildAccount({ ...request.session, user }, context.getNow());
+    },
+  );
+
+  api.delete('/account', async (request, reply) => {
+    await deleteUser(context.database, request.session.user);
+    return reply.status(204).send();
+  });
+
+  api.post(
+    '/billing/purchases',
+    {
+      // Each request uses some of the store's API quota.
+      config: { rateLimit: { max: 60, timeWindow: '1 minute' } },
+      schema: { body: purchaseRequestSchema },
+    },
+    async ({ session, body }) => {
+      await redeemPurchase(context, session.user.id, body);
+      const subscription = await findCurrentSubscription(
+        context.database,
+        session.user.id,
+      );
+      return buildAccount({ ...session, subscription }, context.getNow());
     },
   );
 

@@ -5,7 +5,7 @@ import type { Session } from './sessions.ts';
 
 /** Returns what the app may know of a session. Credentials never leave the server. */
 export function buildAccount(
-  { user, connection }: Session,
+  { user, connection, subscription }: Session,
   now: Date,
 ): Account {
   return {
@@ -32,7 +32,7 @@ export function buildAccount(
           lastSyncAt: connection.lastSyncAt?.toISOString() ?? null,
         }
       : null,
-    entitlement: getEntitlement(user, now),
+    entitlement: getEntitlement({ user, subscription }, now),
     serverTime: now.toISOString(),
   };
 }

@@ -1,14 +1,15 @@
 import { addDays, differenceInDays } from 'date-fns';
-import type { StoredConnection, StoredUser } from '../database/schema.ts';
+import type { Subscriber } from '../billing/entitlement.ts';
+import { findCurrentSubscription } from '../billing/subscriptionQueries.ts';
+import type { StoredConnection } from '../database/schema.ts';
 import { HttpError } from '../http/HttpError.ts';
 import { generateToken, hashToken } from '../secrets/hashing.ts';
 import type { ServerContext } from '../ServerContext.ts';
 
 const IDLE_LIFETIME_DAYS = 90;
 
-export interface Session {
+export interface Session extends Subscriber {
   tokenHash: string;
-  user: StoredUser;
   connection: StoredConnection | undefined;
 }
 
@@ -83,7 +84,8 @@ export async function authenticateRequest(
     .selectAll()
     .where('userId', '=', user.id)
     .executeTakeFirst();
-  return { tokenHash, user, connection };
+  const subscription = await findCurrentSubscription(database, user.id);
+  return { tokenHash, user, connection, subscription };
 }
 
 export function requireConnection({ connection }: Session): StoredConnection {

@@ -11,6 +11,7 @@ export interface JobPayloads {
     StoredConnection,
     'crmType' | 'encryptedCredentials'
   >;
+  refreshSubscription: { subscriptionId: string; revision: number };
 }
 
 // A lower number runs first, so a first sync never holds up a call.
@@ -20,9 +21,17 @@ const JOB_PRIORITIES: Record<keyof JobPayloads, number> = {
   pullPage: 1,
   compareIds: 1,
   resumePull: 1,
+  refreshSubscription: 1,
 };
 
-/** Adds a job to its connection's serial queue, as part of `transaction`. */
+/** All subscriptions share one queue, so a store that does not answer occupies a single worker. */
+function getQueueName(payload: JobPayloads[keyof JobPayloads]): string {
+  return 'connectionId' in payload
+    ? `connection:${payload.connectionId}`
+    : 'subscriptions';
+}
+
+/** Adds a job to its serial queue, as part of `transaction`. */
 export async function enqueueJob<Name extends keyof JobPayloads>(
   transaction: Database,
   name: Name,
@@ -33,7 +42,7 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
     select 1 from graphile_worker.add_job(
       ${name},
       ${JSON.stringify(payload)}::json,
-      queue_name => ${`connection:${payload.connectionId}`},
+      queue_name => ${getQueueName(payload)},
       run_at => now() + ${delayMs} * interval '1 millisecond',
       priority => ${JOB_PRIORITIES[name]}
     )

@@ -7,6 +7,7 @@ import type {
   RecordFields,
   RecordNotice,
   RecordType,
+  StoreName,
   UserSettings,
 } from '@afterdial/contracts';
 import type { Generated, Kysely, Selectable } from 'kysely';
@@ -34,6 +35,25 @@ interface SessionsTable {
   tokenHash: string;
   userId: string;
   expiresAt: Date;
+}
+
+/** Outlives the account, so that an address gets one trial. */
+interface UsedTrialsTable {
+  emailHash: string;
+}
+
+/** The store's latest answer about each subscription. */
+interface SubscriptionsTable {
+  id: Generated<string>;
+  userId: string;
+  store: StoreName;
+  storeId: string;
+  planId: string;
+  isActive: boolean;
+  expiresAt: Date;
+  willRenew: boolean;
+  /** Incremented by each answer, so that only the latest scheduled refresh runs. */
+  revision: Generated<number>;
 }
 
 interface AuthorizationsTable {
@@ -162,6 +182,8 @@ export interface DatabaseSchema {
   users: UsersTable;
   signInCodes: SignInCodesTable;
   sessions: SessionsTable;
+  usedTrials: UsedTrialsTable;
+  subscriptions: SubscriptionsTable;
   authorizations: AuthorizationsTable;
   logonAttempts: LogonAttemptsTable;
   connections: ConnectionsTable;
@@ -173,4 +195,5 @@ export interface DatabaseSchema {
 /** The connection pool or a transaction. */
 export type Database = Kysely<DatabaseSchema>;
 export type StoredUser = Selectable<UsersTable>;
+export type StoredSubscription = Selectable<SubscriptionsTable>;
 export type StoredConnection = Selectable<ConnectionsTable>;

@@ -26,11 +26,7 @@ async function handleReconnect(dependencies: AppDependencies): Promise<void> {
 async function checkDeadlines(dependencies: AppDependencies): Promise<void> {
   const { clock, database, syncStore } = dependencies;
   await queueOverdueCalls(dependencies);
-  const { lastCycleStartedAt, lastSyncStartedAt, runningSyncCount } =
-    syncStore.getState();
-  if (runningSyncCount > 0) {
-    return;
-  }
+  const { lastCycleStartedAt, lastSyncStartedAt } = syncStore.getState();
   if (
     Math.abs(differenceInMinutes(clock.getNow(), lastCycleStartedAt)) >=
     SYNC_INTERVAL_MINUTES

@@ -23,4 +23,22 @@ export const ACCOUNTS_MIGRATION = `
     expires_at timestamptz not null
   );
   create index on sessions (user_id);
+
+  create table used_trials (
+    email_hash text primary key
+  );
+
+  create table subscriptions (
+    id uuid primary key default gen_random_uuid(),
+    user_id uuid not null references users on delete cascade,
+    store text not null,
+    store_id text not null,
+    plan_id text not null,
+    is_active boolean not null,
+    expires_at timestamptz not null,
+    will_renew boolean not null,
+    revision integer not null default 0,
+    unique (store, store_id)
+  );
+  create index on subscriptions (user_id);
 `;
