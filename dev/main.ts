@@ -8,8 +8,21 @@ import { readSavedState, writeSavedState } from './backend/savedState.ts';
 import { startDevBackend } from './backend/startDevBackend.ts';
 import { seedTerritory } from './crm/seedTerritory.ts';
 import { DEV_PORTS } from './ports.ts';
+import { findChromium } from './prerequisites/findChromium.ts';
 import { ensureDevDatabase } from './prerequisites/postgres.ts';
-import { exitWithError } from './prerequisites/PrerequisiteError.ts';
+import {
+  exitWithError,
+  PrerequisiteError,
+} from './prerequisites/PrerequisiteError.ts';
+
+/** A missing Chromium stops nothing, because a phone build needs only the server. */
+function warnIfChromiumIsMissing(): void {
+  try {
+    findChromium();
+  } catch (error) {
+    console.warn(error instanceof PrerequisiteError ? error.message : error);
+  }
+}
 
 async function startDevEnvironment(): Promise<void> {
   const previewUrl = `http://localhost:${DEV_PORTS.preview}`;
@@ -47,6 +60,7 @@ API server         ${backend.apiUrl}
 
 Sign in with any email address. Its code appears here and in the preview's control panel.
 `);
+  warnIfChromiumIsMissing();
 }
 
 startDevEnvironment().catch(exitWithError);
