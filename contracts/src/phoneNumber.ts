@@ -26,6 +26,7 @@ export const regionCodeSchema = z.custom<CountryCode>(
 );
 
 const MAX_AREA_CODE_LENGTH = 6;
+const MIN_LOCAL_NUMBER_LENGTH = 5;
 const MAX_LOCAL_NUMBER_LENGTH = 8;
 /** As in "+49 (0) 30/2312/5010". */
 const MAX_PARTS_PER_NUMBER = 4;
@@ -47,7 +48,7 @@ const CALLER_ID_PREFIXES: Partial<Record<CountryCode, RegExp>> = {
 function replaceRetiredFormat(e164: string): string {
   return e164
     .replace(/^\+52(?:0?1|04[45])(\d{10})$/, '+52$1')
-    .replace(/^\+55\d{2}(?=[689]\d{7}$)/, '$&9');
+    .replace(/^\+55\d{2}(?=(?:[689]\d|7[1-6])\d{6}$)/, '$&9');
 }
 
 function parseValidNumber(
@@ -187,6 +188,26 @@ export function parsePhoneNumbers(
   return parsedNumbers;
 }
 
+/** Returns the first number in text that does not parse. `digits` is empty when there is none. */
+export function findLocalNumber(phoneText: string): {
+  digits: string;
+  extension?: string;
+} {
+  for (const { text, extension } of findDigitSequences(phoneText)) {
+    const [firstPart = '', ...otherParts] = text
+      .split(/[/(]/)
+      .map(part => part.replace(/[^+\d]/g, ''));
+    if (otherParts.length > 0 && firstPart.length > MAX_AREA_CODE_LENGTH) {
+      return { digits: firstPart };
+    }
+    const digits = firstPart + otherParts.join('');
+    if (digits.length >= MIN_LOCAL_NUMBER_LENGTH) {
+      return { digits, extension };
+    }
+  }
+  return { digits: '' };
+}
+
 /** Returns `dialedText` without per-call codes, punctuation and the tones after a pause. */
 function getDialedNumber(dialedText: string): string {
   return normalizePhoneText(dialedText)
@@ -199,6 +220,13 @@ export function getPhoneMatchKey(phone: string): string {
   const number = /^\+\d+$/.test(phone) ? phone : getDialedNumber(phone);
   // An Argentine mobile number is written with and without the 9.
   return replaceRetiredFormat(number).replace(/^\+549/, '+54');
+}
+
+/** Returns each E.164 form in which a network can present the number with `matchKey`. */
+export function listPresentedNumbers(matchKey: string): string[] {
+  return matchKey.startsWith('+54')
+    ? [matchKey, matchKey.replace('+54', '+549')]
+    : [matchKey];
 }
 
 /** Returns a key that is equal for an extension with and without menu choices: "1,136#" and "136". */

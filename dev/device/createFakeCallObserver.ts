@@ -8,7 +8,7 @@ import { createFakeStore, type FakeStorage } from './createFakeStore';
 type CallState = Omit<CallEvent, 'observedAtMs' | 'isDelayed'>;
 
 export interface FakeCallObserver extends CallObserver {
-  /** Starts ringing or dialling. */
+  /** Starts ringing or dialing. */
   startCall(direction: 'in' | 'out'): { connect(): void; end(): void };
   /** Holds changes back, as iOS does while the app is suspended. */
   suspendApp(): void;

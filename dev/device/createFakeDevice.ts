@@ -113,7 +113,7 @@ export function createFakeDevice({
     addressBook: createFakeAddressBook(storage, permissions),
     callLog: createFakeCallLog(storage, clock, permissions),
     callObserver: createFakeCallObserver(storage, clock),
-    dialer: createFakeDialer(),
+    dialer: createFakeDialer(platform),
     geolocation,
     lifecycle,
     locale: {

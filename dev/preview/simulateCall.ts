@@ -20,7 +20,10 @@ async function simulateAndroidCall(
 }
 
 async function simulateIosCall(
-  { device: { callObserver, clock, lifecycle }, control }: PreviewEnvironment,
+  {
+    device: { callObserver, clock, dialer, lifecycle },
+    control,
+  }: PreviewEnvironment,
   { type, durationSec, suspendsApp }: SimulatedCall,
 ): Promise<void> {
   const durationMs = Math.max(1, durationSec) * 1000;
@@ -28,6 +31,7 @@ async function simulateIosCall(
   // The server's clock moves first, so that this request is not part of the measured duration.
   await control.post('/clock', { durationMs });
 
+  await dialer.closeConfirmation(type === 'OUTGOING');
   lifecycle.setState('inactive');
   const call = callObserver.startCall(type === 'OUTGOING' ? 'out' : 'in');
   if (suspendsApp) {

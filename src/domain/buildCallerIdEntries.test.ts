@@ -38,6 +38,21 @@ it.each([
   expect(entries[0].label).toBe(expectedLabel);
 });
 
+it.each([
+  [['+541155550142']],
+  [['+5491155550142']],
+  [['+541155550142', '+5491155550142']],
+])('lists the Argentine number %j with and without the 9', e164s => {
+  const { entries } = buildCallerIdEntries(
+    e164s.map(e164 => buildNumber(e164)),
+  );
+
+  expect(entries.map(entry => entry.digits)).toEqual([
+    '541155550142',
+    '5491155550142',
+  ]);
+});
+
 it('omits the numbers after the first 50,000', () => {
   const { entries, omittedCount } = buildCallerIdEntries(
     Array.from({ length: 50_002 }, (_, index) =>

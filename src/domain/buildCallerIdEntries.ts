@@ -1,3 +1,4 @@
+import { getPhoneMatchKey, listPresentedNumbers } from '@afterdial/contracts';
 import { groupBy, uniq } from 'es-toolkit';
 import { formatCount, joinDetails } from './createFormatter';
 
@@ -6,6 +7,7 @@ export const MAX_CALLER_ID_ENTRY_COUNT = 50_000;
 /** One phone number of one contact. */
 export interface ContactNumber {
   e164: string;
+  extension: string | null;
   name: string;
   company: string | null;
 }
@@ -20,11 +22,14 @@ export interface CallerIdEntry {
 function buildLabel(owners: ContactNumber[]): string {
   const [name, ...otherNames] = uniq(owners.map(owner => owner.name));
   const [company, ...otherCompanies] = uniq(owners.map(owner => owner.company));
+  // A switchboard's number is presented for everyone behind it.
+  const isSwitchboard =
+    otherNames.length > 0 || owners.every(owner => owner.extension);
+  if (isSwitchboard && company && otherCompanies.length === 0) {
+    return company;
+  }
   if (otherNames.length === 0) {
     return joinDetails([name, company]);
-  }
-  if (company && otherCompanies.length === 0) {
-    return company;
   }
   return otherNames.length === 1
     ? `${name} or ${otherNames[0]}`
@@ -36,10 +41,16 @@ export function buildCallerIdEntries(contactNumbers: ContactNumber[]): {
   entries: CallerIdEntry[];
   omittedCount: number;
 } {
-  const numbers = Object.entries(groupBy(contactNumbers, ({ e164 }) => e164));
+  const ownersByMatchKey = groupBy(contactNumbers, ({ e164 }) =>
+    getPhoneMatchKey(e164),
+  );
+  const numbers = Object.entries(ownersByMatchKey).flatMap(
+    ([matchKey, owners]) =>
+      listPresentedNumbers(matchKey).map(e164 => ({ e164, owners })),
+  );
   const entries = numbers
     .slice(0, MAX_CALLER_ID_ENTRY_COUNT)
-    .map(([e164, owners]) => ({
+    .map(({ e164, owners }) => ({
       digits: e164.slice(1),
       label: buildLabel(owners).replace(/\s+/g, ' '),
     }))

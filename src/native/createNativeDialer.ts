@@ -7,11 +7,13 @@ export function createNativeDialer(): Dialer {
       const url = `tel:${dialString.replace(/#/g, '%23')}`;
       try {
         await Linking.openURL(url);
+        return true;
       } catch (error) {
         // iOS also reports a failure when the user cancels its confirmation.
-        if (Platform.OS !== 'ios' || !(await Linking.canOpenURL(url))) {
-          throw error;
+        if (Platform.OS === 'ios' && (await Linking.canOpenURL(url))) {
+          return false;
         }
+        throw error;
       }
     },
   };

@@ -11,6 +11,8 @@ export interface AccountState {
   lastSyncedAt: string | null;
   /** Calls from before this time are never imported. */
   captureEnabledAt: string | null;
+  /** When the call-log permission was last found denied. Earlier calls are never imported. */
+  callLogDeniedAt: string | null;
   lastCallScanAt: string | null;
 }
 

@@ -56,7 +56,8 @@ export function listContactNumbers(
   database: SqlReader,
 ): Promise<ContactNumber[]> {
   return database.query(
-    `SELECT json_extract(value, '$.e164') AS e164, trim(first_name || ' ' || last_name) AS name, company
+    `SELECT json_extract(value, '$.e164') AS e164, json_extract(value, '$.extension') AS extension,
+            trim(first_name || ' ' || last_name) AS name, company
      FROM contacts, json_each(phones) WHERE e164 IS NOT NULL ORDER BY updated_at DESC, sort_key`,
   );
 }

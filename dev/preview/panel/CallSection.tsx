@@ -13,7 +13,7 @@ const EXAMPLE_NUMBERS = {
 };
 
 export function CallSection(environment: PreviewEnvironment): ReactNode {
-  const { dialer, lifecycle, platform } = environment.device;
+  const { dialer, platform } = environment.device;
   const { dialString } = useStore(dialer.store);
   const [durationSec, setDurationSec] = useState(120);
   const [suspendsApp, setSuspendsApp] = useState(false);
@@ -23,10 +23,9 @@ export function CallSection(environment: PreviewEnvironment): ReactNode {
     return simulateCall(environment, { type, phone, durationSec, suspendsApp });
   }
 
-  function cancelDial(): void {
+  function cancelDial(): Promise<void> {
     dialer.store.setState({ dialString: '' });
-    lifecycle.setState('inactive');
-    lifecycle.setState('active');
+    return dialer.closeConfirmation(false);
   }
 
   return (
@@ -47,7 +46,7 @@ export function CallSection(environment: PreviewEnvironment): ReactNode {
             <PanelButton
               key={label}
               label={label}
-              onClick={() => dialer.openDialer(number)}
+              onClick={() => dialer.store.setState({ dialString: number })}
             />
           ))}
         </div>

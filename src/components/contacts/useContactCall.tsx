@@ -23,7 +23,7 @@ interface ContactCall {
 }
 
 export function listDialablePhones(contact: Contact): ContactPhone[] {
-  return contact.phones.filter(phone => getDialableNumber(phone) !== '');
+  return contact.phones.filter(phone => getDialableNumber(phone).digits !== '');
 }
 
 export function useContactCall(): ContactCall {

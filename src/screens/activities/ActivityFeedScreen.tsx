@@ -88,6 +88,7 @@ export function ActivityFeedScreen(): ReactNode {
         header={
           <Column gap="md">
             <PermissionNotice name="callLog" />
+            <PermissionNotice name="notifications" />
             <DayTotalsCard />
             <FilterChips
               options={filterOptions}

@@ -27,6 +27,14 @@ it('never sends a skipped call', async () => {
   expect(testApp.account.listRecords('activity')).toEqual([]);
 });
 
+it('accepts skipping a call that is already skipped', async () => {
+  await skipActivity(testApp.dependencies, call.id);
+
+  await expect(
+    skipActivity(testApp.dependencies, call.id),
+  ).resolves.toBeUndefined();
+});
+
 it('returns a call to To review when the skip is undone', async () => {
   await skipActivity(testApp.dependencies, call.id);
 

@@ -5,14 +5,17 @@ import {
 } from '../../repositories/activityRepository';
 import type { AppDependencies } from '../AppDependencies';
 
-/** Keeps a pending activity on the phone for good. */
+/** Marks a pending activity as skipped, so that it is never sent. */
 export async function skipActivity(
   { database, notifications }: AppDependencies,
   activityId: string,
 ): Promise<void> {
   await database.runTransaction(async transaction => {
     const activity = await findActivity(transaction, activityId);
-    if (activity?.logState !== 'pending') {
+    if (!activity || activity.logState === 'skipped') {
+      return;
+    }
+    if (activity.logState !== 'pending') {
       throw new UserError('This was already sent to your CRM.');
     }
     await saveActivities(transaction, [

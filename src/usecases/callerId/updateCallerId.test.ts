@@ -31,6 +31,10 @@ it.each([
   [{ lastName: 'Shah' }, 'Priya Shah · Halden Medical Supply'],
   [{ company: null }, 'Priya Raman'],
   [{ phones: [{ ...contact.phones[0], e164: null }] }, null],
+  [
+    { phones: [{ ...contact.phones[0], extension: '136' }] },
+    'Halden Medical Supply',
+  ],
   [{ deleted: true }, null],
 ])('follows the pulled change %j', async (changes, expectedLabel) => {
   await pullContact({ ...contact, ...changes });
@@ -40,6 +44,17 @@ it.each([
 
 it('adds a new contact', async () => {
   await pullContact(buildContact({ phone: otherPhone, company: null }));
+
+  expect(testApp.callDirectory.findLabel(otherPhone)).toBe('Priya Raman');
+});
+
+it('identifies a contact’s second number', async () => {
+  const phones = [
+    ...contact.phones,
+    { ...contact.phones[0], e164: otherPhone },
+  ];
+
+  await pullContact({ ...contact, company: null, phones });
 
   expect(testApp.callDirectory.findLabel(otherPhone)).toBe('Priya Raman');
 });

@@ -15,22 +15,26 @@ export async function captureCalls(
   dependencies: AppDependencies,
 ): Promise<void> {
   const { callLog, clock, database, permissionStore } = dependencies;
-  const { captureEnabledAt, lastCallScanAt } = await getAccountState(database);
-  if (
-    !captureEnabledAt ||
-    !isAppReady(dependencies) ||
-    permissionStore.getState().callLog !== 'granted'
-  ) {
+  const { callLogDeniedAt, captureEnabledAt, lastCallScanAt } =
+    await getAccountState(database);
+  if (!captureEnabledAt || !isAppReady(dependencies)) {
     return;
   }
   const now = clock.getNow();
+  if (permissionStore.getState().callLog !== 'granted') {
+    // The user logs calls manually meanwhile, so importing them later would duplicate them.
+    await updateAccountState(database, { callLogDeniedAt: now.toISOString() });
+    return;
+  }
   const overlapStart = subHours(
     min([lastCallScanAt ?? captureEnabledAt, now]),
     SCAN_OVERLAP_HOURS,
   );
-  await recordCalls(
-    dependencies,
-    await callLog.listCalls(max([captureEnabledAt, overlapStart])),
-  );
+  const scanStart = max([
+    captureEnabledAt,
+    callLogDeniedAt ?? captureEnabledAt,
+    overlapStart,
+  ]);
+  await recordCalls(dependencies, await callLog.listCalls(scanStart));
   await updateAccountState(database, { lastCallScanAt: now.toISOString() });
 }

@@ -1,10 +1,36 @@
-import { deleteDialedCalls } from '../../repositories/dialedCallRepository';
+import { addSeconds } from 'date-fns';
+import { deleteDialedCall } from '../../repositories/dialedCallRepository';
 import { isAppReady } from '../app/isAppReady';
 import type { AppDependencies } from '../AppDependencies';
-import { listObservedCalls } from './listObservedCalls';
+import type { EndedCall } from './buildPendingCall';
+import { listObservedCalls, type BoundCall } from './listObservedCalls';
 import { recordCalls } from './recordCalls';
 
-/** Turns the ended calls that iOS has reported into pending activities: those received, and those dialled in the app. */
+/** A call that starts later after the dial confirmation may be a personal one, made because the dial failed. */
+const MAX_CALL_START_DELAY_SEC = 5;
+
+/** Returns null for a call with no start time, and for an outgoing call that the app did not dial. */
+function convertBoundCall({
+  dialedCall,
+  direction,
+  durationSec,
+  startedAt,
+}: BoundCall): EndedCall | null {
+  if (!startedAt || (direction === 'out' && !dialedCall)) {
+    return null;
+  }
+  return {
+    rawNumber: dialedCall?.phone ?? null,
+    direction,
+    durationSec,
+    startedAt,
+    needsReview:
+      !dialedCall?.confirmedAt ||
+      startedAt > addSeconds(dialedCall.confirmedAt, MAX_CALL_START_DELAY_SEC),
+  };
+}
+
+/** Turns the ended calls that iOS has reported into pending activities. */
 export async function captureObservedCalls(
   dependencies: AppDependencies,
 ): Promise<void> {
@@ -15,24 +41,17 @@ export async function captureObservedCalls(
   const endedCalls = (await listObservedCalls(dependencies)).filter(
     call => call.hasEnded,
   );
-  const loggableCalls = endedCalls.flatMap(
-    ({ dialedCall, direction, durationSec, startedAt }) =>
-      startedAt && (dialedCall || direction === 'in')
-        ? {
-            rawNumber: dialedCall?.phone ?? null,
-            direction,
-            durationSec,
-            startedAt,
-          }
-        : [],
-  );
-  if (loggableCalls.length > 0) {
-    await recordCalls(dependencies, loggableCalls);
+  if (endedCalls.length === 0) {
+    return;
   }
+  await recordCalls(
+    dependencies,
+    endedCalls.flatMap(call => convertBoundCall(call) ?? []),
+  );
   for (const { id, dialedCall } of endedCalls) {
     // In this order, an interruption cannot leave the number to be bound to a later call.
     if (dialedCall) {
-      await deleteDialedCalls(database, [dialedCall]);
+      await deleteDialedCall(database, dialedCall.dialedAt);
     }
     await callObserver.deleteCall(id);
     await notifications.cancelNotification(id);

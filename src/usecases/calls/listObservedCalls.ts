@@ -1,17 +1,13 @@
-import { subSeconds } from 'date-fns';
 import {
-  findLastDialedCall,
+  findDialedCall,
   type DialedCall,
 } from '../../repositories/dialedCallRepository';
 import type { ObservedCall } from '../../services/CallObserver';
 import type { AppDependencies } from '../AppDependencies';
 
-/** How long the user can take over iOS's dial confirmation. */
-const CONFIRMATION_TIMEOUT_SEC = 60;
+export type BoundCall = ObservedCall & { dialedCall: DialedCall | null };
 
-type BoundCall = ObservedCall & { dialedCall: DialedCall | null };
-
-/** iOS reports no number, so a number dialled in the app is bound to the first outgoing call after it. */
+/** iOS reports no number, so a number dialed in the app is bound to the first outgoing call after it. */
 export async function listObservedCalls({
   callObserver,
   database,
@@ -20,11 +16,7 @@ export async function listObservedCalls({
   for (const call of await callObserver.listCalls()) {
     const dialedCall =
       call.direction === 'out' && call.startedAt
-        ? await findLastDialedCall(
-            database,
-            subSeconds(call.startedAt, CONFIRMATION_TIMEOUT_SEC),
-            call.startedAt,
-          )
+        ? await findDialedCall(database, call.startedAt)
         : null;
     const isAlreadyBound = calls.some(
       earlierCall => earlierCall.dialedCall?.dialedAt === dialedCall?.dialedAt,

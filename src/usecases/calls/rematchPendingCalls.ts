@@ -6,7 +6,8 @@ import {
 } from '../../repositories/activityRepository';
 import { findContact } from '../../repositories/contactRepository';
 import type { AppDependencies } from '../AppDependencies';
-import { findSingleMatch, listCallCandidates } from './listCallCandidates';
+import { findSingleMatch } from './findSingleMatch';
+import { listCallCandidates } from './listCallCandidates';
 
 const UNKNOWN_CALL_LIFETIME_DAYS = 7;
 

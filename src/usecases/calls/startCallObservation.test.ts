@@ -39,13 +39,14 @@ async function setAppState(state) {
   await flushPromises();
 }
 
-/** Taps Call, and closes iOS's confirmation after five seconds. */
-async function dialInApp() {
-  await dialContact(testApp.dependencies, contact.id, contact.phones[0]);
+/** Taps Call on the contact, and closes iOS's confirmation after `confirmationSec`. */
+async function dialInApp({ isConfirmed = true, confirmationSec = 5 } = {}) {
+  const dial = dialContact(testApp.dependencies, contact.id, contact.phones[0]);
   await setAppState('inactive');
-  await advanceSeconds(5);
+  await advanceSeconds(confirmationSec);
+  await testApp.dialer.closeConfirmation(isConfirmed);
+  await dial;
   await setAppState('active');
-  await advanceSeconds(1);
 }
 
 async function connectCall(direction) {
@@ -62,7 +63,7 @@ async function completeCall(direction, durationSec = 120) {
   await flushPromises();
 }
 
-it('binds a dialled call to its contact, although the number is shared', async () => {
+it('binds a dialed call to its contact, although the number is shared', async () => {
   await dialInApp();
 
   await completeCall('out');
@@ -71,6 +72,30 @@ it('binds a dialled call to its contact, although the number is shared', async (
     { contactId: contact.id, phone, direction: 'out', durationSec: 120 },
   ]);
 });
+
+it('binds a call whose confirmation stayed open for five minutes', async () => {
+  await dialInApp({ confirmationSec: 300 });
+
+  await completeCall('out');
+
+  expect(await listPendingCalls(testApp.database)).toMatchObject([
+    { contactId: contact.id, autoLogAt: expect.any(String) },
+  ]);
+});
+
+it.each([6, 120])(
+  'holds a call that starts %i seconds after the confirmation for review',
+  async delaySec => {
+    await dialInApp();
+    await advanceSeconds(delaySec);
+
+    await completeCall('out');
+
+    expect(await listPendingCalls(testApp.database)).toMatchObject([
+      { contactId: contact.id, autoLogAt: null },
+    ]);
+  },
+);
 
 it('leaves the duration and outcome empty when the call ended during suspension', async () => {
   await dialInApp();
@@ -107,15 +132,24 @@ it.each([0, 4])(
 
 describe('a call made outside the app', () => {
   it('is not stored after a cancelled dial', async () => {
-    await dialInApp();
-    await advanceSeconds(3);
+    await dialInApp({ isConfirmed: false });
+    await advanceSeconds(2);
 
     await completeCall('out');
 
     expect(await listPendingCalls(testApp.database)).toEqual([]);
   });
 
-  it('is not stored straight after a dialled call', async () => {
+  it('is not stored over two minutes after a dial that placed no call', async () => {
+    await dialInApp();
+    await advanceSeconds(121);
+
+    await completeCall('out');
+
+    expect(await listPendingCalls(testApp.database)).toEqual([]);
+  });
+
+  it('is not stored straight after a dialed call', async () => {
     await dialInApp();
     await completeCall('out', 10);
 
@@ -126,7 +160,7 @@ describe('a call made outside the app', () => {
     ]);
   });
 
-  it('is not stored during a dialled call', async () => {
+  it('is not stored during a dialed call', async () => {
     await dialInApp();
     await connectCall('out');
 
@@ -156,7 +190,7 @@ describe('an incoming call', () => {
   });
 });
 
-describe('the prompt of a dialled call', () => {
+describe('the prompt of a dialed call', () => {
   beforeEach(async () => {
     await dialInApp();
     await completeCall('out');
@@ -168,7 +202,6 @@ describe('the prompt of a dialled call', () => {
       tasks.push(work());
 
     testApp.lifecycle.setState('background');
-    testApp.clock.advance(3000);
     await Promise.all(tasks);
 
     expect(listSentCalls()).toMatchObject([{ durationSec: 120 }]);
@@ -200,7 +233,7 @@ describe('the prompt of a dialled call', () => {
   });
 });
 
-describe('a dialled call with the app in the background', () => {
+describe('a dialed call with the app in the background', () => {
   let call;
   const listNotificationTitles = () =>
     testApp.notifications.store.getState().shown.map(({ title }) => title);

@@ -4,14 +4,10 @@ import { waitForDelay } from '../app/waitForDelay';
 import type { AppDependencies } from '../AppDependencies';
 import { syncWithServer } from '../sync/runSyncCycle';
 import { captureObservedCalls } from './captureObservedCalls';
-import { discardCancelledDials } from './discardCancelledDials';
 import { listObservedCalls } from './listObservedCalls';
 import { queueUnansweredPrompts } from './queueOverdueCalls';
 
-/** iOS closes its dial confirmation shortly before it reports the confirmed call. */
-const CALL_START_TIMEOUT_MS = 3000;
-
-/** After a call iOS returns to the app that dialled it, unless the phone is locked. */
+/** After a call iOS returns to the app that dialed it, unless the phone is locked. */
 const APP_RETURN_TIMEOUT_MS = 5000;
 
 /** A suspended app has no timer, so being in the background counts as ignoring the prompts. */
@@ -54,14 +50,6 @@ async function handleCallChange(dependencies: AppDependencies): Promise<void> {
   await sendIfInBackground(dependencies);
 }
 
-async function handleConfirmationClose(
-  dependencies: AppDependencies,
-): Promise<void> {
-  const closedAt = dependencies.clock.getNow();
-  await waitForDelay(dependencies.clock, CALL_START_TIMEOUT_MS);
-  await discardCancelledDials(dependencies, closedAt);
-}
-
 /** Captures calls on iOS, which reports them only while the app is running. */
 export function startCallObservation(
   dependencies: AppDependencies,
@@ -80,18 +68,13 @@ export function startCallObservation(
     runWork(handleCallChange),
   );
   const unsubscribeFromLifecycle = lifecycle.subscribe(state => {
-    // The app is inactive for as long as the dial confirmation is open.
-    if (state !== 'inactive') {
-      runWork(handleConfirmationClose);
-    }
     if (state === 'background') {
       runWork(sendIfInBackground);
       runWork(remindAboutActiveCall);
     }
   });
-  // The previous process may have died during a call or its confirmation.
+  // The previous process may have died during a call.
   runWork(handleCallChange);
-  runWork(handleConfirmationClose);
 
   return () => {
     unsubscribeFromCalls();

@@ -1,0 +1,107 @@
+import {
+  getPhoneMatchKey,
+  isServiceNumber,
+  parsePhoneNumbers,
+  PENDING_DELIVERY,
+} from '@afterdial/contracts';
+import { addMinutes } from 'date-fns';
+import type { SqlReader } from '../../database/Database';
+import { buildActivityFields } from '../../domain/buildActivityFields';
+import {
+  AUTO_LOG_DELAY_MINUTES,
+  getDefaultOutcome,
+} from '../../domain/callRules';
+import { getAccountState } from '../../repositories/accountStateRepository';
+import { findDialedCall } from '../../repositories/dialedCallRepository';
+import type { CallLogEntry } from '../../services/CallLog';
+import type { LocalActivity } from '../../types/LocalActivity';
+import type { AppDependencies } from '../AppDependencies';
+import { getUserSettings } from '../settings/getUserSettings';
+import { findSingleMatch } from './findSingleMatch';
+import { isNumberExcluded } from './isNumberExcluded';
+
+export interface EndedCall extends Omit<CallLogEntry, 'durationSec'> {
+  /** Null when the system did not let the app measure it. */
+  durationSec: number | null;
+  /** True when `rawNumber` is uncertain, so that the call must not log itself. */
+  needsReview?: boolean;
+}
+
+/** Returns the contact that the call certainly was with, or null when the user must say. */
+async function findCertainContactId(
+  database: SqlReader,
+  call: EndedCall,
+  phone: string | null,
+  phoneExtension: string | null,
+): Promise<string | null> {
+  const dialedCall = await findDialedCall(database, call.startedAt);
+  if (
+    call.direction === 'out' &&
+    phone &&
+    dialedCall &&
+    (dialedCall.phone === call.rawNumber ||
+      getPhoneMatchKey(dialedCall.phone) === getPhoneMatchKey(phone))
+  ) {
+    return dialedCall.contactId;
+  }
+  // Until the first sync is complete, another contact with this number may be missing.
+  const { lastSyncedAt } = await getAccountState(database);
+  return lastSyncedAt
+    ? ((await findSingleMatch(database, { phone, phoneExtension }))?.id ?? null)
+    : null;
+}
+
+/** Returns null for a call that must not be stored. */
+export async function buildPendingCall(
+  dependencies: AppDependencies,
+  database: SqlReader,
+  id: string,
+  call: EndedCall,
+): Promise<LocalActivity | null> {
+  const { rawNumber, direction, durationSec } = call;
+  const [parsedNumber] = parsePhoneNumbers(
+    rawNumber ?? '',
+    dependencies.locale.getRegionCode(),
+  );
+  const phone = parsedNumber?.e164 ?? rawNumber;
+  if (
+    isServiceNumber(rawNumber ?? '') ||
+    isNumberExcluded(dependencies, phone)
+  ) {
+    return null;
+  }
+
+  const now = dependencies.clock.getNow();
+  const phoneExtension = parsedNumber?.extension ?? null;
+  const contactId = await findCertainContactId(
+    database,
+    call,
+    phone,
+    phoneExtension,
+  );
+  const shouldAutoLog =
+    !call.needsReview &&
+    contactId !== null &&
+    direction !== null &&
+    getUserSettings(dependencies).autoLogCalls;
+  return {
+    ...buildActivityFields(call.startedAt, {
+      kind: 'call',
+      subject: 'Call',
+      contactId,
+      direction,
+      phone,
+      durationSec,
+      outcome: getDefaultOutcome(durationSec),
+    }),
+    ...PENDING_DELIVERY,
+    id,
+    crmId: null,
+    updatedAt: now.toISOString(),
+    promptedAt: now.toISOString(),
+    autoLogAt: shouldAutoLog
+      ? addMinutes(now, AUTO_LOG_DELAY_MINUTES).toISOString()
+      : null,
+    phoneExtension,
+  };
+}
