@@ -47,13 +47,14 @@ export function createFakePhoneCalendar(
   return {
     store,
     hasWritableCalendar: async () => readState().hasCalendarAccount,
-    async listCopies(range) {
+    async listCopies(userId, range) {
       const { entries, readFault } = readState();
       if (readFault === 'error') {
         throw new Error('The calendar could not be read');
       }
       const rangeEnd = min([range.end, addYears(range.start, MAX_READ_YEARS)]);
       return (readFault === 'emptyList' ? [] : entries)
+        .filter(entry => entry.userId === userId)
         .filter(
           ({ start, end }) =>
             new Date(start) < rangeEnd && new Date(end) >= range.start,

@@ -13,7 +13,7 @@ const PERSONAL_ENTRY = {
   description: null,
   calendar: CALENDARS[2],
 };
-const event = buildEvent();
+const event = { ...buildEvent(), userId: 'user-1' };
 
 function createTestCalendar(platform, initialEntries = []) {
   const entriesById = new Map(initialEntries.map(entry => [entry.id, entry]));
@@ -80,14 +80,15 @@ it('writes to the primary one of the writable calendars', async () => {
 });
 
 it.each(['android', 'ios'])(
-  'lists only its own copies on %s',
+  'lists only the copies of userId on %s',
   async platform => {
     const { phoneCalendar } = createTestCalendar(platform, [PERSONAL_ENTRY]);
+    await phoneCalendar.saveCopy({ ...event, userId: 'user-2' }, null);
 
     await phoneCalendar.saveCopy(event, null);
 
-    expect(await phoneCalendar.listCopies(RANGE)).toEqual([
-      { deviceEventId: '1', eventId: event.id },
+    expect(await phoneCalendar.listCopies('user-1', RANGE)).toEqual([
+      { deviceEventId: '2', eventId: event.id },
     ]);
   },
 );
@@ -122,6 +123,16 @@ it('creates a new copy when deviceEventId was deleted', async () => {
   await phoneCalendar.saveCopy(event, 'deleted');
 
   expect(listEntries()).toMatchObject([{ id: '1', title: 'Contract review' }]);
+});
+
+it('leaves a copy in a calendar that has become read-only', async () => {
+  const { phoneCalendar, listEntries } = createTestCalendar('ios');
+  const deviceEventId = await phoneCalendar.saveCopy(event, null);
+  listEntries()[0].calendar = CALENDARS[0];
+
+  await phoneCalendar.removeCopy({ deviceEventId, eventId: event.id });
+
+  expect(listEntries()).toHaveLength(1);
 });
 
 it('never changes a personal entry that has the id of a former copy', async () => {

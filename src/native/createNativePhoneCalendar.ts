@@ -14,16 +14,22 @@ import type {
 
 type Platform = DeviceServices['platform'];
 
-// A copy's note identifies it after a reinstall. Calendar servers can add text around it.
-const NOTE_PREFIX =
-  'Copied by Afterdial. Make changes there or in your CRM.\nafterdial-event:';
-const EVENT_ID_PATTERN = /afterdial-event:([0-9a-f-]{36})/;
+// Calendar servers can add text around a note.
+const MARKER_PATTERN = /afterdial:([\w-]+):([0-9a-f-]{36})/;
 
-function findEventId({
-  notes,
-  description,
-}: CalendarEventReadable): string | undefined {
-  return EVENT_ID_PATTERN.exec(notes ?? description ?? '')?.[1];
+/** The note's marker identifies a copy after a reinstall. */
+function buildNote({ userId, id }: CopiedEvent): string {
+  return `Copied by Afterdial. Make changes there or in your CRM.\nafterdial:${userId}:${id}`;
+}
+
+/** Returns no ids for an entry that lacks the marker or is in a read-only calendar. */
+function parseMarker({ calendar, notes, description }: CalendarEventReadable): {
+  userId?: string;
+  eventId?: string;
+} {
+  const [, userId, eventId] =
+    MARKER_PATTERN.exec(notes ?? description ?? '') ?? [];
+  return calendar?.allowsModifications ? { userId, eventId } : {};
 }
 
 function convertTimes(
@@ -67,7 +73,7 @@ export function createNativePhoneCalendar(
     eventId,
   }: EventCopy): Promise<CalendarEventReadable | null> {
     const entry = await library.findEventById(deviceEventId);
-    return entry && findEventId(entry) === eventId ? entry : null;
+    return entry && parseMarker(entry).eventId === eventId ? entry : null;
   }
 
   async function removeEntry({ id }: CalendarEventReadable): Promise<void> {
@@ -80,15 +86,15 @@ export function createNativePhoneCalendar(
     hasWritableCalendar: async () =>
       (await findWritableCalendarId()) !== undefined,
 
-    async listCopies({ start, end }) {
+    async listCopies(userId, { start, end }) {
       const entries = await library.fetchAllEvents(
         start.toISOString(),
         end.toISOString(),
       );
       return entries.flatMap(entry => {
-        const eventId = findEventId(entry);
-        return eventId && entry.calendar?.allowsModifications
-          ? [{ deviceEventId: entry.id, eventId }]
+        const marker = parseMarker(entry);
+        return marker.eventId && marker.userId === userId
+          ? [{ deviceEventId: entry.id, eventId: marker.eventId }]
           : [];
       });
     },
@@ -97,7 +103,7 @@ export function createNativePhoneCalendar(
       const details = {
         ...convertTimes(event, platform),
         location: event.location ?? '',
-        [platform === 'ios' ? 'notes' : 'description']: NOTE_PREFIX + event.id,
+        [platform === 'ios' ? 'notes' : 'description']: buildNote(event),
       };
       // Android reports success for an update of a deleted entry, so look it up first.
       const entry =

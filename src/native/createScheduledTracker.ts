@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import type { Config, State } from 'react-native-background-geolocation';
 import { z } from 'zod';
+import { createSerialRunner } from '../domain/createSerialRunner';
 import type { WorkHours } from '../domain/isWithinWorkHours';
 import {
   LOCATION_RETENTION_DAYS,
@@ -83,8 +84,14 @@ function buildConfig(schedule: string[]): Config {
 export function createScheduledTracker(
   library: TrackingLibrary,
 ): LocationTracker {
+  const runSerially = createSerialRunner();
+
+  /** Does nothing while the library is ready. */
+  function initializeLibrary(): Promise<unknown> {
+    return library.ready({ ...buildConfig([]), reset: false });
+  }
   // Resumes the saved schedule, also when iOS launches the app in the background and no updater runs.
-  const initialization = library.ready({ ...buildConfig([]), reset: false });
+  const initialization = initializeLibrary();
 
   async function isScheduleApplied(schedule: string[]): Promise<boolean> {
     const { app, enabled, schedulerEnabled } = await library.getState();
@@ -93,21 +100,27 @@ export function createScheduledTracker(
       : schedulerEnabled && isEqual(app?.schedule, schedule);
   }
 
+  async function applySchedule(schedule: string[]): Promise<void> {
+    await initialization;
+    // On Android the library stops being ready when the activity is destroyed, which this object outlives.
+    await initializeLibrary();
+    if (await isScheduleApplied(schedule)) {
+      return;
+    }
+    // A running scheduler ignores a new schedule, and stopping the scheduler leaves tracking on.
+    await library.stopSchedule();
+    await library.stop();
+    await library.setConfig(buildConfig(schedule));
+    if (schedule.length > 0) {
+      await library.startSchedule();
+    }
+  }
+
   return {
-    async setTrackingHours(workHours) {
-      await initialization;
-      const schedule = workHours ? buildSchedule(workHours) : [];
-      if (await isScheduleApplied(schedule)) {
-        return;
-      }
-      // A running scheduler ignores a new schedule, and stopping the scheduler leaves tracking on.
-      await library.stopSchedule();
-      await library.stop();
-      await library.setConfig(buildConfig(schedule));
-      if (schedule.length > 0) {
-        await library.startSchedule();
-      }
-    },
+    setTrackingHours: workHours =>
+      runSerially(() =>
+        applySchedule(workHours ? buildSchedule(workHours) : []),
+      ),
     listPoints: async () =>
       z.array(locationSchema).parse(await library.getLocations()),
     async deletePoints(ids) {

@@ -15,7 +15,7 @@ interface StoredEventCopy extends EventCopy {
 }
 
 /** An event whose copy is missing or out of date. */
-interface UncopiedEvent extends CopiedEvent {
+interface UncopiedEvent extends Omit<CopiedEvent, 'userId'> {
   deviceEventId: string | null;
   content: string;
 }
@@ -71,30 +71,4 @@ export function deleteEventCopy(
     'DELETE FROM event_copies WHERE device_event_id = ?',
     [deviceEventId],
   );
-}
-
-/** Returns when the stored copies were last compared with the phone's calendar, or null if they must be. */
-export async function findCalendarScanTime(
-  database: SqlReader,
-): Promise<string | null> {
-  const [row] = await database.query<{ scannedAt: string | null }>(
-    'SELECT scanned_at FROM calendar_scan',
-  );
-  return row?.scannedAt ?? null;
-}
-
-export function resetCalendarScanTime(database: SqlWriter): Promise<void> {
-  return database.execute(
-    'REPLACE INTO calendar_scan (rowid, scanned_at) VALUES (1, NULL)',
-  );
-}
-
-/** Has no effect if the database was cleared after `resetCalendarScanTime`, so the scan then stays due. */
-export function setCalendarScanTime(
-  database: SqlWriter,
-  scannedAt: Date,
-): Promise<void> {
-  return database.execute('UPDATE calendar_scan SET scanned_at = ?', [
-    scannedAt.toISOString(),
-  ]);
 }

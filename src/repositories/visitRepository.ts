@@ -29,7 +29,7 @@ function selectVisits(
             coalesce(activities.contact_id, visits.contact_id) AS contact_id,
             coalesce(nullif(company, ''), trim(first_name || ' ' || last_name)) AS site_name
      FROM visits
-     LEFT JOIN activities ON activities.id = activity_id
+     JOIN activities ON activities.id = activity_id
      LEFT JOIN contacts ON contacts.id = coalesce(activities.contact_id, visits.contact_id)
      WHERE ${condition} ORDER BY check_in_at`,
     parameters,

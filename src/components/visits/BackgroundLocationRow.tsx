@@ -6,8 +6,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { usePermission } from '../../hooks/usePermission';
 import { useUserSettings } from '../../hooks/useUserSettings';
 import { LOCATION_RETENTION_DAYS } from '../../services/LocationTracker';
-import { updateUserSettings } from '../../usecases/settings/updateUserSettings';
 import { enableBackgroundLocation } from '../../usecases/visits/enableBackgroundLocation';
+import { saveLocationSettings } from '../../usecases/visits/saveLocationSettings';
 import { SwitchRow } from '../ui/SwitchRow';
 import { formatWorkHours } from './workHoursText';
 
@@ -23,7 +23,7 @@ export function BackgroundLocationRow(): ReactNode {
 
   const changeSetting = useAction(async (isOn: boolean) => {
     if (!isOn) {
-      return updateUserSettings(dependencies, { bgLocation: false });
+      return saveLocationSettings(dependencies, { bgLocation: false });
     }
     const isConfirmed = await askConfirmation({
       icon: 'battery-half-outline',

@@ -9,9 +9,7 @@ function describeResult(result: CheckOutResult): string {
     case 'recorded':
       return `Checked out after ${formatDuration(result.durationSec)}.`;
     case 'tooLong':
-      return 'Checked out. The visit was open for over a day, so no duration was logged.';
-    case 'activityDeleted':
-      return 'Checked out. This visit was deleted, so nothing was logged.';
+      return 'Checked out. The visit was open for over 12 hours, so no duration was logged.';
     case 'noOpenVisit':
       return 'You’re already checked out.';
   }

@@ -1,3 +1,6 @@
+const FLAG_CHANGED_EVENTS =
+  'BEGIN UPDATE calendar_copy_state SET has_changed_events = 1; END';
+
 // SQLite uses an index on expressions only for a query that repeats those expressions.
 export const AGENDA_MIGRATION = [
   `CREATE INDEX tasks_open ON tasks (due_date IS NULL, due_date, priority <> 'high', priority = 'low', subject, id)
@@ -14,5 +17,11 @@ export const AGENDA_MIGRATION = [
     content TEXT
   )`,
   'CREATE INDEX event_copies_by_event ON event_copies (event_id)',
-  'CREATE TABLE calendar_scan (scanned_at TEXT)',
+  'CREATE TABLE calendar_copy_state (scan_key TEXT, has_changed_events INTEGER NOT NULL)',
+  `CREATE TRIGGER flag_event_insert AFTER INSERT ON events ${FLAG_CHANGED_EVENTS}`,
+  `CREATE TRIGGER flag_event_delete AFTER DELETE ON events ${FLAG_CHANGED_EVENTS}`,
+  `CREATE TRIGGER flag_event_update AFTER UPDATE ON events
+   WHEN (old.title, old.start, old."end", old.location)
+     IS NOT (new.title, new.start, new."end", new.location)
+   ${FLAG_CHANGED_EVENTS}`,
 ];

@@ -6,8 +6,11 @@ export const VISITS_MIGRATION = [
     check_out_at TEXT,
     lat REAL,
     lng REAL,
-    activity_id TEXT NOT NULL
+    activity_id TEXT NOT NULL UNIQUE
   )`,
+  `CREATE TRIGGER delete_visit AFTER DELETE ON activities BEGIN
+    DELETE FROM visits WHERE activity_id = old.id;
+  END`,
   'CREATE INDEX visits_by_time ON visits (check_in_at)',
   // At most one visit is open.
   'CREATE UNIQUE INDEX visits_open ON visits (check_out_at IS NULL) WHERE check_out_at IS NULL',

@@ -6,6 +6,7 @@ import { signOut } from '../account/signOut';
 import { updateAgendaItem } from '../agenda/agendaWrites';
 import { syncWithServer } from '../sync/runSyncCycle';
 import { setCalendarCopying } from './setCalendarCopying';
+import { updateCalendarCopies } from './updateCalendarCopies';
 
 const event = buildEvent();
 
@@ -20,11 +21,29 @@ async function pullEvent(testApp, values) {
   await syncWithServer(testApp.dependencies);
 }
 
-async function createCopyingApp(calendarState = {}) {
+function setCalendarState(
+  { dependencies, phoneCalendar },
+  { entries = [], ...state },
+) {
+  const userId = dependencies.authStore.getState().account.user.id;
+  phoneCalendar.store.setState({
+    ...state,
+    entries: entries.map(entry => ({ userId, ...entry })),
+  });
+}
+
+async function installAndEnableCopying(calendarState = {}) {
   const testApp = await createTestApp({ permissionState: 'denied' });
-  testApp.phoneCalendar.store.setState(calendarState);
+  setCalendarState(testApp, calendarState);
   await pullEvent(testApp, event);
   await setCalendarCopying(testApp.dependencies, true);
+  return testApp;
+}
+
+/** Syncs once more, so that no scan is due and only a changed event starts an update. */
+async function createCopyingApp() {
+  const testApp = await installAndEnableCopying();
+  await syncWithServer(testApp.dependencies);
   return testApp;
 }
 
@@ -60,21 +79,25 @@ it('updates the copy when the event is edited offline', async () => {
   expect(listTitles(testApp)).toEqual(['Renewal']);
 });
 
-it('does not use the calendar when nothing has changed', async () => {
+it('does not use the calendar when a pull changes no copied value', async () => {
   const testApp = await createCopyingApp();
-  const calledNames = [];
-  for (const name of [
+  const calendarCheck = jest.spyOn(
+    testApp.phoneCalendar,
     'hasWritableCalendar',
-    'listCopies',
-    'saveCopy',
-    'removeCopy',
-  ]) {
-    testApp.phoneCalendar[name] = async () => calledNames.push(name);
-  }
+  );
 
-  await pullEvent(testApp, event);
+  await pullEvent(testApp, { id: event.id, readOnlyReason: 'recurring' });
 
-  expect(calledNames).toEqual([]);
+  expect(calendarCheck).not.toHaveBeenCalled();
+});
+
+it('reads only its state row when nothing has changed', async () => {
+  const { dependencies, database } = await createCopyingApp();
+  const query = jest.spyOn(database, 'query');
+
+  await updateCalendarCopies(dependencies);
+
+  expect(query.mock.calls).toEqual([['SELECT * FROM calendar_copy_state']]);
 });
 
 it.each([
@@ -111,13 +134,13 @@ it('leaves one current copy of each event after a reinstall', async () => {
     buildEntry({ id: uuidv4(), title: 'Cancelled' }),
   ];
 
-  const testApp = await createCopyingApp({ entries });
+  const testApp = await installAndEnableCopying({ entries });
 
   expect(listTitles(testApp)).toEqual(['Contract review']);
 });
 
 it('adds no copy after a reinstall while the calendar cannot be read', async () => {
-  const testApp = await createCopyingApp({
+  const testApp = await installAndEnableCopying({
     entries: [buildEntry({ title: 'Old title' })],
     readFault: 'error',
   });
@@ -126,6 +149,41 @@ it('adds no copy after a reinstall while the calendar cannot be read', async () 
   expect(testApp.reportedErrors.splice(0)).toContainEqual(
     new Error('The calendar could not be read'),
   );
+});
+
+it('leaves one copy after two syncs when a reinstalled app first reads an empty calendar', async () => {
+  const testApp = await installAndEnableCopying({
+    entries: [buildEntry()],
+    readFault: 'emptyList',
+  });
+  testApp.phoneCalendar.store.setState({ readFault: 'none' });
+
+  await syncWithServer(testApp.dependencies);
+
+  expect(listTitles(testApp)).toEqual(['Contract review']);
+});
+
+it('keeps the copies of another user in a shared calendar', async () => {
+  const entries = [
+    buildEntry({ id: uuidv4(), userId: uuidv4(), title: 'Onboarding' }),
+  ];
+
+  const testApp = await installAndEnableCopying({ entries });
+
+  expect(listTitles(testApp)).toEqual(['Onboarding', 'Contract review']);
+});
+
+it('stops copying as soon as the session ends', async () => {
+  const testApp = await createCopyingApp();
+  testApp.account.putRecord('event', buildEvent());
+  testApp.phoneCalendar.store.subscribe(() =>
+    testApp.dependencies.authStore.setState({ token: null }),
+  );
+
+  await pullEvent(testApp, buildEvent());
+
+  // Of the two new events, only the first was copied.
+  expect(listTitles(testApp)).toHaveLength(2);
 });
 
 it('adds no copy when the daily scan wrongly reads an empty calendar', async () => {
@@ -145,7 +203,7 @@ it.each([
   'restores one copy the day after it was %s outside the app',
   async (_description, entries) => {
     const testApp = await createCopyingApp();
-    testApp.phoneCalendar.store.setState({ entries });
+    setCalendarState(testApp, { entries });
 
     testApp.clock.advance(DAY_MS);
     await syncWithServer(testApp.dependencies);
@@ -180,7 +238,7 @@ it('refuses to turn on when the user denies calendar access', async () => {
 });
 
 it('refuses to turn on when the phone has no writable calendar', async () => {
-  await expect(createCopyingApp({ hasCalendarAccount: false })).rejects.toThrow(
-    'This phone has no calendar to copy to.',
-  );
+  await expect(
+    installAndEnableCopying({ hasCalendarAccount: false }),
+  ).rejects.toThrow('This phone has no calendar to copy to.');
 });

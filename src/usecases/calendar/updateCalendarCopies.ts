@@ -1,90 +1,79 @@
-import { addYears, isSameDay } from 'date-fns';
-import { differenceBy, xorBy } from 'es-toolkit';
+import { addYears } from 'date-fns';
+import { xorBy } from 'es-toolkit';
+import { formatCalendarDate } from '../../domain/formatCalendarDate';
+import {
+  getCalendarCopyState,
+  resetCalendarCopyState,
+  saveCalendarScanKey,
+} from '../../repositories/calendarCopyStateRepository';
 import {
   deleteEventCopy,
-  findCalendarScanTime,
   listEventCopies,
   listSurplusEventCopies,
   listUncopiedEvents,
-  resetCalendarScanTime,
   saveEventCopies,
-  setCalendarScanTime,
 } from '../../repositories/eventCopyRepository';
-import type { TimeRange } from '../../services/PhoneCalendar';
+import type { EventCopy, TimeRange } from '../../services/PhoneCalendar';
 import { isAppReady } from '../app/isAppReady';
 import type { AppDependencies } from '../AppDependencies';
 
-function getCopyRange(now: Date): TimeRange {
+function isCopyingEnabled(dependencies: AppDependencies): boolean {
+  return (
+    dependencies.settingsStore.getState().copyEventsToCalendar &&
+    isAppReady(dependencies)
+  );
+}
+
+function getCopyRange({ clock }: AppDependencies): TimeRange {
+  const now = clock.getNow();
   return { start: addYears(now, -1), end: addYears(now, 2) };
 }
 
 /**
- * Stores the copies that the database does not know. A stored copy that is not listed is kept and
- * marked as out of date: saving it looks it up by id, so an empty read creates no duplicate.
+ * Stores the copies that the database does not know, and returns how many the calendar listed. A stored
+ * copy that is not listed is only marked as out of date: saving it looks it up by id and adds no duplicate.
  */
 async function scanPhoneCalendar(
-  { database, phoneCalendar }: AppDependencies,
-  range: TimeRange,
-): Promise<void> {
-  const differingCopies = xorBy(
-    await phoneCalendar.listCopies(range),
-    await listEventCopies(database),
-    copy => copy.deviceEventId,
+  dependencies: AppDependencies,
+): Promise<number> {
+  const { authStore, database, phoneCalendar } = dependencies;
+  const userId = authStore.getState().account?.user.id;
+  const listedCopies = userId
+    ? await phoneCalendar.listCopies(userId, getCopyRange(dependencies))
+    : [];
+  const storedCopies = await listEventCopies(database);
+  await saveEventCopies(
+    database,
+    xorBy(listedCopies, storedCopies, copy => copy.deviceEventId),
   );
-  await saveEventCopies(database, differingCopies);
+  return listedCopies.length;
 }
 
-/** Gives each event exactly one current copy in the phone's calendar, or removes all copies when the setting is off. */
-export async function updateCalendarCopies(
-  dependencies: AppDependencies,
+async function removeCopies(
+  { database, phoneCalendar }: AppDependencies,
+  copies: EventCopy[],
 ): Promise<void> {
-  const { clock, database, permissionStore, phoneCalendar, settingsStore } =
-    dependencies;
-  if (permissionStore.getState().calendar !== 'granted') {
-    return;
-  }
-  const isEnabled =
-    settingsStore.getState().copyEventsToCalendar && isAppReady(dependencies);
-  const now = clock.getNow();
-  const range = getCopyRange(now);
-
-  // A new or cleared database has no scan time. The daily scan finds what changed outside the app.
-  const scannedAt = await findCalendarScanTime(database);
-  const isScanDue =
-    scannedAt === null || (isEnabled && !isSameDay(scannedAt, now));
-  if (isScanDue) {
-    if (!(await phoneCalendar.hasWritableCalendar())) {
-      return;
-    }
-    await scanPhoneCalendar(dependencies, range);
-  }
-
-  const surplusCopies = isEnabled
-    ? await listSurplusEventCopies(database)
-    : await listEventCopies(database);
-  const uncopiedEvents = isEnabled
-    ? differenceBy(
-        await listUncopiedEvents(database, range),
-        surplusCopies,
-        copy => copy.deviceEventId,
-      )
-    : [];
-  if (!isScanDue && surplusCopies.length + uncopiedEvents.length === 0) {
-    return;
-  }
-
-  // If the app is killed between creating a copy and storing its id, the next run scans and finds it.
-  await resetCalendarScanTime(database);
-  for (const copy of surplusCopies) {
+  for (const copy of copies) {
     await phoneCalendar.removeCopy(copy);
     await deleteEventCopy(database, copy.deviceEventId);
   }
-  for (const {
-    deviceEventId: previousId,
-    content,
-    ...event
-  } of uncopiedEvents) {
-    const deviceEventId = await phoneCalendar.saveCopy(event, previousId);
+}
+
+/** Returns how many events needed saving. It stops when copying is disabled, because a sign-out waits for it. */
+async function saveUncopiedEvents(
+  dependencies: AppDependencies,
+): Promise<number> {
+  const { authStore, database, phoneCalendar } = dependencies;
+  const userId = authStore.getState().account?.user.id;
+  const events = await listUncopiedEvents(database, getCopyRange(dependencies));
+  for (const { deviceEventId: previousId, content, ...event } of events) {
+    if (!userId || !isCopyingEnabled(dependencies)) {
+      break;
+    }
+    const deviceEventId = await phoneCalendar.saveCopy(
+      { ...event, userId },
+      previousId,
+    );
     await database.runTransaction(async transaction => {
       await deleteEventCopy(transaction, previousId);
       await saveEventCopies(transaction, [
@@ -92,5 +81,41 @@ export async function updateCalendarCopies(
       ]);
     });
   }
-  await setCalendarScanTime(database, now);
+  return events.length;
+}
+
+/** Gives each event exactly one current copy in the phone's calendar, or removes all copies when the setting is off. */
+export async function updateCalendarCopies(
+  dependencies: AppDependencies,
+): Promise<void> {
+  const { clock, database, permissionStore, phoneCalendar } = dependencies;
+  if (permissionStore.getState().calendar !== 'granted') {
+    return;
+  }
+  const isEnabled = isCopyingEnabled(dependencies);
+  // A scan finds what changed outside the app. It runs daily, and when copying starts or stops.
+  const scanKey = isEnabled ? formatCalendarDate(clock.getNow()) : 'disabled';
+  const state = await getCalendarCopyState(database);
+  const isScanDue = state.scanKey !== scanKey;
+  const isUpdateDue = isScanDue || (isEnabled && state.hasChangedEvents);
+  if (!isUpdateDue || !(await phoneCalendar.hasWritableCalendar())) {
+    return;
+  }
+
+  // An interrupted run leaves no scan key, so the next one finds a copy whose id was never stored.
+  await resetCalendarCopyState(database);
+  const isScanEmpty =
+    isScanDue && (await scanPhoneCalendar(dependencies)) === 0;
+  if (!isEnabled) {
+    await removeCopies(dependencies, await listEventCopies(database));
+    return saveCalendarScanKey(database, scanKey);
+  }
+
+  await removeCopies(dependencies, await listSurplusEventCopies(database));
+  const eventCount = await saveUncopiedEvents(dependencies);
+  // An empty scan can be a failed read, in which case the next scan finds duplicates.
+  const mayHaveDuplicates = isScanEmpty && eventCount > 0;
+  if (!mayHaveDuplicates && isCopyingEnabled(dependencies)) {
+    await saveCalendarScanKey(database, scanKey);
+  }
 }

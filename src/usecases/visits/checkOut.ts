@@ -1,16 +1,15 @@
 import { differenceInSeconds } from 'date-fns';
-import { findActivity } from '../../repositories/activityRepository';
 import { findOpenVisit, saveVisit } from '../../repositories/visitRepository';
 import { queueUpdate, type WriteTransaction } from '../../sync/queueWrites';
 import type { AppDependencies } from '../AppDependencies';
 import { commitWrites } from '../sync/commitWrites';
 
 /** A longer visit is a forgotten check-out, and its real duration is unknown. */
-const MAX_VISIT_DURATION_SEC = 24 * 3600;
+const MAX_VISIT_DURATION_SEC = 12 * 3600;
 
 export type CheckOutResult =
   | { status: 'recorded'; durationSec: number }
-  | { status: 'noOpenVisit' | 'activityDeleted' | 'tooLong' };
+  | { status: 'noOpenVisit' | 'tooLong' };
 
 export async function closeOpenVisit(
   transaction: WriteTransaction,
@@ -21,9 +20,6 @@ export async function closeOpenVisit(
     return { status: 'noOpenVisit' };
   }
   await saveVisit(transaction, { ...visit, checkOutAt: now.toISOString() });
-  if (!(await findActivity(transaction, visit.activityId))) {
-    return { status: 'activityDeleted' };
-  }
   const durationSec = Math.max(0, differenceInSeconds(now, visit.checkInAt));
   if (durationSec > MAX_VISIT_DURATION_SEC) {
     return { status: 'tooLong' };

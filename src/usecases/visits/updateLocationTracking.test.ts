@@ -4,9 +4,9 @@ import { getRouteSince } from '../../repositories/locationPointRepository';
 import { signOut } from '../account/signOut';
 import { refreshPermissions } from '../permissions/refreshPermissions';
 import { getUserSettings } from '../settings/getUserSettings';
-import { updateUserSettings } from '../settings/updateUserSettings';
 import { syncWithServer } from '../sync/runSyncCycle';
 import { enableBackgroundLocation } from './enableBackgroundLocation';
+import { saveLocationSettings } from './saveLocationSettings';
 import { updateLocationTracking } from './updateLocationTracking';
 
 const buildFix = (lat, accuracyM = 10) => ({ lat, lng: -122.4, accuracyM });
@@ -15,7 +15,7 @@ const buildFix = (lat, accuracyM = 10) => ({ lat, lng: -122.4, accuracyM });
 async function createTrackingApp(settings = {}) {
   const testApp = await createTestApp();
   testApp.geolocation.setFix(buildFix(37.1));
-  await updateUserSettings(testApp.dependencies, {
+  await saveLocationSettings(testApp.dependencies, {
     bgLocation: true,
     ...settings,
   });
@@ -57,15 +57,19 @@ it.each([
 it.each([
   { bgLocation: false },
   { workHours: { start: '14:00', end: '20:00' } },
-])('stops GPS after the offline change %j', async changes => {
-  const testApp = await createTrackingApp();
-  testApp.network.setOnline(false);
+])(
+  'stops GPS after the change %j without waiting for a sync',
+  async changes => {
+    const { dependencies, locationTracker } = await createTrackingApp();
 
-  await updateUserSettings(testApp.dependencies, changes);
-  await testApp.waitUntilSynced();
+    const isTracking = await dependencies.runWithSyncLock(async () => {
+      await saveLocationSettings(dependencies, changes);
+      return locationTracker.isTracking();
+    });
 
-  expect(testApp.locationTracker.isTracking()).toBe(false);
-});
+    expect(isTracking).toBe(false);
+  },
+);
 
 it('stops GPS when the entitlement ends', async () => {
   const testApp = await createTrackingApp();
@@ -136,6 +140,26 @@ it.each([
   testApp.clock.advance(dayCount * DAY_MS);
 
   expect(await listRouteLatitudes(testApp)).toEqual(expectedLatitudes);
+});
+
+it('does not import a point that is older than 30 days', async () => {
+  const testApp = await createTrackingApp();
+  testApp.geolocation.setFix(buildFix(37.2));
+  testApp.geolocation.setFix(null);
+
+  testApp.clock.advance(31 * DAY_MS);
+  await syncWithServer(testApp.dependencies);
+
+  expect(await getRouteSince(testApp.database, '2000')).toEqual([]);
+});
+
+it('sends no point to the server', async () => {
+  const testApp = await createTrackingApp();
+  testApp.geolocation.setFix(buildFix(37.2));
+
+  await syncWithServer(testApp.dependencies);
+
+  expect(JSON.stringify(testApp.backend.requests)).not.toContain('-122.4');
 });
 
 it('does not request background location after foreground location is refused', async () => {

@@ -8,38 +8,40 @@ import { LOCATION_RETENTION_DAYS } from '../../services/LocationTracker';
 import { isAppReady } from '../app/isAppReady';
 import type { AppDependencies } from '../AppDependencies';
 import { getUserSettings } from '../settings/getUserSettings';
+import { updateTrackingHours } from './updateTrackingHours';
 
 /** Deletes by id, so a point that is recorded meanwhile stays for the next import. */
-async function importPoints(dependencies: AppDependencies): Promise<void> {
+async function importPoints(
+  dependencies: AppDependencies,
+  cutoffTime: Date,
+): Promise<void> {
   const { database, locationTracker } = dependencies;
   const { workHours } = getUserSettings(dependencies);
   const points = await locationTracker.listPoints();
   await saveLocationPoints(
     database,
-    points.filter(point => isWithinWorkHours(new Date(point.at), workHours)),
+    points.filter(point => {
+      const time = new Date(point.at);
+      return time >= cutoffTime && isWithinWorkHours(time, workHours);
+    }),
   );
   await locationTracker.deletePoints(points.map(point => point.id));
 }
 
-/** Schedules or stops tracking, moves the tracker's points into the database, and deletes expired ones. */
+/** Deletes expired points, schedules or stops tracking, and moves the tracker's points into the database. */
 export async function updateLocationTracking(
   dependencies: AppDependencies,
 ): Promise<void> {
-  const { clock, database, locationTracker, permissionStore } = dependencies;
-  await deleteLocationPointsBefore(
-    database,
-    subDays(clock.getNow(), LOCATION_RETENTION_DAYS),
-  );
+  const { clock, database, locationTracker } = dependencies;
+  const cutoffTime = subDays(clock.getNow(), LOCATION_RETENTION_DAYS);
+  // In parallel, so that a full disk cannot keep GPS on and a tracker error cannot keep old points.
+  await Promise.all([
+    deleteLocationPointsBefore(database, cutoffTime),
+    updateTrackingHours(dependencies),
+  ]);
   if (isAppReady(dependencies)) {
-    const { bgLocation, workHours } = getUserSettings(dependencies);
-    const isAllowed =
-      permissionStore.getState().backgroundLocation === 'granted';
-    await locationTracker.setTrackingHours(
-      bgLocation && isAllowed ? workHours : null,
-    );
-    await importPoints(dependencies);
+    await importPoints(dependencies, cutoffTime);
   } else {
-    await locationTracker.setTrackingHours(null);
     await locationTracker.deleteAllPoints();
   }
 }
