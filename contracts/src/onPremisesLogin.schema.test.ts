@@ -25,6 +25,10 @@ it.each([
   ],
   ['sales.example.com:444/main.aspx?etn=lead', 'https://sales.example.com:444'],
   ['https://sales.example.com/apps/saleshub', 'https://sales.example.com'],
+  [
+    '\u202ahttps://crm.example.com/Sales\u202c',
+    'https://crm.example.com/Sales',
+  ],
   ['https://sales.example.com/XRMServices/2011/', 'https://sales.example.com'],
 ])('reads the server address %j as %s', (serverUrl, expectedUrl) => {
   expect(parseLogin({ serverUrl }).data.serverUrl).toBe(expectedUrl);
@@ -45,6 +49,10 @@ it.each([
 it.each([
   ['CORP', ' dana ', { domain: 'CORP', username: 'dana' }],
   ['', 'CORP\\dana', { domain: 'CORP', username: 'dana' }],
+  ['', 'CORP \\ dana', { domain: 'CORP', username: 'dana' }],
+  ['CORP\\', 'dana', { domain: 'CORP', username: 'dana' }],
+  ['CORP', '\\dana', { domain: 'CORP', username: 'dana' }],
+  ['CORP', '\u200edana\u200b', { domain: 'CORP', username: 'dana' }],
   ['OLD', 'CORP/dana', { domain: 'CORP', username: 'dana' }],
   ['CORP', 'dana@example.com', { domain: '', username: 'dana@example.com' }],
 ])(

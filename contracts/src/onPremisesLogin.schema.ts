@@ -10,17 +10,26 @@ const APPLICATION_SEGMENT_PATTERN =
   /^(api|apps|nga|uclient|webresources|xrmservices|.*\.(aspx|html?))$/i;
 const CLOUD_URL_PATTERN = /^https:\/\/[^/]+\.dynamics\.com(:|\/|$)/;
 
+/** Text that is copied from an email or a chat can contain direction marks and zero-width spaces. */
+function removeFormatCharacters(text: string): string {
+  return text.replace(/\p{Cf}/gu, '');
+}
+
+function createPastedTextSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).overwrite(removeFormatCharacters).trim();
+}
+
 /** Reduces the address of any Dynamics page to its origin and, where it has one, its organization. */
 function normalizeServerUrl(address: string): string {
   const [, scheme = 'https://', host = '', segment = ''] =
-    ADDRESS_PATTERN.exec(address.trim()) ?? [];
+    ADDRESS_PATTERN.exec(address) ?? [];
   const origin = (scheme + host).toLowerCase().replace(/:443$/, '');
   return segment === '' || APPLICATION_SEGMENT_PATTERN.test(segment)
     ? origin
     : `${origin}/${segment}`;
 }
 
-const serverUrlSchema = createTextSchema(4000)
+const serverUrlSchema = createPastedTextSchema(4000)
   .transform(normalizeServerUrl)
   .pipe(
     z
@@ -44,21 +53,25 @@ function splitAccountName(
   domain: string,
   username: string,
 ): { domain: string; username: string } {
-  const [, prefix = domain, name = username] =
-    /^([^\\/]*)[\\/]+(.*)$/.exec(username) ?? [];
-  return { domain: name.includes('@') ? '' : prefix, username: name };
+  const [, prefix, name = username] =
+    /^(.*?)\s*[\\/]+\s*(.*)$/.exec(username) ?? [];
+  return {
+    domain: name.includes('@') ? '' : prefix || domain.replace(/\\$/, ''),
+    username: name,
+  };
 }
 
 export const onPremisesLoginSchema = z
   .object({
     serverUrl: serverUrlSchema,
-    domain: createTextSchema(255).trim(),
-    username: createTextSchema(320)
-      .trim()
-      .regex(/[^\\/]$/, 'Enter your username.'),
+    domain: createPastedTextSchema(255),
+    username: createPastedTextSchema(320).regex(
+      /[^\\/]$/,
+      'Enter your username.',
+    ),
     password: createTextSchema(256).min(1, 'Enter your password.'),
     /** Afterdial's id in AD FS. Empty for a server that uses Windows authentication. */
-    clientId: createTextSchema(200).trim(),
+    clientId: createPastedTextSchema(200),
   })
   .transform(login => ({
     ...login,

@@ -14,6 +14,7 @@ interface TestDynamics {
   dataverse: ReturnType<typeof createFakeDataverse>;
   connector: CrmConnector;
   requests: DynamicsRequest[];
+  advanceClock(durationMs: number): void;
   /** Runs after each request has taken effect. It can replace the response or throw. */
   interceptResponse: (
     response: JsonResponse,
@@ -27,7 +28,8 @@ interface TestDynamics {
 export function createTestDynamics(
   timeZone = 'America/Los_Angeles',
 ): TestDynamics {
-  const getNow = (): Date => new Date();
+  let clockOffsetMs = 0;
+  const getNow = (): Date => new Date(Date.now() + clockOffsetMs);
   const dataverse = createFakeDataverse({ getNow, edition: 'onPremises' });
   dataverse.state.timeZone = timeZone;
   const http = Fastify();
@@ -69,6 +71,9 @@ export function createTestDynamics(
       },
     ),
     requests: [],
+    advanceClock(durationMs) {
+      clockOffsetMs += durationMs;
+    },
     interceptResponse: response => response,
     dropWriteResponse(writeNumber) {
       let writeCount = 0;

@@ -7,10 +7,6 @@ export class DataverseError extends Error {
   ) {
     super(message);
   }
-
-  get body(): object {
-    return { error: { code: this.code, message: this.message } };
-  }
 }
 
 export function buildQueryError(message: string): DataverseError {

@@ -29,6 +29,8 @@ export interface DataverseState {
   maxLengths: Record<string, number>;
   /** False for a version that cannot filter by a collection. */
   supportsLambdaFilters: boolean;
+  /** False for a version that leaves the code of an error empty. */
+  reportsErrorCodes: boolean;
   /** Plug-ins that refuse a write whose value for `column` contains `forbiddenText`. */
   validationRules: {
     tableName: string;
@@ -52,6 +54,7 @@ export function createDataverseState(): DataverseState {
     hiddenRowIds: [],
     maxLengths: {},
     supportsLambdaFilters: true,
+    reportsErrorCodes: true,
     validationRules: [],
   };
 }

@@ -58,6 +58,7 @@ function handleRead(store: DataverseStore, request: WebApiRequest): object {
   }
   const [, tableName, attributeType] = ATTRIBUTES_PATH.exec(path) ?? [];
   if (tableName) {
+    requirePrivilege(store, 'attribute', 'Read');
     const table = getInstalledTable(store, `${tableName}s`);
     return {
       value: Object.entries(table.columns)
@@ -128,11 +129,15 @@ export function registerWebApiRoutes(
   store: DataverseStore,
   serviceRootPath: string,
 ): void {
-  http.setErrorHandler((error, _request, reply) =>
-    error instanceof DataverseError
-      ? reply.status(error.status).send(error.body)
-      : reply.send(error),
-  );
+  http.setErrorHandler((error, _request, reply) => {
+    if (!(error instanceof DataverseError)) {
+      return reply.send(error);
+    }
+    const code = store.state.reportsErrorCodes ? error.code : '';
+    return reply
+      .status(error.status)
+      .send({ error: { code, message: error.message } });
+  });
 
   http.all(`${serviceRootPath}*`, async (request: WebApiRequest, reply) => {
     reply.headers({
@@ -150,7 +155,7 @@ export function registerWebApiRoutes(
     }
     if (store.state.accessErrorCode) {
       throw new DataverseError(
-        403,
+        store.edition === 'cloud' ? 403 : 500,
         store.state.accessErrorCode,
         'The user cannot access the organization.',
       );

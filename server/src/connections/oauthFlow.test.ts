@@ -5,13 +5,17 @@ import {
   createConnectedUser,
 } from '../../../dev/testing/connectCrm.ts';
 import { startTestBackend } from '../../../dev/testing/startTestBackend.ts';
+import { createLogger } from '../http/createLogger.ts';
 
+const logLines = [];
 let backend;
 let dynamics;
 let user;
 
 beforeAll(async () => {
-  backend = await startTestBackend();
+  backend = await startTestBackend({
+    logger: createLogger('debug', { write: line => logLines.push(line) }),
+  });
   dynamics = backend.crms.dynCloud;
 });
 afterAll(() => backend.close());
@@ -55,6 +59,23 @@ describe('connecting Dynamics 365', () => {
     expect(result.account.connection.instanceUrl).toBe(
       'https://marlow-training.crm.dynamics.com',
     );
+  });
+
+  it('keeps the tokens out of responses, logs and stored plaintext', async () => {
+    const { database } = backend.server.context;
+
+    const visibleText = JSON.stringify([
+      await connectWithoutEnvironment(),
+      await connectCrm(user, 'dynCloud'),
+      await user.waitUntilIdle(),
+      await database.selectFrom('authorizations').selectAll().execute(),
+      await database.selectFrom('connections').selectAll().execute(),
+      logLines,
+    ]);
+
+    const { refreshTokens, resourcesByAccessToken } = dynamics.state;
+    const tokens = [...refreshTokens, ...Object.keys(resourcesByAccessToken)];
+    expect(tokens.filter(token => visibleText.includes(token))).toEqual([]);
   });
 
   it('connects the only enabled environment without asking', async () => {

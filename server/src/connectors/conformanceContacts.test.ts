@@ -247,6 +247,18 @@ describeEachCrm(getClient => {
       ]);
     });
 
+    it("reports no conflict after the CRM's response is dropped", async () => {
+      const person = await client.pullNewPerson({ crmKind });
+      crm.faults.failNext('dropResponse', WRITE_REQUEST);
+      await client.editRecord('contact', person, { title: 'Director' });
+
+      expect(await client.waitForRetry(person.id)).toMatchObject({
+        logState: 'logged',
+        title: 'Director',
+        notice: null,
+      });
+    });
+
     it("keeps the CRM's change to another field", async () => {
       const person = await client.pullNewPerson({ crmKind });
       crm.updatePerson(person.crmId, { lastName: 'Raman-Ellery' });

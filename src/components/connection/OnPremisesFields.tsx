@@ -79,7 +79,6 @@ export function OnPremisesFields({
       </Column>
       {usesAdfs && (
         <Column>
-          {' '}
           <FormTextField
             {...fieldProps}
             name="clientId"

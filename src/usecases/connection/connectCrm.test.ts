@@ -22,6 +22,8 @@ it.each([
     'error=access_denied&error_description=AADSTS90094',
     'administrator needs to',
   ],
+  ['error=temporarily_unavailable', 'Try again'],
+  ['error=server_error', 'Try again'],
   ['error=OAUTH_APPROVAL_ERROR_GENERIC', 'administrator needs to'],
 ])('explains the sign-in result %j with "%s"', async (query, expectedText) => {
   const dependencies = {

@@ -38,8 +38,14 @@ export async function authorizeCrm(
       `The sign-in wasn’t finished. If ${crmName} showed an error, your administrator may need to approve Afterdial first.`,
     );
   }
+  const errorCode = parameters.get('error');
+  if (errorCode === 'server_error' || errorCode === 'temporarily_unavailable') {
+    throw new UserError(
+      `The ${crmName} sign-in page is unavailable. Try again in a few minutes.`,
+    );
+  }
   if (
-    parameters.get('error') === 'access_denied' &&
+    errorCode === 'access_denied' &&
     !APPROVAL_NEEDED_PATTERN.test(parameters.get('error_description') ?? '')
   ) {
     throw new UserError(

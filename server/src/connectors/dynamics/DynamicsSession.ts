@@ -3,17 +3,13 @@ import type { CrmConnectorContext } from '../CrmProvider.ts';
 import { isApiError, isRejection } from './classifyDynamicsError.ts';
 import { createODataClient, type ODataClient } from './createODataClient.ts';
 import type { DynamicsTransport } from './DynamicsTransport.ts';
-import {
-  fetchMaxLengths,
-  fetchMetadata,
-  metadataSchema,
-  type MaxLengths,
-  type Metadata,
-} from './metadata.ts';
-import type { TableName } from './tables.ts';
+import { fetchMaxLengths, type MaxLengths } from './fetchMaxLengths.ts';
 import { TextTooLongError } from './fitTexts.ts';
+import { fetchMetadata, metadataSchema, type Metadata } from './metadata.ts';
+import type { TableName } from './tables.ts';
 
-const METADATA_LIFETIME_HOURS = 24;
+/** No request reveals that a privilege was granted, so it takes effect only after this time. */
+const METADATA_LIFETIME_HOURS = 1;
 
 export interface DynamicsSession {
   context: CrmConnectorContext;

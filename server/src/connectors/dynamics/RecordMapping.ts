@@ -1,10 +1,11 @@
 import type { CrmConnectorContext } from '../CrmProvider.ts';
+import type { TextList } from './assignListColumns.ts';
 import type { ODataClient } from './createODataClient.ts';
-import type { MaxLengths, Metadata, PulledTableName } from './metadata.ts';
+import type { MaxLengths } from './fetchMaxLengths.ts';
+import type { Metadata, PulledTableName } from './metadata.ts';
 import type { Row, RowReference, RowValues } from './odata.ts';
 import type { PersonReference } from './personReferences.ts';
 import type { TableName } from './tables.ts';
-import type { TextList } from './assignListColumns.ts';
 
 /** What the row of one record should hold, apart from its key and its person. */
 export interface RowDraft {

@@ -8,22 +8,20 @@ const MAX_RETRY_AFTER_SEC = 3600;
 export const STALE_MESSAGE = 'The record kept changing in Dynamics 365.';
 const UNAVAILABLE_MESSAGE = 'Dynamics 365 is temporarily unavailable.';
 
-/** The failures that the connector handles itself, with the codes that report each. */
+/** The failures that the connector handles itself, with the code that reports each. */
 const ERROR_CODES = {
-  duplicateId: ['0x80040237'],
-  readOnlyRow: ['0x8004022e', '0x80040230'],
-  rowAccessDenied: ['0x80048306'],
-  rowNotFound: ['0x80040217'],
-  textTooLong: ['0x80044331'],
+  duplicateId: '0x80040237',
+  rowAccessDenied: '0x80048306',
+  rowNotFound: '0x80040217',
+  textTooLong: '0x80044331',
 };
 type ErrorName = keyof typeof ERROR_CODES;
 
 /** Older versions leave the code empty, so only the status and the request tell what failed. */
-const STATUSES_WITHOUT_CODE: Partial<Record<ErrorName, number[]>> = {
-  duplicateId: [412],
-  readOnlyRow: [400, 500],
-  rowAccessDenied: [403],
-  rowNotFound: [404],
+const STATUSES_WITHOUT_CODE: Partial<Record<ErrorName, number>> = {
+  duplicateId: 412,
+  rowAccessDenied: 403,
+  rowNotFound: 404,
 };
 
 const STALE_ETAG_CODE = '0x80060882';
@@ -54,7 +52,9 @@ const TRANSIENT_CODES = [
 
 // Refusals of one record, which on-premises servers can report with status 500.
 const REJECTION_CODES = [
-  ...Object.values(ERROR_CODES).flat(),
+  ...Object.values(ERROR_CODES),
+  '0x8004022e', // The row is read-only.
+  '0x80040230', // The row is inactive.
   '0x80040220', // A table privilege is missing.
   '0x80040265', // A plug-in or business rule refused the write.
   '0x80040224', // A plug-in threw an exception.
@@ -93,12 +93,26 @@ export function isApiError(error: unknown, name: ErrorName): boolean {
     return false;
   }
   return error.code
-    ? ERROR_CODES[name].includes(error.code)
-    : (STATUSES_WITHOUT_CODE[name]?.includes(error.status) ?? false);
+    ? error.code === ERROR_CODES[name]
+    : error.status === STATUSES_WITHOUT_CODE[name];
 }
 
 export function isRejection(error: unknown): boolean {
   return error instanceof CrmError && error.kind === 'rejected';
+}
+
+/** On-premises servers report both refusals and outages this way. Only the message tells which. */
+function isAmbiguousFailure(status: number, code: string): boolean {
+  return status === 500 && !TRANSIENT_CODES.includes(code);
+}
+
+export function isPossibleRejection(error: unknown): error is CrmError {
+  return (
+    isRejection(error) ||
+    (error instanceof DynamicsApiError &&
+      error.kind === 'transient' &&
+      isAmbiguousFailure(error.status, error.code))
+  );
 }
 
 function classifyApiError(
@@ -116,13 +130,16 @@ function classifyApiError(
   if (code === STALE_ETAG_CODE || status === 412) {
     return ['stale', STALE_MESSAGE];
   }
+  if (isAmbiguousFailure(status, code)) {
+    return ['transient', message];
+  }
   if (TRANSIENT_CODES.includes(code) || innerStatus >= 500) {
     return ['transient', UNAVAILABLE_MESSAGE];
   }
   return ['rejected', message];
 }
 
-/** Classifies a Web API response whose status is neither 2xx nor 401. */
+/** Classifies a failed response other than 401. A gateway's page can have any status, also 200. */
 export function classifyDynamicsError({
   status,
   headers,

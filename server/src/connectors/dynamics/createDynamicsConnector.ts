@@ -2,6 +2,7 @@ import type { ContactFields, RecordFields } from '@afterdial/contracts';
 import type { CrmConnector, CrmSyncedRecordClient } from '../CrmConnector.ts';
 import { CrmError } from '../CrmError.ts';
 import type { CrmConnectorContext } from '../CrmProvider.ts';
+import { crmTextSchema } from '../crmText.schema.ts';
 import { activityWriteMapping } from './activityMappings.ts';
 import {
   contactReadMapping,
@@ -14,7 +15,6 @@ import {
 } from './DynamicsSession.ts';
 import type { DynamicsTransport } from './DynamicsTransport.ts';
 import { eventReadMapping, eventWriteMapping } from './eventMappings.ts';
-import { fetchUserName } from './metadata.ts';
 import { pullChanges } from './pullChanges.ts';
 import { listRecordIds, readRecords } from './readRecords.ts';
 import type { ReadMapping, WriteMapping } from './RecordMapping.ts';
@@ -82,8 +82,13 @@ export function createDynamicsConnector(
     reportsDeletes: false,
     async testConnection() {
       await session.reloadMetadata();
+      const user = await session.client.findRow(
+        { tableName: 'systemuser', id: context.crmUserId },
+        ['fullname'],
+      );
       return {
-        crmUserName: await fetchUserName(session.client, context.crmUserId),
+        crmUserName:
+          crmTextSchema.parse(user?.values.fullname) ?? 'Dynamics 365 user',
       };
     },
     pullPage: cursor =>

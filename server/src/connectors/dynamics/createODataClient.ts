@@ -9,6 +9,7 @@ import type {
 import {
   buildIdCondition,
   buildQueryPath,
+  ODATA_HEADERS,
   type Query,
   type Row,
   type RowReference,
@@ -25,12 +26,6 @@ import {
 export const MAX_PAGE_SIZE = 5000;
 /** Keeps a query string within the 2,048 characters that IIS allows by default. */
 export const MAX_IDS_PER_QUERY = 15;
-
-const ODATA_HEADERS = {
-  Accept: 'application/json',
-  'OData-Version': '4.0',
-  'OData-MaxVersion': '4.0',
-};
 
 const collectionSchema = z.object({
   value: z.array(z.record(z.string(), z.unknown())),

@@ -42,6 +42,15 @@ function listValues(tableName) {
   return dataverse.listRows(tableName).map(row => row.values);
 }
 
+function refuseCompletion() {
+  dataverse.state.validationRules.push({
+    tableName: 'phonecall',
+    column: 'statecode',
+    forbiddenText: '1',
+    message: 'Add a note first.',
+  });
+}
+
 describe('an activity', () => {
   it('rounds the duration up to minutes and keeps the seconds in its times', async () => {
     await createActivity({ durationSec: 121 });
@@ -149,17 +158,49 @@ describe('an interrupted create', () => {
   });
 
   it('leaves no open row when a plug-in refuses the completion', async () => {
-    dataverse.state.validationRules.push({
-      tableName: 'phonecall',
-      column: 'statecode',
-      forbiddenText: '1',
-      message: 'Add a note first.',
-    });
+    refuseCompletion();
 
     await expect(createActivity()).rejects.toThrow('Add a note first.');
 
     expect(listValues('phonecall')).toEqual([]);
   });
+});
+
+describe('a plug-in that refuses the completion with status 500 and no error code', () => {
+  beforeEach(() => {
+    dataverse.state.reportsErrorCodes = false;
+    refuseCompletion();
+  });
+
+  it('has its message shown', async () => {
+    await expect(createActivity()).rejects.toThrow('Add a note first.');
+  });
+
+  it('leaves no open row', async () => {
+    await expect(createActivity()).rejects.toThrow();
+
+    expect(listValues('phonecall')).toEqual([]);
+  });
+
+  it('does not fail the recovery that precedes each pull', async () => {
+    dataverse.state.deniedPrivileges.push('phonecall.Delete');
+    await expect(createActivity()).rejects.toThrow();
+
+    expect(
+      await connector.activities.recoverCreate(
+        buildActivityWrite(),
+        new Date(),
+      ),
+    ).toEqual([]);
+  });
+});
+
+it('keeps a long email whole for a user who may not read the length limits', async () => {
+  dataverse.state.deniedPrivileges.push('attribute.Read');
+
+  await createActivity({ kind: 'email', body: LONG_NOTE });
+
+  expect(listValues('email')[0].description).toContain(LONG_NOTE);
 });
 
 describe("an organization's own length limits", () => {

@@ -1,5 +1,6 @@
+import { CrmError } from '../CrmError.ts';
 import { assignListColumns } from './assignListColumns.ts';
-import { isRejection } from './classifyDynamicsError.ts';
+import { isPossibleRejection } from './classifyDynamicsError.ts';
 import type { DynamicsSession } from './DynamicsSession.ts';
 import { overwriteRow } from './editRow.ts';
 import { assertTextsFit } from './fitTexts.ts';
@@ -7,6 +8,9 @@ import { saveOverflowNote } from './overflowNotes.ts';
 import { buildPersonBinding } from './personReferences.ts';
 import type { RowWrite } from './RecordMapping.ts';
 import { runOptionalStep } from './runOptionalStep.ts';
+
+/** Dynamics accepted a new row and refused a request that finishes it. */
+export class UnfinishedRowError extends CrmError {}
 
 /**
  * Sends the requests that follow the insert; each can be repeated. When Dynamics refuses one,
@@ -25,12 +29,13 @@ export async function finishRow(
       await client.updateRow(row, draft.completionValues);
     }
   } catch (error) {
-    if (isRejection(error)) {
-      await runOptionalStep(session, 'deleteUnfinishedRow', () =>
-        client.deleteRow(row),
-      );
+    if (!isPossibleRejection(error)) {
+      throw error;
     }
-    throw error;
+    await runOptionalStep(session, 'deleteUnfinishedRow', () =>
+      client.deleteRow(row),
+    );
+    throw new UnfinishedRowError(error.kind, error.message);
   }
 }
 

@@ -1,20 +1,23 @@
 import {
+  buildCallFields,
   buildLeadFields,
   buildTaskFields,
 } from '../../../../dev/testing/builders.ts';
 import { createTestDynamics } from '../../../../dev/testing/createTestDynamics.ts';
 
 const LEAD_ID = '0b6f1c9e-52a4-4d37-9c18-7e3a5f2d8b60';
+const ACTIVITY_ID = '5d2e8c6f-3b04-4e68-b1a7-7c1f4a5290d3';
 const LONG_NOTES = '0123456789'.repeat(400);
 let dynamics;
 let dataverse;
+let activities;
 let contacts;
 let tasks;
 
 beforeEach(() => {
   dynamics = createTestDynamics();
   ({ dataverse } = dynamics);
-  ({ contacts, tasks } = dynamics.connector);
+  ({ activities, contacts, tasks } = dynamics.connector);
 });
 
 function updateRecord(client, current, changes) {
@@ -82,19 +85,31 @@ describe('a completed task that must be reopened for an edit', () => {
     });
   });
 
-  it('is edited on a version that reports no error codes', async () => {
-    dynamics.interceptResponse = response =>
-      response.body?.error
-        ? { ...response, body: { error: { ...response.body.error, code: '' } } }
-        : response;
+  it.each([
+    [400, ''],
+    [500, ''],
+    [400, '0x80040203'],
+    [500, '0x80040203'],
+  ])(
+    'is edited when the refusal has status %i and code "%s"',
+    async (status, code) => {
+      const error = {
+        code,
+        message: 'Cannot update Closed or Cancelled Activity',
+      };
+      dynamics.interceptResponse = response =>
+        response.body?.error
+          ? { ...response, status, body: { error } }
+          : response;
 
-    await editRecord(tasks, crmId, { subject: 'Book a demo' });
+      await editRecord(tasks, crmId, { subject: 'Book a demo' });
 
-    expect(getValues('task')).toMatchObject({
-      ...COMPLETED,
-      subject: 'Book a demo',
-    });
-  });
+      expect(getValues('task')).toMatchObject({
+        ...COMPLETED,
+        subject: 'Book a demo',
+      });
+    },
+  );
 
   it('is completed again when the edit is refused', async () => {
     dataverse.state.validationRules.push({
@@ -119,6 +134,48 @@ describe('a completed task that must be reopened for an edit', () => {
     ).rejects.toThrow();
 
     expect(getValues('task')).toMatchObject(COMPLETED);
+  });
+});
+
+describe('an edit of a logged activity', () => {
+  function buildWrite(overrides) {
+    return {
+      id: ACTIVITY_ID,
+      fields: buildCallFields(overrides),
+      contactKind: null,
+    };
+  }
+
+  it('changes the status of a call from Made to Received with its direction', async () => {
+    await activities.create(buildWrite({ direction: 'out' }));
+
+    await activities.overwrite(ACTIVITY_ID, buildWrite({ direction: 'in' }));
+
+    expect(getValues('phonecall')).toMatchObject({
+      directioncode: false,
+      statuscode: 4,
+    });
+  });
+
+  it('does not put an email with status "Pending Send" back in the delivery queue', async () => {
+    await activities.create(buildWrite({ kind: 'email' }));
+    dataverse.updateRow(ACTIVITY_ID, { statuscode: 6 });
+
+    await activities.overwrite(
+      ACTIVITY_ID,
+      buildWrite({ kind: 'email', body: 'Signed' }),
+    );
+
+    expect(getValues('email').statuscode).toBe(3);
+  });
+
+  it('leaves a call canceled that was canceled in the CRM', async () => {
+    await activities.create(buildWrite());
+    dataverse.updateRow(ACTIVITY_ID, { statecode: 2, statuscode: 3 });
+
+    await activities.overwrite(ACTIVITY_ID, buildWrite({ body: 'Signed' }));
+
+    expect(getValues('phonecall').statecode).toBe(2);
   });
 });
 

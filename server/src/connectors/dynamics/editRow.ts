@@ -1,8 +1,8 @@
 import { compact, isEqual, pick, pickBy } from 'es-toolkit';
-import { CrmError, type CrmErrorKind } from '../CrmError.ts';
+import { CrmError } from '../CrmError.ts';
 import { CrmRecordDeletedError } from '../CrmRecordDeletedError.ts';
 import { assignListColumns } from './assignListColumns.ts';
-import { isApiError, STALE_MESSAGE } from './classifyDynamicsError.ts';
+import { STALE_MESSAGE } from './classifyDynamicsError.ts';
 import type { DynamicsSession } from './DynamicsSession.ts';
 import { assertTextsFit } from './fitTexts.ts';
 import type { Row, RowValues } from './odata.ts';
@@ -11,37 +11,15 @@ import {
   hasOverflowNote,
   saveOverflowNote,
 } from './overflowNotes.ts';
-import {
-  buildPersonBinding,
-  parseParentPerson,
-  type PersonReference,
-} from './personReferences.ts';
+import { buildPersonBinding, parseParentPerson } from './personReferences.ts';
 import type { RowDraft, RowWrite } from './RecordMapping.ts';
-import { runOptionalStep } from './runOptionalStep.ts';
+import { CLOSED_STATE_COLUMNS, sendEditOrReopen } from './sendEditOrReopen.ts';
 import {
+  ACTIVITY_STATES,
   getOpenState,
   getParentColumn,
-  getParentProperty,
   isActivityTable,
-  isClosedState,
 } from './tables.ts';
-
-/** What closing an activity sets, and so what is written again after reopening it for an edit. */
-const CLOSED_STATE_COLUMNS = ['statecode', 'statuscode', 'actualend'];
-
-/** After any other failure the row was not reopened, or no further request may be sent. */
-const RESTORABLE_ERROR_KINDS: CrmErrorKind[] = [
-  'rejected',
-  'transient',
-  'unanswered',
-];
-
-interface RowEdit {
-  values: RowValues;
-  /** The person to detach the row from. */
-  removedPerson: PersonReference | null;
-  etag?: string;
-}
 
 function findStoredRow(
   { client }: DynamicsSession,
@@ -72,68 +50,7 @@ async function updateOverflowNote(
   }
 }
 
-async function sendEdit(
-  { client }: DynamicsSession,
-  { row }: RowWrite,
-  { values, removedPerson, etag }: RowEdit,
-): Promise<void> {
-  if (removedPerson) {
-    await client.clearLookup(
-      row,
-      getParentProperty(row.tableName, removedPerson.tableName),
-    );
-  }
-  if (Object.keys(values).length > 0) {
-    // Clearing the lookup has changed the ETag.
-    await client.updateRow(row, values, removedPerson ? undefined : etag);
-  }
-}
-
-/** Some versions refuse to edit a closed activity. There it is reopened, edited and closed again. */
-async function sendEditOrReopen(
-  session: DynamicsSession,
-  write: RowWrite,
-  storedRow: Row,
-  edit: RowEdit,
-): Promise<void> {
-  const { client } = session;
-  const { row } = write;
-  try {
-    return await sendEdit(session, write, edit);
-  } catch (error) {
-    const isClosedActivity =
-      isActivityTable(row.tableName) &&
-      isClosedState(storedRow.values.statecode);
-    if (!isClosedActivity || !isApiError(error, 'readOnlyRow')) {
-      throw error;
-    }
-  }
-
-  const closedState = pick(storedRow.values, CLOSED_STATE_COLUMNS);
-  try {
-    await client.updateRow(row, getOpenState(row.tableName), edit.etag);
-    await sendEdit(session, write, {
-      values: { ...closedState, ...edit.values },
-      removedPerson: edit.removedPerson,
-    });
-  } catch (error) {
-    const mustStayClosed = isClosedState(
-      edit.values.statecode ?? closedState.statecode,
-    );
-    if (
-      mustStayClosed &&
-      error instanceof CrmError &&
-      RESTORABLE_ERROR_KINDS.includes(error.kind)
-    ) {
-      await runOptionalStep(session, 'closeReopenedRow', () =>
-        client.updateRow(row, closedState),
-      );
-    }
-    throw error;
-  }
-}
-
-/** Makes the row equal to `write`, whatever it holds now. */
+/** Makes the row equal to `write`, whatever it holds now. A canceled activity stays canceled. */
 export async function overwriteRow(
   session: DynamicsSession,
   write: RowWrite,
@@ -143,15 +60,19 @@ export async function overwriteRow(
   if (!storedRow) {
     throw new CrmRecordDeletedError('Dynamics 365');
   }
+  const { statecode, statuscode } = storedRow.values;
+  const needsCompletion =
+    statecode !== ACTIVITY_STATES.canceled &&
+    statuscode !== draft.completionValues?.statuscode;
   const values = {
     ...draft.values,
     ...assignListColumns(draft.textLists),
     ...buildPersonBinding(row.tableName, person),
-    ...(!isClosedState(storedRow.values.statecode) && draft.completionValues),
+    ...(needsCompletion && draft.completionValues),
   };
   assertTextsFit(values, maxLengths);
   await updateOverflowNote(session, write, storedRow);
-  await sendEditOrReopen(session, write, storedRow, {
+  await sendEditOrReopen(session, row, storedRow, {
     values,
     removedPerson: person
       ? null
@@ -211,7 +132,7 @@ export async function updateChangedColumns(
   if (draft.overflowText !== previousDraft.overflowText) {
     await updateOverflowNote(session, write, storedRow);
   }
-  await sendEditOrReopen(session, write, storedRow, {
+  await sendEditOrReopen(session, row, storedRow, {
     values,
     removedPerson: isPersonRemoved
       ? parseParentPerson(row.tableName, storedRow.values)

@@ -1,6 +1,6 @@
 import { removeUnstorableCharacters } from '@afterdial/contracts';
 import { CrmError } from '../CrmError.ts';
-import type { MaxLengths } from './metadata.ts';
+import type { MaxLengths } from './fetchMaxLengths.ts';
 import type { RowValues } from './odata.ts';
 
 /** Ends a description whose whole text is in an attached note. */

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { CrmError } from '../CrmError.ts';
 import type { CrmConnectorContext } from '../CrmProvider.ts';
-import { crmTextSchema } from '../crmText.schema.ts';
 import { isRejection } from './classifyDynamicsError.ts';
 import type { ODataClient } from './createODataClient.ts';
+import { maxLengthsSchema } from './fetchMaxLengths.ts';
 import { buildIdCondition, buildQueryPath } from './odata.ts';
 import type { TableName } from './tables.ts';
 
@@ -17,13 +17,6 @@ const PULLED_TABLE_NAMES = [
 export const pulledTableNameSchema = z.enum(PULLED_TABLE_NAMES);
 export type PulledTableName = z.infer<typeof pulledTableNameSchema>;
 
-const maxLengthsSchema = z.record(z.string(), z.number());
-/** The limit of each text column of one table, in UTF-16 code units. */
-export type MaxLengths = z.infer<typeof maxLengthsSchema>;
-
-/** The lowest limits of an uncustomized organization, for a user who may not read its schema. */
-const DEFAULT_MAX_LENGTHS: MaxLengths = { subject: 200, description: 2000 };
-
 export const metadataSchema = z.object({
   loadedAt: z.string(),
   /** Lacks a table that is not installed, as "lead" can be, or that the user may not read. */
@@ -34,12 +27,6 @@ export const metadataSchema = z.object({
   maxLengths: z.record(z.string(), maxLengthsSchema),
 });
 export type Metadata = z.infer<typeof metadataSchema>;
-
-const textAttributesSchema = z.object({
-  value: z.array(
-    z.object({ LogicalName: z.string(), MaxLength: z.number().nullable() }),
-  ),
-});
 
 /** Matches the appointments in which the user takes part in any role. */
 export function buildPartyCondition(crmUserId: string): string {
@@ -91,41 +78,4 @@ export async function fetchMetadata(
     ]),
     maxLengths: {},
   };
-}
-
-export async function fetchMaxLengths(
-  client: ODataClient,
-  tableName: TableName,
-): Promise<MaxLengths> {
-  const maxLengths: MaxLengths = {};
-  try {
-    for (const attributeType of ['String', 'Memo']) {
-      const body = await client.fetchBody(
-        `EntityDefinitions(LogicalName='${tableName}')/Attributes/Microsoft.Dynamics.CRM.${attributeType}AttributeMetadata?$select=LogicalName,MaxLength`,
-      );
-      for (const { LogicalName, MaxLength } of textAttributesSchema.parse(body)
-        .value) {
-        if (MaxLength) {
-          maxLengths[LogicalName] = MaxLength;
-        }
-      }
-    }
-    return maxLengths;
-  } catch (error) {
-    if (isRejection(error)) {
-      return DEFAULT_MAX_LENGTHS;
-    }
-    throw error;
-  }
-}
-
-export async function fetchUserName(
-  client: ODataClient,
-  crmUserId: string,
-): Promise<string> {
-  const user = await client.findRow(
-    { tableName: 'systemuser', id: crmUserId },
-    ['fullname'],
-  );
-  return crmTextSchema.parse(user?.values.fullname) ?? 'Dynamics 365 user';
 }

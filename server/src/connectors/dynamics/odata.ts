@@ -6,6 +6,12 @@ import {
   type TableName,
 } from './tables.ts';
 
+export const ODATA_HEADERS = {
+  Accept: 'application/json',
+  'OData-Version': '4.0',
+  'OData-MaxVersion': '4.0',
+};
+
 export type RowValues = Record<string, unknown>;
 
 export interface Row {

@@ -3,6 +3,7 @@ import { formatDateTime } from '../../../../dev/crm/dynamics/DataverseStore.ts';
 import {
   buildEventFields,
   buildTaskFields,
+  HOUR_MS,
 } from '../../../../dev/testing/builders.ts';
 import { createTestDynamics } from '../../../../dev/testing/createTestDynamics.ts';
 
@@ -244,6 +245,27 @@ describe('a restricted organization', () => {
     dataverse.state.deniedPrivileges.push('account.Read');
 
     expect(await pullContactIds(cursor)).toEqual(crmIds);
+  });
+
+  it('omits a contact that is no longer shared with the user from the id list', async () => {
+    const [hiddenCrmId, visibleCrmId] = insertRows('contact', 2);
+
+    dataverse.state.hiddenRowIds.push(hiddenCrmId);
+
+    expect((await connector.contacts.listIds(null)).crmIds).toEqual([
+      visibleCrmId,
+    ]);
+  });
+
+  it('lists contacts again an hour after the user has regained access to them', async () => {
+    const crmIds = insertRows('contact', 1);
+    dataverse.state.deniedPrivileges = ['contact.Read'];
+    await connector.pullPage(null);
+
+    dataverse.state.deniedPrivileges = [];
+    dynamics.advanceClock(HOUR_MS);
+
+    expect((await connector.contacts.listIds(null)).crmIds).toEqual(crmIds);
   });
 
   it("delivers the user's own appointments where the filter for invitations is refused", async () => {

@@ -24,7 +24,8 @@ export function createBearerTransport(
     serviceRoot: transport.serviceRoot,
     async sendRequest(request) {
       let response = await sendWithToken(request);
-      if (response.status === 401) {
+      // A server behind AD FS can answer an expired token with a redirect to its sign-in page.
+      if (response.status === 401 || response.status === 302) {
         accessToken = await renewAccessToken();
         response = await sendWithToken(request);
       }

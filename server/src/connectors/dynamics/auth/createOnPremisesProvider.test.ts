@@ -84,6 +84,12 @@ it('says when the address names no organization', async () => {
   );
 });
 
+it('says when the organization is disabled', async () => {
+  dynamics.state.dataverse.accessErrorCode = '0x8004a104';
+
+  await expect(signIn()).rejects.toThrow('organization is disabled');
+});
+
 it('says when the server is unreachable', async () => {
   await dynamics.close();
 

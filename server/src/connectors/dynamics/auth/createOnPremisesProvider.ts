@@ -11,7 +11,7 @@ import type { DynamicsTransport } from '../DynamicsTransport.ts';
 import { createBearerTransport } from './createBearerTransport.ts';
 import {
   detectAuthentication,
-  UNKNOWN_SERVICE_ROOT_STATUSES,
+  isUnknownServiceRoot,
 } from './detectAuthentication.ts';
 import { sendFilteredRequest, type NetworkPolicy } from './filteredHttps.ts';
 import { requestAdfsToken } from './requestAdfsToken.ts';
@@ -89,7 +89,7 @@ async function signInAtServiceRoot(
   };
   const transport = createTransport(policy, credentials, asyncNoop);
   const response = await transport.sendRequest(buildWhoAmIRequest(serviceRoot));
-  if (UNKNOWN_SERVICE_ROOT_STATUSES.includes(response.status)) {
+  if (isUnknownServiceRoot(response)) {
     return null;
   }
   return {

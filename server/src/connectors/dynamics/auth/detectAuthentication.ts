@@ -1,14 +1,20 @@
 import { CrmError } from '../../CrmError.ts';
 import type { JsonResponse } from '../../fetchJson.ts';
+import { classifyDynamicsError } from '../classifyDynamicsError.ts';
 import { sendFilteredRequest, type NetworkPolicy } from './filteredHttps.ts';
 import { buildWhoAmIRequest } from './whoAmI.ts';
-
-/** How Dynamics answers for an API version or an organization that it does not have. */
-export const UNKNOWN_SERVICE_ROOT_STATUSES = [404, 500, 501];
 
 export type Authentication =
   | { scheme: 'NTLM' | 'Negotiate' }
   | { scheme: 'Bearer'; tokenUrl: string; resource: string };
+
+/** Recognizes the answer for an API version or an organization that the server does not have. */
+export function isUnknownServiceRoot(response: JsonResponse): boolean {
+  return (
+    [404, 500, 501].includes(response.status) &&
+    classifyDynamicsError(response).kind !== 'connection'
+  );
+}
 
 /** Dynamics does not quote the values, which parsers of this header require for a URL. */
 function findParameter(header: string, name: string): string | undefined {
@@ -57,10 +63,7 @@ export async function detectAuthentication(
     });
   }
   const authentication = parseAuthentication(response, serviceRoot);
-  if (
-    authentication ||
-    UNKNOWN_SERVICE_ROOT_STATUSES.includes(response.status)
-  ) {
+  if (authentication || isUnknownServiceRoot(response)) {
     return authentication;
   }
   if (response.status < 400) {

@@ -2,6 +2,7 @@ import { attempt, noop } from 'es-toolkit';
 import { ntlm, type Type2Message } from 'httpntlm';
 import { CrmError } from '../../CrmError.ts';
 import type { JsonResponse } from '../../fetchJson.ts';
+import { classifyDynamicsError } from '../classifyDynamicsError.ts';
 import type { DynamicsRequest } from '../DynamicsTransport.ts';
 import { addChannelBinding } from './channelBinding.ts';
 import {
@@ -24,12 +25,9 @@ function parseChallenge(
   { status, headers }: JsonResponse,
   scheme: string,
 ): Required<Type2Message> {
-  // Such a status comes from IIS or a proxy, and says nothing about the requested record.
-  if (status >= 400 && status !== 401) {
-    throw new CrmError(
-      'transient',
-      'Dynamics 365 is unavailable. If this continues, ask your IT administrator to check the server.',
-    );
+  // Such a response comes from IIS or a gateway, so its body says nothing about the requested record.
+  if (status !== 401) {
+    throw classifyDynamicsError({ status, headers, body: null });
   }
   const header =
     headers

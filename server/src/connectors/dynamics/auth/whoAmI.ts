@@ -4,6 +4,7 @@ import type { CrmGrant } from '../../CrmProvider.ts';
 import type { JsonResponse } from '../../fetchJson.ts';
 import { classifyDynamicsError } from '../classifyDynamicsError.ts';
 import type { DynamicsRequest } from '../DynamicsTransport.ts';
+import { ODATA_HEADERS } from '../odata.ts';
 
 const whoAmISchema = z.object({ OrganizationId: z.guid(), UserId: z.guid() });
 
@@ -11,18 +12,15 @@ export function buildWhoAmIRequest(serviceRoot: string): DynamicsRequest {
   return {
     method: 'GET',
     url: `${serviceRoot}WhoAmI`,
-    headers: {
-      Accept: 'application/json',
-      'OData-Version': '4.0',
-      'OData-MaxVersion': '4.0',
-    },
+    headers: ODATA_HEADERS,
   };
 }
 
 export function parseWhoAmIResponse(
   response: JsonResponse,
 ): Pick<CrmGrant, 'organizationId' | 'crmUserId'> {
-  if (response.status >= 400) {
+  const isBlockedByGateway = response.status === 403 && response.body === null;
+  if (response.status >= 400 && !isBlockedByGateway) {
     throw classifyDynamicsError(response);
   }
   const identity = whoAmISchema.safeParse(response.body).data;
