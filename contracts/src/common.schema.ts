@@ -23,11 +23,11 @@ export function createTextSchema(maxLength: number): z.ZodString {
 /** A UTC instant in the format of `Date.toISOString`, so that text order equals time order. */
 export const timestampSchema = z.iso
   .datetime({ offset: true })
+  .transform(text => new Date(text).toISOString())
   .refine(
     text => text >= '1900' && text < '9999',
     'Use a date from 1900 to 9998.',
-  )
-  .transform(text => new Date(text).toISOString());
+  );
 
 export const idSchema = z.uuid().toLowerCase();
 
