@@ -49,7 +49,7 @@ export class SimulatedRep {
   }
 
   /** Syncs, then does what the app would ask of its user: reconnect, or retry after the last attempt. */
-  async syncAndRespond(): Promise<void> {
+  async runSyncCycle(): Promise<void> {
     const { account, activities, cursor } = await this.user.getSyncPage(
       this.cursor,
     );

@@ -1,4 +1,4 @@
-import { countBy, sumBy } from 'es-toolkit';
+import type { ActivityFields } from '@afterdial/contracts';
 import type { FakeCrm } from '../crm/FakeCrm.ts';
 
 interface DeliveryCounts {
@@ -6,24 +6,23 @@ interface DeliveryCounts {
   duplicateCount: number;
 }
 
-/** Compares the CRM's records with the activities that were sent, each of which has a subject of its own. */
+/** Each of `sentActivities` has a unique subject. One without its whole note counts as lost. */
 export function countDeliveries(
   crm: FakeCrm,
-  sentSubjects: string[],
+  sentActivities: ActivityFields[],
 ): DeliveryCounts {
   const loggedActivities = crm.listLoggedActivities();
-  const countsBySubject = countBy(
-    loggedActivities,
-    activity => activity.subject,
+  const textsBySubject = new Map(
+    loggedActivities.map(({ subject, text }) => [subject, text]),
   );
-  const lostCount = sumBy(sentSubjects, subject =>
-    countsBySubject[subject] ? 0 : 1,
+  const lostActivities = sentActivities.filter(
+    ({ subject, body }) => !textsBySubject.get(subject)?.includes(body ?? ''),
   );
-  // A half-written copy shows as an open task or event.
+  // An unfinished copy shows as an open task or event.
   const recordCount =
     loggedActivities.length + crm.listTasks().length + crm.listEvents().length;
   return {
-    lostCount,
-    duplicateCount: recordCount - (sentSubjects.length - lostCount),
+    lostCount: lostActivities.length,
+    duplicateCount: recordCount - textsBySubject.size,
   };
 }

@@ -80,7 +80,7 @@ function enableCrmFaults({ crms }: Cluster, seed: string): void {
 }
 
 /** Moves the clock, expires tokens and kills servers until every activity is logged or TIMEOUT_MS has passed. */
-async function disruptUntilLogged(
+async function injectFaultsUntilLogged(
   cluster: Cluster,
   reps: SimulatedRep[],
 ): Promise<number> {
@@ -102,7 +102,7 @@ async function disruptUntilLogged(
     }
     await cluster.advanceClock(SIMULATED_MS_PER_TICK);
     await delay(TICK_INTERVAL_MS);
-    await Promise.all(reps.map(rep => rep.syncAndRespond()));
+    await Promise.all(reps.map(rep => rep.runSyncCycle()));
     loggedCount = sumBy(reps, rep => rep.countLoggedActivities());
   }
   return loggedCount;
@@ -113,7 +113,7 @@ async function runScenario(cluster: Cluster, seed: string): Promise<boolean> {
   const reps = await connectReps(cluster);
   enableCrmFaults(cluster, seed);
   const [loggedCount] = await Promise.all([
-    disruptUntilLogged(cluster, reps),
+    injectFaultsUntilLogged(cluster, reps),
     ...reps.map(rep => rep.sendActivities()),
   ]);
 
@@ -122,7 +122,7 @@ async function runScenario(cluster: Cluster, seed: string): Promise<boolean> {
       cluster.crms[crmType],
       reps
         .filter(rep => rep.crmType === crmType)
-        .flatMap(rep => rep.plannedActivities.map(({ subject }) => subject)),
+        .flatMap(rep => rep.plannedActivities),
     ),
   );
   const lostCount = sumBy(counts, count => count.lostCount);

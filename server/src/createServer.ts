@@ -7,7 +7,6 @@ import { migrateDatabase } from './database/migrateDatabase.ts';
 import { startJobWorker } from './database/startJobWorker.ts';
 import type { ServerContext, ServerOptions } from './ServerContext.ts';
 import { compareIds } from './sync/compareIds.ts';
-import { resumePull } from './sync/pullJobs.ts';
 import { pullPage } from './sync/pullPage.ts';
 import { sendRecord } from './sync/sendRecord.ts';
 
@@ -28,7 +27,6 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     sendRecord: payload => sendRecord(context, payload),
     pullPage: payload => pullPage(context, payload),
     compareIds: payload => compareIds(context, payload),
-    resumePull: payload => resumePull(context, payload),
     revokeCredentials: payload => revokeCredentials(context, payload),
     refreshSubscription: payload => refreshSubscription(context, payload),
   });

@@ -24,7 +24,7 @@ export class MemoryCrm {
   lastRevision = 0;
   idPageSize = 5000;
 
-  private readonly plannedFailures = new Map<string, CrmErrorKind>();
+  private readonly plannedFailures = new Map<string, CrmErrorKind[]>();
   private readonly responseHooks = new Map<string, () => Promise<unknown>>();
 
   constructor(private readonly getNow: () => Date) {}
@@ -33,9 +33,12 @@ export class MemoryCrm {
     this.token = randomUUID();
   }
 
-  /** Makes the next `operationName` fail without effect. */
-  failNext(operationName: string, kind: CrmErrorKind): void {
-    this.plannedFailures.set(operationName, kind);
+  /** Makes the next `failureCount` calls of `operationName` fail without effect. */
+  failNext(operationName: string, kind: CrmErrorKind, failureCount = 1): void {
+    this.plannedFailures.set(
+      operationName,
+      Array.from({ length: failureCount }, () => kind),
+    );
   }
 
   /** Runs `hook` after the next `operationName` has taken effect and before the server learns of it. */
@@ -61,9 +64,8 @@ export class MemoryCrm {
     if (token !== this.token) {
       throw new CrmError('needsReauth', 'Your CRM sign-in was revoked.');
     }
-    const failureKind = this.plannedFailures.get(operationName);
+    const failureKind = this.plannedFailures.get(operationName)?.pop();
     if (failureKind) {
-      this.plannedFailures.delete(operationName);
       throw new CrmError(failureKind, 'The CRM refused the request.');
     }
 

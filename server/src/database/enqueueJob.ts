@@ -5,7 +5,6 @@ export interface JobPayloads {
   sendRecord: { connectionId: string; recordId: string };
   pullPage: { connectionId: string };
   compareIds: { connectionId: string };
-  resumePull: { connectionId: string };
   /** Carries the credentials because it runs after the connection has been deleted. */
   revokeCredentials: { connectionId: string } & Pick<
     StoredConnection,
@@ -20,7 +19,6 @@ const JOB_PRIORITIES: Record<keyof JobPayloads, number> = {
   revokeCredentials: 0,
   pullPage: 1,
   compareIds: 1,
-  resumePull: 1,
   refreshSubscription: 1,
 };
 

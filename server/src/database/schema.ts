@@ -109,8 +109,6 @@ export interface CreateAttempt<Fields> {
   edit: RecordEdit<Fields> | null;
   /** Until when the CRM may still be processing the request; null once it has answered. */
   inFlightUntil: string | null;
-  /** True when the CRM has refused the request, so a pull need not look for its record. */
-  wasRejected: boolean;
 }
 
 /** The last update request, which tells the app's own changes in the CRM from other people's. */
@@ -189,6 +187,8 @@ export interface DatabaseSchema {
   connections: ConnectionsTable;
   idComparisons: IdComparison;
   records: StoredRecord;
+  /** Ids that the app deleted before the server had their record. */
+  deletedIds: Pick<StoredRecord, 'connectionId' | 'id'>;
   media: MediaTable;
 }
 

@@ -24,6 +24,9 @@ const UNLOCK_KILLED_WORKERS_SQL = `
   where pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))
   having count(*) > 0
 `;
+// Makes PostgreSQL release the lock of a host that has lost power after one minute, not two hours.
+const SET_KEEPALIVES_SQL =
+  'set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3';
 
 interface JobWorkerOptions {
   databaseUrl: string;
@@ -65,6 +68,7 @@ export async function startJobWorker(
   });
   lockClient.on('error', onFatalError);
   await lockClient.connect();
+  await lockClient.query(SET_KEEPALIVES_SQL);
 
   const events: WorkerEvents = new EventEmitter();
   events.once('pool:create', ({ workerPool }) => {

@@ -10,17 +10,6 @@ export interface RecordKey {
   id: string;
 }
 
-/** The state that no write has touched, for a record that is new to the server. */
-export const INITIAL_RECORD_STATE = {
-  deleted: false,
-  mergedIntoId: null,
-  notice: null,
-  createAttempt: null,
-  updateAttempt: null,
-  unsentEdit: null,
-  acceptedEdit: null,
-} as const;
-
 /**
  * Reserves `versionCount` versions and returns the first. The connection's row stays locked until
  * `transaction` ends, so versions commit in order and no other writer changes its records meanwhile.
@@ -108,19 +97,16 @@ export async function setRecordValues(
     .execute();
 }
 
-/**
- * Changes a record from its current state and gives it a new version, so the app pulls it again.
- * Returns the changed record, or undefined when it does not exist.
- */
+/** Changes a record from its current state and returns it with a new version, so the app pulls it again. */
 export async function updateRecord(
   transaction: Database,
   key: RecordKey,
   getNewValues: (record: StoredRecord) => Partial<StoredRecord>,
-): Promise<StoredRecord | undefined> {
+): Promise<StoredRecord> {
   const version = await allocateVersions(transaction, key.connectionId, 1);
-  const record: StoredRecord | undefined = await findRecord(transaction, key);
+  const record = await findRecord(transaction, key);
   if (!record) {
-    return undefined;
+    throw new Error(`No record has the id "${key.id}"`);
   }
   const values = { ...getNewValues(record), version };
   await setRecordValues(transaction, key, values);

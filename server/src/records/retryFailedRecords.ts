@@ -1,7 +1,7 @@
 import { QUEUED_DELIVERY } from '@afterdial/contracts';
 import type { Database } from '../database/schema.ts';
-import { enqueueIfQueued } from './enqueueIfQueued.ts';
-import { updateRecord } from './recordQueries.ts';
+import { updateAndEnqueue } from './recordJobs.ts';
+import { lockRecords } from './recordQueries.ts';
 
 /** Restarts the retry schedule of one failed record, or of all when `recordId` is undefined. */
 export async function retryFailedRecords(
@@ -9,6 +9,7 @@ export async function retryFailedRecords(
   connectionId: string,
   recordId: string | undefined,
 ): Promise<void> {
+  await lockRecords(transaction, connectionId);
   const failedRecords = transaction
     .selectFrom('records')
     .select(['connectionId', 'id'])
@@ -19,9 +20,6 @@ export async function retryFailedRecords(
     recordId ? failedRecords.where('id', '=', recordId) : failedRecords
   ).execute();
   for (const key of keys) {
-    const record = await updateRecord(transaction, key, ({ logState }) =>
-      logState === 'failed' ? QUEUED_DELIVERY : {},
-    );
-    await enqueueIfQueued(transaction, record);
+    await updateAndEnqueue(transaction, key, QUEUED_DELIVERY);
   }
 }

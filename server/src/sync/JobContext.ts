@@ -1,9 +1,9 @@
-import { CRM_NAMES } from '@afterdial/contracts';
-import { addSeconds } from 'date-fns';
-import { updateUnlessReconnected } from '../connections/connectionQueries.ts';
-import type { CrmConnector } from '../connectors/CrmConnector.ts';
-import { CrmError } from '../connectors/CrmError.ts';
-import type { StoredConnection } from '../database/schema.ts';
+import type { RecordFields } from '@afterdial/contracts';
+import type {
+  CrmConnector,
+  CrmRecordWriter,
+} from '../connectors/CrmConnector.ts';
+import type { StoredConnection, StoredRecord } from '../database/schema.ts';
 import type { ServerContext } from '../ServerContext.ts';
 
 /** The context of a job in a connection's serial queue. */
@@ -12,37 +12,17 @@ export interface JobContext extends ServerContext {
   connector: CrmConnector;
 }
 
-/** Classifies a job's failure and stores what it means for the whole connection. */
-export async function recordConnectionFailure(
-  { database, logger, getNow }: ServerContext,
-  connection: StoredConnection,
-  error: unknown,
-): Promise<CrmError> {
-  if (!(error instanceof CrmError)) {
-    logger.error(
-      { err: error, connectionId: connection.id },
-      'Unclassified job failure',
-    );
-    return new CrmError(
-      'transient',
-      `${CRM_NAMES[connection.crmType]} sent an unexpected response.`,
-    );
-  }
-  logger.info(
-    { connectionId: connection.id, kind: error.kind },
-    'CRM request failed',
-  );
-  if (error.kind === 'needsReauth' || error.kind === 'connection') {
-    const status = error.kind === 'needsReauth' ? 'needsReauth' : 'error';
-    await updateUnlessReconnected(database, connection, {
-      status,
-      error: error.message,
-    });
-  }
-  if (error.kind === 'rateLimited') {
-    await updateUnlessReconnected(database, connection, {
-      rateLimitedUntil: addSeconds(getNow(), error.retryAfterSec),
-    });
-  }
-  return error;
+/** The property of `connector` that handles each record type. */
+export const CLIENT_NAMES = {
+  activity: 'activities',
+  contact: 'contacts',
+  task: 'tasks',
+  event: 'events',
+} as const;
+
+export function getWriter(
+  { connector }: JobContext,
+  record: StoredRecord,
+): CrmRecordWriter<RecordFields> {
+  return connector[CLIENT_NAMES[record.type]];
 }

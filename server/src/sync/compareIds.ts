@@ -8,17 +8,12 @@ import {
   listRunningIdComparisons,
   updateIdComparison,
 } from './idComparisonQueries.ts';
-import type { JobContext } from './JobContext.ts';
+import { CLIENT_NAMES, type JobContext } from './JobContext.ts';
 import { linkInterruptedCreates } from './linkInterruptedCreates.ts';
-import { endPull, runPullJob } from './pullJobs.ts';
+import { endPull, runPullJob } from './runPullJob.ts';
 import { storeCrmChanges } from './storeCrmChanges.ts';
 
 const READ_BATCH_SIZE = 100;
-const CLIENT_NAMES = {
-  contact: 'contacts',
-  task: 'tasks',
-  event: 'events',
-} as const;
 const NO_CHANGES: CrmChanges = {
   contacts: [],
   tasks: [],

@@ -259,7 +259,7 @@ function listSortedFields(tasks, events) {
   return [...listFields('task', tasks), ...listFields('event', events)];
 }
 
-it.each(['sfCloud', 'dynCloud'])(
+it.each(['sfCloud', 'dynCloud', 'dynOnPrem'])(
   'ends with the phone, the server and %s equal after any edits, deletes, offline periods and lost responses',
   async crmType => {
     const property = fc.asyncProperty(

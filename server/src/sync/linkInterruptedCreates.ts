@@ -1,23 +1,17 @@
 import type { CrmChanges } from '../connectors/CrmConnector.ts';
 import { CrmError } from '../connectors/CrmError.ts';
-import type { TypedStoredRecord } from '../database/schema.ts';
+import type { StoredRecord } from '../database/schema.ts';
 import type { JobContext } from './JobContext.ts';
 import { linkCreatedRecord } from './sendCreate.ts';
 
-function linkTypedRecord(
-  job: JobContext,
-  record: TypedStoredRecord,
-): Promise<boolean> {
-  switch (record.type) {
-    case 'activity':
-      return linkCreatedRecord(job, record, job.connector.activities);
-    case 'contact':
-      return linkCreatedRecord(job, record, job.connector.contacts);
-    case 'task':
-      return linkCreatedRecord(job, record, job.connector.tasks);
-    case 'event':
-      return linkCreatedRecord(job, record, job.connector.events);
-  }
+/** True for a failure that would stop every pull. The record's own job reports it. */
+function isPersistentFailure(error: unknown, record: StoredRecord): boolean {
+  const kind = error instanceof CrmError ? error.kind : 'transient';
+  const hasFailedRetry = record.attempts > 1;
+  return (
+    kind === 'rejected' ||
+    (hasFailedRetry && (kind === 'transient' || kind === 'unanswered'))
+  );
 }
 
 /**
@@ -37,17 +31,13 @@ export async function linkInterruptedCreates(
     .where('connectionId', '=', job.connection.id)
     .where('logState', '<>', 'logged')
     .where('createAttempt', 'is not', null)
-    .$castTo<TypedStoredRecord>()
     .execute();
 
-  for (const record of records.filter(
-    ({ createAttempt }) => !createAttempt?.wasRejected,
-  )) {
+  for (const record of records) {
     try {
-      await linkTypedRecord(job, record);
+      await linkCreatedRecord(job, record);
     } catch (error) {
-      // The record's own job reports a rejection. It must not stop the pull.
-      if (!(error instanceof CrmError && error.kind === 'rejected')) {
+      if (!isPersistentFailure(error, record)) {
         throw error;
       }
     }

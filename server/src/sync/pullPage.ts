@@ -6,7 +6,7 @@ import type { ServerContext } from '../ServerContext.ts';
 import { startDueIdComparisons } from './idComparisonQueries.ts';
 import type { JobContext } from './JobContext.ts';
 import { linkInterruptedCreates } from './linkInterruptedCreates.ts';
-import { endPull, runPullJob } from './pullJobs.ts';
+import { endPull, runPullJob } from './runPullJob.ts';
 import { storeCrmChanges } from './storeCrmChanges.ts';
 
 /** Stores a page and its cursor in one transaction, so an interrupted pull skips nothing. */

@@ -75,9 +75,11 @@ export async function readSyncPage(
   since: number,
   now: Date,
 ): Promise<RecordPage> {
+  const isRateLimited =
+    connection.rateLimitedUntil !== null && connection.rateLimitedUntil > now;
   // Read before the records, so that `isCrmBusy: false` means that the page has every result.
   const isCrmBusy =
-    connection.isPulling ||
+    (connection.isPulling && !isRateLimited) ||
     (connection.status === 'connected' &&
       (await hasDueWrite(database, connection.id, now)));
   const records = await database

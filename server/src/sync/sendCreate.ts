@@ -1,73 +1,30 @@
-import {
-  LOGGED_DELIVERY,
-  QUEUED_DELIVERY,
-  subtractEdit,
-  type RecordFields,
-} from '@afterdial/contracts';
+import type { RecordFields } from '@afterdial/contracts';
 import { addSeconds } from 'date-fns';
-import type { CrmRecordWriter } from '../connectors/CrmConnector.ts';
 import { CrmError } from '../connectors/CrmError.ts';
-import type { StoredRecord } from '../database/schema.ts';
-import { enqueueIfQueued } from '../records/enqueueIfQueued.ts';
+import type {
+  CreateAttempt,
+  Database,
+  StoredRecord,
+} from '../database/schema.ts';
 import {
   findRecordsByCrmId,
-  listRecordsByContactId,
   setRecordValues,
-  updateRecord,
-  type RecordKey,
 } from '../records/recordQueries.ts';
-import { convertToCrmWrite } from './contactReferences.ts';
-import type { JobContext } from './JobContext.ts';
+import { completeCreate } from './completeCreate.ts';
+import { convertToCrmWrite, deriveAppId } from './contactReferences.ts';
+import { getWriter, type JobContext } from './JobContext.ts';
 import { deferRecord } from './writeFailures.ts';
 
-/**
- * Stores the outcome of a create, then enqueues what waited for it: a later edit or delete, and the
- * writes that refer to a lead. `crmId` is null for a record that was deleted before it reached the CRM.
- */
-async function completeCreate(
-  { database }: JobContext,
-  key: RecordKey,
-  crmId: string | null,
-): Promise<void> {
-  await database.transaction().execute(async transaction => {
-    const record = await updateRecord(transaction, key, current => {
-      const unsentEdit = subtractEdit(
-        current.unsentEdit,
-        current.createAttempt?.edit ?? null,
-      );
-      const hasUnsentWrite =
-        crmId !== null && (unsentEdit !== null || current.deleted);
-      return {
-        ...(hasUnsentWrite ? QUEUED_DELIVERY : LOGGED_DELIVERY),
-        crmId,
-        unsentEdit,
-        createAttempt: null,
-      };
-    });
-    await enqueueIfQueued(transaction, record);
-    if (record?.type === 'contact') {
-      for (const dependentRecord of await listRecordsByContactId(
-        transaction,
-        key.connectionId,
-        key.id,
-      )) {
-        await enqueueIfQueued(transaction, dependentRecord);
-      }
-    }
-  });
-}
-
 /** Links `record` to the CRM record that its last create request made. Returns whether there is one. */
-export async function linkCreatedRecord<Fields extends RecordFields>(
+export async function linkCreatedRecord(
   job: JobContext,
-  record: StoredRecord<Fields>,
-  writer: CrmRecordWriter<Fields>,
+  record: StoredRecord,
 ): Promise<boolean> {
   const { id, connectionId, createAttempt } = record;
   if (!createAttempt) {
     return false;
   }
-  const candidateIds = await writer.recoverCreate(
+  const candidateIds = await getWriter(job, record).recoverCreate(
     { id, fields: createAttempt.crmFields },
     new Date(createAttempt.firstSentAt),
   );
@@ -76,55 +33,83 @@ export async function linkCreatedRecord<Fields extends RecordFields>(
     connectionId,
     candidateIds,
   );
-  const crmId = candidateIds.find(
-    candidateId => !linkedRecords.has(candidateId),
-  );
+  // A candidate can also be the result of another create with the same values.
+  const crmId = candidateIds.find(candidateId => {
+    const linkedRecord = linkedRecords.get(candidateId);
+    const isPulledCopy =
+      linkedRecord?.id === deriveAppId(connectionId, candidateId) &&
+      !linkedRecord.deleted;
+    return !linkedRecord || isPulledCopy;
+  });
   if (crmId) {
-    await completeCreate(job, record, crmId);
+    await completeCreate(job.database, record, crmId);
   }
   return crmId !== undefined;
 }
 
+/** Commits `createAttempt`. Returns false when `record` was deleted or sent after it was read. */
+async function claimCreate(
+  database: Database,
+  record: StoredRecord,
+  createAttempt: CreateAttempt<RecordFields>,
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('records')
+    .set({ createAttempt })
+    .where('connectionId', '=', record.connectionId)
+    .where('id', '=', record.id)
+    .where('deleted', '=', false)
+    .where('crmId', 'is', null)
+    .where('createAttempt', 'is not distinct from', record.createAttempt)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
 /** Creates `record` in the CRM exactly once, however many earlier attempts were interrupted. */
-export async function sendCreate<Fields extends RecordFields>(
+export async function sendCreate(
   job: JobContext,
-  record: StoredRecord<Fields>,
-  writer: CrmRecordWriter<Fields>,
+  record: StoredRecord,
 ): Promise<void> {
-  const now = job.getNow();
-  if (await linkCreatedRecord(job, record, writer)) {
+  const { database, connector, getNow } = job;
+  const lookupStartedAt = getNow();
+  if (await linkCreatedRecord(job, record)) {
     return;
   }
   const inFlightUntil = record.createAttempt?.inFlightUntil;
-  if (inFlightUntil && new Date(inFlightUntil) > now) {
+  if (inFlightUntil && new Date(inFlightUntil) > lookupStartedAt) {
     return deferRecord(job, record, new Date(inFlightUntil));
   }
   if (record.deleted) {
-    return completeCreate(job, record, null);
+    return completeCreate(database, record, null);
   }
 
   const write = await convertToCrmWrite(job, record.id, record.fields);
   const createAttempt = {
-    firstSentAt: record.createAttempt?.firstSentAt ?? now.toISOString(),
+    firstSentAt: record.createAttempt?.firstSentAt ?? getNow().toISOString(),
     crmFields: write.fields,
     edit: record.unsentEdit,
     inFlightUntil: addSeconds(
-      now,
-      job.connector.createInFlightSec,
+      getNow(),
+      connector.createInFlightSec,
     ).toISOString(),
-    wasRejected: false,
   };
-  await setRecordValues(job.database, record, { createAttempt });
+  if (!(await claimCreate(database, record, createAttempt))) {
+    return;
+  }
   try {
-    await completeCreate(job, record, await writer.create(write));
+    await completeCreate(
+      database,
+      record,
+      await getWriter(job, record).create(write),
+    );
   } catch (error) {
     if (error instanceof CrmError && error.kind !== 'unanswered') {
-      await setRecordValues(job.database, record, {
-        createAttempt: {
-          ...createAttempt,
-          inFlightUntil: null,
-          wasRejected: error.kind === 'rejected',
-        },
+      // A rejected request has created nothing, so there is nothing to look up.
+      await setRecordValues(database, record, {
+        createAttempt:
+          error.kind === 'rejected'
+            ? null
+            : { ...createAttempt, inFlightUntil: null },
       });
     }
     throw error;

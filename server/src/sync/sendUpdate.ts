@@ -5,12 +5,12 @@ import {
   LOGGED_DELIVERY,
   QUEUED_DELIVERY,
   subtractEdit,
-  type ActivityFields,
   type RecordFields,
 } from '@afterdial/contracts';
 import { compact } from 'es-toolkit';
 import type { CrmSyncedRecordClient } from '../connectors/CrmConnector.ts';
-import type { StoredRecord } from '../database/schema.ts';
+import { CrmRecordDeletedError } from '../connectors/CrmRecordDeletedError.ts';
+import type { StoredRecord, TypedStoredRecord } from '../database/schema.ts';
 import { buildNotice } from '../records/buildNotice.ts';
 import {
   findRecordsByCrmId,
@@ -18,7 +18,7 @@ import {
   updateRecord,
 } from '../records/recordQueries.ts';
 import { convertToAppFields, convertToCrmWrite } from './contactReferences.ts';
-import type { JobContext } from './JobContext.ts';
+import { CLIENT_NAMES, type JobContext } from './JobContext.ts';
 import { getChangeTimes, resolveConflict } from './resolveConflict.ts';
 
 /** Marks the edit of `sentRecord` as sent. A write that arrived meanwhile has its own job. */
@@ -44,7 +44,7 @@ async function completeUpdate(
 }
 
 /** Also discards a write that arrived meanwhile, whose job would take `deleted` for the user's delete. */
-export async function discardEditOfDeletedRecord(
+async function discardEditOfDeletedRecord(
   { database, connection, getNow }: JobContext,
   record: StoredRecord,
 ): Promise<void> {
@@ -53,32 +53,18 @@ export async function discardEditOfDeletedRecord(
     `is no longer in ${CRM_NAMES[connection.crmType]}, so your change wasn’t saved.`,
     getNow(),
   );
-  await database
-    .transaction()
-    .execute(transaction =>
-      updateRecord(transaction, record, () => ({
-        ...LOGGED_DELIVERY,
-        deleted: true,
-        unsentEdit: null,
-        notice,
-      })),
-    );
-}
-
-export async function sendActivityUpdate(
-  job: JobContext,
-  record: StoredRecord<ActivityFields>,
-  crmId: string,
-): Promise<void> {
-  await job.connector.activities.overwrite(
-    crmId,
-    await convertToCrmWrite(job, record.id, record.fields),
+  await database.transaction().execute(transaction =>
+    updateRecord(transaction, record, () => ({
+      ...LOGGED_DELIVERY,
+      deleted: true,
+      unsentEdit: null,
+      notice,
+    })),
   );
-  await completeUpdate(job, record, {});
 }
 
 /** Sends the edit of a contact, task or event, after resolving it against the CRM's current values. */
-export async function sendSyncedRecordUpdate<Fields extends RecordFields>(
+async function sendSyncedRecordUpdate<Fields extends RecordFields>(
   job: JobContext,
   record: StoredRecord<Fields>,
   crmId: string,
@@ -101,7 +87,7 @@ export async function sendSyncedRecordUpdate<Fields extends RecordFields>(
     contacts,
   );
   if (!record.unsentEdit) {
-    // A refused delete. Pulls skipped the record while that delete was unsent.
+    // Pulls have skipped the record, for example while its refused delete was unsent.
     return completeUpdate(job, record, { fields: currentFields });
   }
 
@@ -139,4 +125,34 @@ export async function sendSyncedRecordUpdate<Fields extends RecordFields>(
       ),
     }),
   });
+}
+
+export async function sendUpdate(
+  job: JobContext,
+  record: TypedStoredRecord,
+  crmId: string,
+): Promise<void> {
+  const { connector } = job;
+  const { id, type, fields } = record;
+  try {
+    if (type === 'activity') {
+      await connector.activities.overwrite(
+        crmId,
+        await convertToCrmWrite(job, id, fields),
+      );
+      await completeUpdate(job, record, {});
+    } else {
+      await sendSyncedRecordUpdate<RecordFields>(
+        job,
+        record,
+        crmId,
+        connector[CLIENT_NAMES[type]],
+      );
+    }
+  } catch (error) {
+    if (!(error instanceof CrmRecordDeletedError)) {
+      throw error;
+    }
+    await discardEditOfDeletedRecord(job, record);
+  }
 }

@@ -2,36 +2,11 @@ import { QUEUED_DELIVERY } from '@afterdial/contracts';
 import { compact, uniqBy } from 'es-toolkit';
 import type { CrmRemoval } from '../connectors/CrmConnector.ts';
 import type { Database } from '../database/schema.ts';
-import { enqueueIfQueued } from '../records/enqueueIfQueued.ts';
-import { followMerges } from '../records/followMerges.ts';
-import {
-  findRecordsByCrmId,
-  listRecordsByContactId,
-  updateRecord,
-  type RecordKey,
-} from '../records/recordQueries.ts';
+import { updateAndEnqueue } from '../records/recordJobs.ts';
+import { moveDependentRecords } from '../records/mergedContacts.ts';
+import { findRecordsByCrmId } from '../records/recordQueries.ts';
 import { upsertPulledRecords } from '../records/upsertPulledRecords.ts';
 import { getAppId } from './contactReferences.ts';
-
-/** Points what refers to a merged or converted person at its replacement. */
-async function moveDependentRecords(
-  transaction: Database,
-  { connectionId, id }: RecordKey,
-): Promise<void> {
-  const records = await listRecordsByContactId(transaction, connectionId, id);
-  for (const record of records) {
-    const fields = await followMerges(transaction, connectionId, record.fields);
-    const unsentEdit = record.unsentEdit && {
-      ...record.unsentEdit,
-      changes: await followMerges(
-        transaction,
-        connectionId,
-        record.unsentEdit.changes,
-      ),
-    };
-    await updateRecord(transaction, record, () => ({ fields, unsentEdit }));
-  }
-}
 
 /** Marks removed records as deleted; the caller holds the connection's lock. */
 export async function storeRemovals(
@@ -78,10 +53,7 @@ export async function storeRemovals(
     }
     if (!record.deleted) {
       // The job of its edit finds the record gone, tells the user and marks it deleted.
-      await enqueueIfQueued(
-        transaction,
-        await updateRecord(transaction, record, () => QUEUED_DELIVERY),
-      );
+      await updateAndEnqueue(transaction, record, QUEUED_DELIVERY);
     }
   }
 }

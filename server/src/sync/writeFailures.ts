@@ -1,11 +1,13 @@
-import { getNextAttemptAt } from '@afterdial/contracts';
-import { addSeconds, differenceInMilliseconds } from 'date-fns';
+import { getNextAttemptAt, QUEUED_DELIVERY } from '@afterdial/contracts';
+import { addHours, addSeconds, differenceInMilliseconds } from 'date-fns';
 import type { CrmError } from '../connectors/CrmError.ts';
 import { enqueueJob } from '../database/enqueueJob.ts';
 import type { StoredRecord } from '../database/schema.ts';
 import { buildNotice } from '../records/buildNotice.ts';
 import { updateRecord, type RecordKey } from '../records/recordQueries.ts';
 import type { ServerContext } from '../ServerContext.ts';
+
+const DELETED_CREATE_RETRY_HOURS = 2;
 
 /** Updates a record and, when that gives it a `nextAttemptAt`, adds the job for that time. */
 async function updateAndSchedule(
@@ -15,7 +17,7 @@ async function updateAndSchedule(
 ): Promise<void> {
   await database.transaction().execute(async transaction => {
     const record = await updateRecord(transaction, key, getNewValues);
-    if (record?.nextAttemptAt) {
+    if (record.nextAttemptAt) {
       const delayMs = differenceInMilliseconds(record.nextAttemptAt, getNow());
       await enqueueJob(
         transaction,
@@ -51,23 +53,28 @@ function getFailureValues(
   if (nextAttemptAt && error.kind === 'stale') {
     return { logState: 'queued', attempts, nextAttemptAt: now };
   }
-  if (!nextAttemptAt && record.deleted && record.crmId) {
-    // The record is still in the CRM, so it returns to the app.
-    const notice = buildNotice(
-      record,
-      `couldn’t be deleted. ${error.message}`,
-      now,
-    );
+  if (nextAttemptAt || !record.deleted) {
     return {
-      deleted: false,
-      notice,
-      logState: 'queued',
-      error: null,
-      attempts: 0,
-      nextAttemptAt: now,
+      logState: 'failed',
+      error: error.message,
+      attempts,
+      nextAttemptAt,
     };
   }
-  return { logState: 'failed', error: error.message, attempts, nextAttemptAt };
+  if (record.crmId === null) {
+    // Its create may have reached the CRM, and the app offers no Retry for a deleted record.
+    return {
+      attempts,
+      nextAttemptAt: addHours(now, DELETED_CREATE_RETRY_HOURS),
+    };
+  }
+  // The record is still in the CRM, so it returns to the app.
+  return {
+    ...QUEUED_DELIVERY,
+    deleted: false,
+    notice: buildNotice(record, `couldn’t be deleted. ${error.message}`, now),
+    nextAttemptAt: now,
+  };
 }
 
 /** Stores what `error` means for `sentRecord`, and schedules its next attempt if it gets one. */

@@ -59,6 +59,12 @@ export const RECORDS_MIGRATION = `
   create index on records (connection_id, (fields ->> 'contactId'))
     where fields ->> 'contactId' is not null;
 
+  create table deleted_ids (
+    connection_id uuid not null references connections on delete cascade,
+    id uuid not null,
+    primary key (connection_id, id)
+  );
+
   create table id_comparisons (
     connection_id uuid not null references connections on delete cascade,
     record_type text not null,
