@@ -1,5 +1,10 @@
+import * as iap from 'react-native-iap';
 import { API_URL } from './src/config/appConfig';
 import { createNativeServices } from './src/native/createNativeServices';
+import { createNativeStoreBilling } from './src/native/createNativeStoreBilling';
 import { registerApp } from './registerApp';
 
-registerApp(createNativeServices(), API_URL);
+registerApp(
+  { ...createNativeServices(), storeBilling: createNativeStoreBilling(iap) },
+  API_URL,
+);

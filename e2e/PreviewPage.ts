@@ -101,8 +101,10 @@ export class PreviewPage {
     await this.pressButton('Connect Dynamics 365');
   }
 
-  async allowAllPermissions() {
-    const allowButtons = this.phone.getByRole('button', { name: /^Allow: / });
+  async allowCallPermissions() {
+    const allowButtons = this.phone.getByRole('button', {
+      name: /^Allow: (Call log|Notifications)$/,
+    });
     for (
       let remainingCount = await allowButtons.count();
       remainingCount > 0;
@@ -118,7 +120,7 @@ export class PreviewPage {
     await this.signIn();
     await this.connectCrm(crmType);
     await expect(this.getText(/ connected$/)).toBeVisible();
-    await this.allowAllPermissions();
+    await this.allowCallPermissions();
     await this.pressButton('Continue');
   }
 

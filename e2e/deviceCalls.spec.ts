@@ -44,7 +44,7 @@ test.describe('iOS', () => {
     preview,
   }) => {
     await preview.openTab('More');
-    await preview.pressButton(/^Caller ID/);
+    await preview.pressButton(/^Caller ID status/);
     await expect(preview.getText('Allow it in Settings')).toBeVisible();
 
     await preview.panel.getByLabel('On in Call Blocking').check();

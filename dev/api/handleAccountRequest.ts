@@ -3,7 +3,9 @@ import {
   LOGGED_DELIVERY,
   RECORD_PATHS,
 } from '@afterdial/contracts';
+import { addDays } from 'date-fns';
 import { z } from 'zod';
+import { FAKE_PLAN } from '../billing/fakeReceipts';
 import type { FakeAccount } from './FakeAccount';
 
 export interface FakeRequest {
@@ -97,7 +99,17 @@ export function handleAccountRequest(
 ): FakeResponse {
   switch (request.line) {
     case 'DELETE /auth/session':
+    case 'DELETE /account':
       return { status: 204 };
+    case 'POST /billing/purchases':
+      account.entitlement = {
+        ...account.entitlement,
+        state: 'active',
+        renewsAt: addDays(now, 30).toISOString(),
+        willRenew: true,
+        planId: FAKE_PLAN.id,
+      };
+      return { status: 200, body: account.buildAccount(now) };
     case 'GET /account':
       return { status: 200, body: account.buildAccount(now) };
     case 'PATCH /account/settings':

@@ -1,6 +1,10 @@
 import type { Browser } from '../../src/services/Browser';
 import type { DeviceServices } from '../../src/services/DeviceServices';
 import type { PermissionState } from '../../src/services/Permissions';
+import {
+  createFakeStoreBilling,
+  type FakeStoreBilling,
+} from '../billing/createFakeStoreBilling';
 import { createFakeBatterySettings } from './createFakeBatterySettings';
 import {
   createFakeCallDirectory,
@@ -76,6 +80,7 @@ export interface FakeDevice extends DeviceServices {
   phoneCalendar: FakePhoneCalendar;
   shareSheet: FakeShareSheet;
   speechRecognizer: FakeSpeechRecognizer;
+  storeBilling: FakeStoreBilling;
   wakeScheduler: FakeWakeScheduler;
 }
 
@@ -139,6 +144,7 @@ export function createFakeDevice({
       network,
       permissions,
     ),
+    storeBilling: createFakeStoreBilling(storage, network),
     tokenStorage: {
       getToken: async () => storage.getItem('token') || null,
       setToken: async token => storage.setItem('token', token),

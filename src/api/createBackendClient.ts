@@ -12,6 +12,7 @@ import {
   type ConnectRequest,
   type ConnectResponse,
   type MediaUploadResponse,
+  type PurchaseRequest,
   type RecordEdit,
   type RecordFields,
   type RecordOf,
@@ -37,6 +38,8 @@ export interface BackendClient {
   verifySignInCode(request: VerifyRequest): Promise<VerifyResponse>;
   deleteSession(): Promise<void>;
   getAccount(): Promise<Account>;
+  deleteAccount(): Promise<void>;
+  submitPurchase(request: PurchaseRequest): Promise<Account>;
   updateSettings(settings: Partial<UserSettings>): Promise<Account>;
   authorizeCrm(
     request: AuthorizeRequest,
@@ -89,6 +92,9 @@ export function createBackendClient(options: HttpClientOptions): BackendClient {
       parseBody(verifyResponseSchema, http.post('/auth/verify', request)),
     deleteSession: () => http.delete('/auth/session'),
     getAccount: () => parseBody(accountSchema, http.get('/account')),
+    deleteAccount: () => http.delete('/account'),
+    submitPurchase: request =>
+      parseBody(accountSchema, http.post('/billing/purchases', request)),
     updateSettings: settings =>
       parseBody(accountSchema, http.patch('/account/settings', settings)),
     authorizeCrm: request =>

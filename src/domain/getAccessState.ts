@@ -1,7 +1,7 @@
-import type { Account } from '@afterdial/contracts';
+import type { Account, Entitlement } from '@afterdial/contracts';
 import { addHours } from 'date-fns';
 
-const ENTITLEMENT_CACHE_HOURS = 72;
+export const ENTITLEMENT_CACHE_HOURS = 72;
 
 export interface AuthState {
   token: string | null;
@@ -14,16 +14,24 @@ export interface AuthState {
 export type AccessState =
   'signedOut' | 'notEntitled' | 'notConnected' | 'ready';
 
+/** Only the server can end a subscription, but a trial also ends offline. */
+export function hasEntitlementEnded(
+  { state, trialEndsAt }: Entitlement,
+  serverNow: Date,
+): boolean {
+  return state === 'trial'
+    ? serverNow >= new Date(trialEndsAt)
+    : state === 'expired';
+}
+
 function isEntitled(
   { entitlement, serverTime }: Account,
   serverNow: Date,
 ): boolean {
-  if (serverNow >= addHours(serverTime, ENTITLEMENT_CACHE_HOURS)) {
-    return false;
-  }
-  return entitlement.state === 'trial'
-    ? serverNow < new Date(entitlement.trialEndsAt)
-    : entitlement.state === 'active';
+  return (
+    serverNow < addHours(serverTime, ENTITLEMENT_CACHE_HOURS) &&
+    !hasEntitlementEnded(entitlement, serverNow)
+  );
 }
 
 /** Decides which part of the app is reachable. Every feature needs "ready". */

@@ -29,7 +29,8 @@ import { createNativeTokenStorage } from './createNativeTokenStorage';
 import { createNativeWakeScheduler } from './createNativeWakeScheduler';
 import NativeCallDirectory from './specs/NativeCallDirectory';
 
-export function createNativeServices(): DeviceServices {
+/** The entry point adds `storeBilling`, because debug builds use a fake store. */
+export function createNativeServices(): Omit<DeviceServices, 'storeBilling'> {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   return {
     platform,

@@ -3,6 +3,7 @@ import { ComposeEmailScreen } from '../screens/activities/ComposeEmailScreen';
 import { EditActivityScreen } from '../screens/activities/EditActivityScreen';
 import { LogCallScreen } from '../screens/activities/LogCallScreen';
 import { PostCallScreen } from '../screens/activities/PostCallScreen';
+import { SubscriptionScreen } from '../screens/billing/SubscriptionScreen';
 import { EventFormScreen } from '../screens/calendar/EventFormScreen';
 import { ContactDetailScreen } from '../screens/contacts/ContactDetailScreen';
 import { CallerIdScreen } from '../screens/more/CallerIdScreen';
@@ -27,6 +28,7 @@ export const FEATURE_ROUTES = (
     <Stack.Screen name="ContactDetail" component={ContactDetailScreen} />
     <Stack.Screen name="ExcludedNumbers" component={ExcludedNumbersScreen} />
     <Stack.Screen name="ReconnectCrm" component={ReconnectCrmScreen} />
+    <Stack.Screen name="Subscription" component={SubscriptionScreen} />
     <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
     <Stack.Screen name="VisitsMap" component={VisitsMapScreen} />
     <Stack.Screen name="WorkHours" component={WorkHoursScreen} />

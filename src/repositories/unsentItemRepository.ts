@@ -49,6 +49,17 @@ export async function countUnsentItems(
   return counts ?? { unsentCount: 0, stoppedCount: 0, pendingCount: 0 };
 }
 
+/** Counts the queued writes and pending activities, of which the server has no copy. */
+export async function countPhoneOnlyItems(
+  database: SqlReader,
+): Promise<number> {
+  const [row] = await database.query<{ itemCount: number }>(
+    `SELECT (SELECT count(*) FROM write_queue)
+          + (SELECT count(*) FROM activities WHERE log_state = 'pending') AS item_count`,
+  );
+  return row?.itemCount ?? 0;
+}
+
 /** True when a retry, on the phone or on the server, was scheduled between `since` and `now`. */
 export async function hasDueRetry(
   database: SqlReader,

@@ -21,6 +21,7 @@ import type { SettingsStorage } from './SettingsStorage';
 import type { ShareSheet } from './ShareSheet';
 import type { SpeechRecognizer } from './SpeechRecognizer';
 import type { Sqlite } from './Sqlite';
+import type { StoreBilling } from './StoreBilling';
 import type { TextRecognizer } from './TextRecognizer';
 import type { TokenStorage } from './TokenStorage';
 import type { WakeScheduler } from './WakeScheduler';
@@ -51,6 +52,7 @@ export interface DeviceServices {
   shareSheet: ShareSheet;
   speechRecognizer: SpeechRecognizer;
   sqlite: Sqlite;
+  storeBilling: StoreBilling;
   textRecognizer: TextRecognizer;
   tokenStorage: TokenStorage;
   wakeScheduler: WakeScheduler;

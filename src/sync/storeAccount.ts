@@ -1,5 +1,6 @@
 import type { Account } from '@afterdial/contracts';
 import { clearDatabase } from '../database/clearDatabase';
+import { hasEntitlementEnded } from '../domain/getAccessState';
 import { updateAccountState } from '../repositories/accountStateRepository';
 import type { SyncDependencies } from './SyncDependencies';
 
@@ -26,7 +27,10 @@ export async function storeAccount(
       await clearDatabase(transaction);
     }
     // Calls from a time without a subscription are not imported afterwards.
-    if (isNewOwner || previous.entitlement.state === 'expired') {
+    if (
+      isNewOwner ||
+      hasEntitlementEnded(previous.entitlement, new Date(account.serverTime))
+    ) {
       await updateAccountState(transaction, {
         captureEnabledAt: now.toISOString(),
       });

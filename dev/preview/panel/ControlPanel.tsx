@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { PreviewEnvironment } from '../createPreviewEnvironment';
 import { BackgroundWorkSection } from './BackgroundWorkSection';
 import { AddressBookSection } from './AddressBookSection';
+import { BillingSection } from './BillingSection';
 import { CallSection } from './CallSection';
 import { CameraSection } from './CameraSection';
 import { ClockSection } from './ClockSection';
@@ -12,6 +13,7 @@ import { MailAppSection } from './MailAppSection';
 import { LocationSection } from './LocationSection';
 import { NotificationSection } from './NotificationSection';
 import { OnPremisesSection } from './OnPremisesSection';
+import { PermissionSection } from './PermissionSection';
 import { PhoneCalendarSection } from './PhoneCalendarSection';
 import { ShareSheetSection } from './ShareSheetSection';
 import { SpeechSection } from './SpeechSection';
@@ -38,6 +40,8 @@ export function ControlPanel(environment: PreviewEnvironment): ReactNode {
           <SpeechSection {...environment} />
           <LocationSection {...environment} />
           <ClockSection {...environment} />
+          <BillingSection {...environment} />
+          <PermissionSection {...environment} />
           <PhoneCalendarSection {...environment} />
           <BackgroundWorkSection {...environment} />
         </div>

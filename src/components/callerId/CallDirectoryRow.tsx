@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useIsCallDirectoryEnabled } from '../../hooks/useCallerIdStatus';
 import { useDependencies } from '../../hooks/useDependencies';
-import { IconText } from '../ui/IconText';
-import { InlineButton } from '../ui/InlineButton';
-import { ListRow } from '../ui/ListRow';
+import { PermissionStateRow } from '../permissions/PermissionStateRow';
 
 /** iOS has no dialog for this permission: only its settings can grant it. */
 export function CallDirectoryRow(): ReactNode {
@@ -12,7 +10,7 @@ export function CallDirectoryRow(): ReactNode {
   const isEnabled = useIsCallDirectoryEnabled();
   const openSettings = useAction(() => callDirectory.openSettings());
   return (
-    <ListRow
+    <PermissionStateRow
       icon="call-outline"
       title="Call directory"
       description={
@@ -20,22 +18,8 @@ export function CallDirectoryRow(): ReactNode {
           ? 'See who is calling'
           : 'To see who is calling, turn on Afterdial in Call Blocking & Identification.'
       }
-      trailing={
-        isEnabled ? (
-          <IconText
-            icon="checkmark-circle"
-            text="Allowed"
-            color="success"
-            variant="detailStrong"
-          />
-        ) : (
-          <InlineButton
-            label="Settings"
-            accessibilityLabel="Settings: Call directory"
-            onPress={openSettings.run}
-          />
-        )
-      }
+      state={isEnabled ? 'granted' : 'blocked'}
+      onRequest={openSettings.run}
     />
   );
 }

@@ -23,7 +23,7 @@ export function CallerIdRow(): ReactNode {
   return (
     <ListRow
       icon="id-card-outline"
-      title="Caller ID"
+      title="Caller ID status"
       {...(callerId && STATUS_VALUES[callerId.status])}
       onPress={() => navigation.navigate('CallerId')}
     />

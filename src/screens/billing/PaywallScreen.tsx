@@ -1,20 +1,84 @@
+import { TRIAL_PLAN_ID } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { CheckoutButtons } from '../../components/billing/CheckoutButtons';
+import { KeptItemsCard } from '../../components/billing/KeptItemsCard';
+import { PaywallLayout } from '../../components/billing/PaywallLayout';
+import { PlanList } from '../../components/billing/PlanList';
+import { useCheckout } from '../../components/billing/useCheckout';
 import { Button } from '../../components/ui/Button';
 import { LogoHeading } from '../../components/ui/LogoHeading';
-import { Screen } from '../../components/ui/Screen';
-import { useSignOut } from '../../hooks/useSignOut';
+import { Notice } from '../../components/ui/Notice';
+import {
+  ENTITLEMENT_CACHE_HOURS,
+  hasEntitlementEnded,
+} from '../../domain/getAccessState';
+import { useAccount, useCrmName } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useServerNow } from '../../hooks/useServerNow';
+import { syncWithServer } from '../../usecases/sync/runSyncCycle';
 
-export function PaywallScreen(): ReactNode {
-  const signOut = useSignOut();
+function ExpiredPaywall({ planId }: { planId: string }): ReactNode {
+  const checkout = useCheckout();
+  const crmName = useCrmName();
   return (
-    <Screen
-      footer={
-        <Button label="Sign out" variant="outlined" onPress={signOut.run} />
+    <PaywallLayout actions={<CheckoutButtons {...checkout} />}>
+      <LogoHeading
+        title={
+          planId === TRIAL_PLAN_ID
+            ? 'Your free trial has expired'
+            : 'Your subscription has expired'
+        }
+      >
+        Subscribe to keep your calls and emails logging themselves to {crmName}.
+      </LogoHeading>
+      <KeptItemsCard description="Logging resumes once you subscribe." />
+      <PlanList {...checkout} />
+    </PaywallLayout>
+  );
+}
+
+/** The cached entitlement is too old to count. Its user may be paying, so nothing is offered for sale. */
+function OfflinePaywall(): ReactNode {
+  const dependencies = useDependencies();
+  const { isOnline, runningSyncCount } = useStore(dependencies.syncStore);
+  const retry = useAction(() => syncWithServer(dependencies));
+  const isChecking = runningSyncCount > 0;
+  return (
+    <PaywallLayout
+      actions={
+        <Button label="Try again" onPress={retry.run} isLoading={isChecking} />
       }
     >
-      <LogoHeading title="Your free trial has expired">
-        Unsent items are kept on this phone.
+      <LogoHeading title="Connect to continue">
+        Afterdial works offline for {ENTITLEMENT_CACHE_HOURS} hours. Now it
+        needs a moment online to check your subscription.
       </LogoHeading>
-    </Screen>
+      <KeptItemsCard description="Logging resumes once you’re online." />
+      {!isChecking && (
+        <Notice
+          icon="cloud-offline-outline"
+          text={
+            isOnline
+              ? 'Afterdial can’t be reached. Try another network, or try again later.'
+              : 'This phone is offline. Turn on Wi-Fi or mobile data.'
+          }
+        />
+      )}
+    </PaywallLayout>
+  );
+}
+
+export function PaywallScreen(): ReactNode {
+  const entitlement = useAccount()?.entitlement;
+  const serverNow = useServerNow();
+  if (!entitlement) {
+    return null;
+  }
+  return hasEntitlementEnded(entitlement, serverNow) ? (
+    <ExpiredPaywall planId={entitlement.planId} />
+  ) : (
+    <OfflinePaywall />
   );
 }

@@ -14,7 +14,7 @@ async function pressText(text) {
 async function openCallerId(testApp) {
   await renderTestApp(testApp);
   await pressText('More');
-  await pressText('Caller ID');
+  await pressText('Caller ID status');
 }
 
 async function createAppWithFailedWrite() {

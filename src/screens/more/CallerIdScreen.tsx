@@ -67,11 +67,9 @@ export function CallerIdScreen(): ReactNode {
   const formatter = useFormatter();
   const { callerId: isOn } = useUserSettings();
   const state = useCallerIdStatus();
-  const changeSetting = useAction(async (callerId: boolean) => {
-    await updateUserSettings(dependencies, { callerId });
-    // The sync would do this too, but only after its requests.
-    updateDeviceIntegrations(dependencies).catch(dependencies.reportError);
-  });
+  const changeSetting = useAction((callerId: boolean) =>
+    updateUserSettings(dependencies, { callerId }),
+  );
   const retry = useAction(() => updateDeviceIntegrations(dependencies));
   const openSettings = useAction(() =>
     dependencies.callDirectory.openSettings(),

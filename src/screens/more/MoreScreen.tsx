@@ -1,13 +1,13 @@
 import type { UserSettings } from '@afterdial/contracts';
-import { addMilliseconds } from 'date-fns';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { CopyContactsRow } from '../../components/addressBook/CopyContactsRow';
+import { SubscriptionRow } from '../../components/billing/SubscriptionRow';
 import { CalendarCopyRow } from '../../components/calendar/CalendarCopyRow';
 import { CallerIdRow } from '../../components/callerId/CallerIdRow';
 import { ConnectionCard } from '../../components/connection/ConnectionCard';
 import { ExcludedNumbersRow } from '../../components/excludedNumbers/ExcludedNumbersRow';
+import { MissingPermissions } from '../../components/permissions/MissingPermissions';
 import { TabScreen } from '../../components/sync/TabScreen';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
@@ -16,16 +16,16 @@ import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Column, Row } from '../../components/ui/Stack';
 import { SwitchRow } from '../../components/ui/SwitchRow';
+import { TextButton } from '../../components/ui/TextButton';
 import { BackgroundLocationRow } from '../../components/visits/BackgroundLocationRow';
 import { VisitsMapRow } from '../../components/visits/VisitsMapRow';
 import { WorkHoursRow } from '../../components/visits/WorkHoursRow';
 import { APP_VERSION } from '../../config/appConfig';
-import { formatCount } from '../../domain/createFormatter';
-import { getTrialDaysLeft } from '../../domain/getTrialDaysLeft';
+import { useAccount } from '../../hooks/useAccount';
+import { useAccountDeletion } from '../../hooks/useAccountDeletion';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
-import { useNow } from '../../hooks/useNow';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useUserSettings } from '../../hooks/useUserSettings';
 import { SPACING } from '../../theme/tokens';
@@ -34,13 +34,13 @@ import { updateUserSettings } from '../../usecases/settings/updateUserSettings';
 export function MoreScreen(): ReactNode {
   const dependencies = useDependencies();
   const navigation = useAppNavigation();
-  const { account, clockOffsetMs } = useStore(dependencies.authStore);
-  const serverNow = addMilliseconds(useNow(), clockOffsetMs);
+  const account = useAccount();
   const settings = useUserSettings();
   const changeSettings = useAction((changes: Partial<UserSettings>) =>
     updateUserSettings(dependencies, changes),
   );
   const signOut = useSignOut();
+  const deleteAccount = useAccountDeletion();
   if (!account?.connection) {
     return null;
   }
@@ -59,11 +59,7 @@ export function MoreScreen(): ReactNode {
       </Row>
       <ConnectionCard connection={connection} />
       <RowGroup>
-        <ListRow
-          icon="card-outline"
-          title="Subscription"
-          value={`Trial · ${formatCount(getTrialDaysLeft(entitlement, serverNow), 'day')} left`}
-        />
+        <SubscriptionRow entitlement={entitlement} />
       </RowGroup>
       <RowGroup>
         <SwitchRow
@@ -78,17 +74,26 @@ export function MoreScreen(): ReactNode {
           isOn={settings.autoLogEmails}
           onChange={autoLogEmails => changeSettings.run({ autoLogEmails })}
         />
-        <CallerIdRow />
+        <SwitchRow
+          icon="person-circle-outline"
+          title="Caller ID"
+          isOn={settings.callerId}
+          onChange={callerId => changeSettings.run({ callerId })}
+        />
         <BackgroundLocationRow />
-        <CopyContactsRow />
       </RowGroup>
       <RowGroup>
+        <CopyContactsRow />
         <CalendarCopyRow />
       </RowGroup>
       <RowGroup>
         <ExcludedNumbersRow />
         <WorkHoursRow />
         <VisitsMapRow />
+      </RowGroup>
+      <MissingPermissions />
+      <RowGroup>
+        <CallerIdRow />
         <ListRow
           icon="sync-outline"
           title="Sync status"
@@ -101,6 +106,12 @@ export function MoreScreen(): ReactNode {
         variant="destructive"
         onPress={signOut.run}
         isLoading={signOut.isRunning}
+      />
+      <TextButton
+        label="Delete account"
+        color="error"
+        onPress={deleteAccount.run}
+        isDisabled={deleteAccount.isRunning}
       />
       <AppText variant="caption" color="textMuted" textAlign="center">
         Afterdial {APP_VERSION}

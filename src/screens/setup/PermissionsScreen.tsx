@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { CallDirectoryRow } from '../../components/callerId/CallDirectoryRow';
+import { BackgroundLocationPermissionRow } from '../../components/permissions/BackgroundLocationPermissionRow';
 import { PermissionRow } from '../../components/permissions/PermissionRow';
 import { FirstSyncProgress } from '../../components/setup/FirstSyncProgress';
 import { SetupHeader } from '../../components/setup/SetupHeader';
@@ -21,12 +22,18 @@ export function PermissionsScreen(): ReactNode {
     >
       <FirstSyncProgress />
       <RowGroup>
+        <PermissionRow name="contacts" />
+        <PermissionRow name="calendar" />
         {platform === 'android' ? (
           <PermissionRow name="callLog" />
         ) : (
           <CallDirectoryRow />
         )}
         <PermissionRow name="notifications" />
+        <PermissionRow name="microphone" />
+        <PermissionRow name="camera" />
+        <PermissionRow name="location" />
+        <BackgroundLocationPermissionRow />
       </RowGroup>
     </Screen>
   );

@@ -1,14 +1,12 @@
 import { clearDatabase } from '../../database/clearDatabase';
-import { countUnsentItems } from '../../repositories/unsentItemRepository';
-import {
-  listQueuedWrites,
-  makeScheduledWritesDue,
-} from '../../repositories/writeQueueRepository';
+import { countPhoneOnlyItems } from '../../repositories/unsentItemRepository';
+import { makeScheduledWritesDue } from '../../repositories/writeQueueRepository';
 import { pushQueuedWrites } from '../../sync/pushQueuedWrites';
+import { pushUserSettings } from '../../sync/pushUserSettings';
 import { updateDeviceIntegrations } from '../app/updateDeviceIntegrations';
 import type { AppDependencies } from '../AppDependencies';
 
-/** Tries to send the queue, and returns how many items a sign-out would still discard. */
+/** Tries to send the queue and the settings, and returns how many items a sign-out would still discard. */
 export async function prepareSignOut(
   dependencies: AppDependencies,
 ): Promise<number> {
@@ -21,12 +19,10 @@ export async function prepareSignOut(
       dependencies.runWithSyncLock(() =>
         pushQueuedWrites(dependencies, connection.id),
       ),
+      dependencies.runWithSyncLock(() => pushUserSettings(dependencies)),
     ]);
   }
-  return (
-    (await listQueuedWrites(database)).length +
-    (await countUnsentItems(database)).pendingCount
-  );
+  return countPhoneOnlyItems(database);
 }
 
 /** Ends the session on this phone and removes everything that it stored. */

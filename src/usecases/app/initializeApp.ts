@@ -10,6 +10,7 @@ import { createPermissionStore } from '../../store/createPermissionStore';
 import { createSyncStore } from '../../store/createSyncStore';
 import { loadSettingsStore } from '../../store/loadSettingsStore';
 import type { AppDependencies } from '../AppDependencies';
+import { createBilling } from '../billing/createBilling';
 import { refreshPermissions } from '../permissions/refreshPermissions';
 
 async function restoreToken(
@@ -51,7 +52,7 @@ export async function initializeApp(
     },
   });
 
-  const dependencies = {
+  const baseDependencies = {
     ...services,
     backend,
     database,
@@ -63,6 +64,10 @@ export async function initializeApp(
     runWithIntegrationLock: createSerialRunner(),
     runWithAddressBookLock: createSerialRunner(),
     runWithUploadLock: createSerialRunner(),
+  };
+  const dependencies = {
+    ...baseDependencies,
+    billing: createBilling(baseDependencies),
   };
   await refreshPermissions(dependencies);
   return dependencies;

@@ -1,8 +1,10 @@
 import { differenceInMinutes } from 'date-fns';
+import { getAccessState } from '../../domain/getAccessState';
 import { hasDueRetry } from '../../repositories/unsentItemRepository';
 import { makeScheduledWritesDue } from '../../repositories/writeQueueRepository';
 import type { Unsubscribe } from '../../types/Unsubscribe';
 import type { AppDependencies } from '../AppDependencies';
+import { startPurchaseDelivery } from '../billing/startPurchaseDelivery';
 import { queueOverdueCalls } from '../calls/queueOverdueCalls';
 import { startCallObservation } from '../calls/startCallObservation';
 import { runSyncCycle, syncWithServer } from '../sync/runSyncCycle';
@@ -10,6 +12,10 @@ import { runDueWork } from './runDueWork';
 
 const DEADLINE_CHECK_INTERVAL_MS = 5000;
 const SYNC_INTERVAL_MINUTES = 15;
+
+function isPaywallShown({ authStore, clock }: AppDependencies): boolean {
+  return getAccessState(authStore.getState(), clock.getNow()) === 'notEntitled';
+}
 
 function handleAppOpen(dependencies: AppDependencies): Promise<void> {
   return runDueWork(dependencies, runSyncCycle);
@@ -41,7 +47,8 @@ async function checkDeadlines(dependencies: AppDependencies): Promise<void> {
 export function startForegroundWork(
   dependencies: AppDependencies,
 ): Unsubscribe {
-  const { clock, lifecycle, network, syncStore, reportError } = dependencies;
+  const { authStore, clock, lifecycle, network, syncStore, reportError } =
+    dependencies;
 
   function runIfActive(
     work: (dependencies: AppDependencies) => Promise<void>,
@@ -51,9 +58,19 @@ export function startForegroundWork(
     }
   }
 
+  // A sync sends the work that was kept, and starts or stops caller ID and location.
+  let wasPaywallShown = isPaywallShown(dependencies);
+  function syncIfAccessChanged(): void {
+    if (wasPaywallShown !== isPaywallShown(dependencies)) {
+      wasPaywallShown = !wasPaywallShown;
+      runSyncCycle(dependencies).catch(reportError);
+    }
+  }
+
   let cancelTimer: Unsubscribe;
   function scheduleDeadlineCheck(): void {
     cancelTimer = clock.setTimeout(() => {
+      syncIfAccessChanged();
       runIfActive(checkDeadlines);
       scheduleDeadlineCheck();
     }, DEADLINE_CHECK_INTERVAL_MS);
@@ -68,6 +85,8 @@ export function startForegroundWork(
       handleReconnect(dependencies).catch(reportError);
     }
   });
+  const unsubscribeFromAuth = authStore.subscribe(syncIfAccessChanged);
+  const stopPurchaseDelivery = startPurchaseDelivery(dependencies);
   const stopCallObservation =
     dependencies.platform === 'ios' ? startCallObservation(dependencies) : null;
   runIfActive(handleAppOpen);
@@ -77,6 +96,8 @@ export function startForegroundWork(
     cancelTimer();
     unsubscribeFromLifecycle();
     unsubscribeFromNetwork();
+    unsubscribeFromAuth();
+    stopPurchaseDelivery();
     stopCallObservation?.();
   };
 }

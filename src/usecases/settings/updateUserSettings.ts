@@ -1,4 +1,5 @@
 import type { UserSettings } from '@afterdial/contracts';
+import { updateDeviceIntegrations } from '../app/updateDeviceIntegrations';
 import type { AppDependencies } from '../AppDependencies';
 import { syncWithServer } from '../sync/runSyncCycle';
 
@@ -14,5 +15,7 @@ export async function updateUserSettings(
       ...changes,
     },
   });
+  // The sync would do this too, but only after its requests.
+  updateDeviceIntegrations(dependencies).catch(dependencies.reportError);
   syncWithServer(dependencies).catch(dependencies.reportError);
 }

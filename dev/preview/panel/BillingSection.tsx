@@ -1,0 +1,58 @@
+import { entitlementSchema, type Entitlement } from '@afterdial/contracts';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { syncWithServer } from '../../../src/usecases/sync/runSyncCycle';
+import type { PreviewEnvironment } from '../createPreviewEnvironment';
+import { PanelButton, PanelSection, PanelSelect } from './controls';
+
+export function BillingSection({
+  control,
+  device: { storeBilling },
+  loadApp,
+}: PreviewEnvironment): ReactNode {
+  const { purchaseResult, statesByReceipt } = useStore(storeBilling.store);
+
+  async function setEntitlement(state: Entitlement['state']): Promise<void> {
+    const dependencies = await loadApp();
+    const { account } = dependencies.authStore.getState();
+    if (account) {
+      storeBilling.store.setState({ statesByReceipt: {} });
+      await control.post('/entitlement', { userId: account.user.id, state });
+      await syncWithServer(dependencies);
+    }
+  }
+
+  return (
+    <PanelSection title="Billing">
+      <div className="controls">
+        {entitlementSchema.shape.state.options.map(state => (
+          <PanelButton
+            key={state}
+            label={`Set ${state}`}
+            onClick={() => setEntitlement(state)}
+          />
+        ))}
+      </div>
+      <PanelSelect
+        label="Purchase result"
+        values={['purchased', 'pending', 'cancelled', 'failed']}
+        selectedValue={purchaseResult}
+        onChange={result =>
+          storeBilling.store.setState({ purchaseResult: result })
+        }
+      />
+      <div className="controls">
+        <PanelButton
+          label="Add purchase to restore"
+          onClick={() => storeBilling.addPurchase('remote')}
+        />
+        {Object.values(statesByReceipt).includes('pending') && (
+          <PanelButton
+            label="Approve payment"
+            onClick={() => storeBilling.approvePendingPurchases()}
+          />
+        )}
+      </div>
+    </PanelSection>
+  );
+}

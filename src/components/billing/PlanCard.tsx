@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { Divider } from 'react-native-paper';
+import type { Plan } from '../../services/StoreBilling';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { RadioMark } from '../ui/RadioMark';
+import { Column, Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+import { PlanBenefits } from './PlanBenefits';
+
+interface PlanCardProps {
+  plan: Plan;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function PlanCard({
+  plan,
+  isSelected,
+  onSelect,
+}: PlanCardProps): ReactNode {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onSelect}>
+      <Card isSelected={isSelected} isPadded>
+        <Row gap="sm">
+          <RadioMark isSelected={isSelected} />
+          <Column isFlexible>
+            <AppText variant="bodyStrong">{plan.title}</AppText>
+            <AppText variant="detail" color="textMuted">
+              Cancel anytime
+            </AppText>
+          </Column>
+          <Column>
+            <AppText variant="subtitle" textAlign="right">
+              {plan.displayPrice}
+            </AppText>
+            <AppText variant="detail" color="textMuted" textAlign="right">
+              per month
+            </AppText>
+          </Column>
+        </Row>
+        <Divider bold />
+        <PlanBenefits />
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,13 @@
+import { addMilliseconds } from 'date-fns';
+import { useStore } from 'zustand';
+import { useDependencies } from './useDependencies';
+import { useNow } from './useNow';
+
+/** Returns the current time on the server's clock, which an entitlement's times refer to. */
+export function useServerNow(): Date {
+  const clockOffsetMs = useStore(
+    useDependencies().authStore,
+    state => state.clockOffsetMs,
+  );
+  return addMilliseconds(useNow(), clockOffsetMs);
+}

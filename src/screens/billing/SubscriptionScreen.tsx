@@ -1,0 +1,103 @@
+import type { Entitlement } from '@afterdial/contracts';
+import type { ReactNode } from 'react';
+import { CheckoutButtons } from '../../components/billing/CheckoutButtons';
+import { FooterLinks } from '../../components/billing/FooterLinks';
+import { PlanBenefits } from '../../components/billing/PlanBenefits';
+import { PlanList } from '../../components/billing/PlanList';
+import { useCheckout } from '../../components/billing/useCheckout';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { LogoHeading } from '../../components/ui/LogoHeading';
+import { PushedScreen } from '../../components/ui/PushedScreen';
+import { Section } from '../../components/ui/Section';
+import { Column } from '../../components/ui/Stack';
+import { formatCount } from '../../domain/createFormatter';
+import { getTrialDaysLeft } from '../../domain/getTrialDaysLeft';
+import { useAccount, useCrmName } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServerNow } from '../../hooks/useServerNow';
+
+function TrialSubscription(entitlement: Entitlement): ReactNode {
+  const checkout = useCheckout();
+  const crmName = useCrmName();
+  const dayCount = getTrialDaysLeft(entitlement, useServerNow());
+  return (
+    <PushedScreen
+      title="Subscription"
+      footer={
+        <>
+          <CheckoutButtons {...checkout} />
+          <FooterLinks />
+        </>
+      }
+    >
+      <LogoHeading title={`${formatCount(dayCount, 'day')} left in your trial`}>
+        Subscribe to keep your calls and emails logging themselves to {crmName}.
+      </LogoHeading>
+      <PlanList {...checkout} />
+    </PushedScreen>
+  );
+}
+
+function ActiveSubscription({
+  planId,
+  renewsAt,
+  willRenew,
+}: Entitlement): ReactNode {
+  const { storeBilling } = useDependencies();
+  const formatter = useFormatter();
+  const serverNow = useServerNow();
+  const openSettings = useAction(() =>
+    storeBilling.openSubscriptionSettings(planId),
+  );
+  return (
+    <PushedScreen
+      title="Subscription"
+      footer={
+        <Column gap="md">
+          <Button
+            label="Manage subscription"
+            icon="open-outline"
+            onPress={openSettings.run}
+          />
+          <FooterLinks />
+        </Column>
+      }
+    >
+      <LogoHeading title="You’re subscribed">
+        {willRenew
+          ? 'Change or cancel your plan in the store where you bought it.'
+          : 'Your plan won’t renew. Afterdial keeps working until it ends.'}
+      </LogoHeading>
+      {renewsAt && (
+        <Card>
+          <ListRow
+            icon="calendar-clear-outline"
+            title={willRenew ? 'Renews' : 'Ends'}
+            value={formatter.formatDay(renewsAt, serverNow)}
+          />
+        </Card>
+      )}
+      <Section title="Included">
+        <Card isPadded>
+          <PlanBenefits />
+        </Card>
+      </Section>
+    </PushedScreen>
+  );
+}
+
+export function SubscriptionScreen(): ReactNode {
+  const entitlement = useAccount()?.entitlement;
+  if (!entitlement) {
+    return null;
+  }
+  return entitlement.state === 'active' ? (
+    <ActiveSubscription {...entitlement} />
+  ) : (
+    <TrialSubscription {...entitlement} />
+  );
+}
