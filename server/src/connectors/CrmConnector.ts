@@ -29,10 +29,11 @@ export interface CrmRecordWriter<Fields> {
   create(write: CrmWrite<Fields>): Promise<string>;
   /**
    * Returns the CRM ids of the records that an earlier `create` of `write` may have made,
-   * including deleted ones. Completes a create that takes several requests.
+   * including deleted ones. Completes a create that takes several requests, unless the user
+   * has `deleted` the record since.
    */
   recoverCreate(
-    write: Omit<CrmWrite<Fields>, 'contactKind'>,
+    write: Omit<CrmWrite<Fields>, 'contactKind'> & { deleted?: boolean },
     firstSentAt: Date,
   ): Promise<string[]>;
   /** Succeeds when the record is already deleted. */

@@ -138,6 +138,21 @@ describe('an interrupted create', () => {
     },
   );
 
+  it('sends no further write after the user has deleted the call', async () => {
+    const write = buildActivityWrite({ body: LONG_NOTE });
+    dynamics.dropWriteResponse(1);
+    await expect(connector.activities.create(write)).rejects.toThrow();
+
+    await connector.activities.recoverCreate(
+      { ...write, deleted: true },
+      new Date(),
+    );
+
+    expect(
+      dynamics.requests.filter(({ method }) => method !== 'GET'),
+    ).toHaveLength(1);
+  });
+
   it('is overwritten and completed by a second create', async () => {
     dynamics.dropWriteResponse(1);
     await expect(createActivity()).rejects.toThrow();

@@ -248,6 +248,14 @@ describe("a lead's long notes", () => {
     expect(await readNotes()).toBe(LONG_NOTES.replace('0', 'X'));
   });
 
+  it('repeat no text when the start is shortened in the CRM', async () => {
+    dataverse.updateRow(LEAD_ID, {
+      description: getValues('lead').description.slice(3),
+    });
+
+    expect(await readNotes()).toBe(LONG_NOTES.slice(3));
+  });
+
   it('follow a description that was rewritten in the CRM', async () => {
     dataverse.updateRow(LEAD_ID, { description: 'Call in March' });
 

@@ -7,6 +7,7 @@ import { getParentProperty } from './tables.ts';
 // An overflow note is an annotation that holds the whole text of a truncated description.
 
 export const OVERFLOW_NOTE_SUBJECT = 'Full text';
+const ENDING_LENGTH = 40;
 
 /** Derived from the parent's id, so that a repeated write finds the same note. */
 function getOverflowNote(parentId: string): RowReference {
@@ -50,6 +51,15 @@ export function deleteOverflowNote(
   return client.deleteRow(getOverflowNote(parentId));
 }
 
+/** A correction in the CRM can shorten `truncatedText`, so its end is searched for in `fullText`. */
+function getRemainingText(fullText: string, truncatedText: string): string {
+  const ending = truncatedText.slice(-ENDING_LENGTH);
+  const index = fullText.indexOf(ending, truncatedText.length - ending.length);
+  return fullText.slice(
+    index < 0 ? truncatedText.length : index + ending.length,
+  );
+}
+
 /** Appends the rest of the text to each truncated description, which may have been corrected in the CRM. */
 export async function restoreDescriptions(
   client: ODataClient,
@@ -72,7 +82,8 @@ export async function restoreDescriptions(
     if (truncatedText === null || typeof fullText !== 'string') {
       return row;
     }
-    const description = truncatedText + fullText.slice(truncatedText.length);
+    const description =
+      truncatedText + getRemainingText(fullText, truncatedText);
     return { ...row, values: { ...row.values, description } };
   });
 }

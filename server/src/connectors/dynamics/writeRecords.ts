@@ -48,14 +48,18 @@ export function createRecordWriter<Fields extends RecordFields>(
       return write.id;
     },
 
-    async recoverCreate({ id, fields }) {
+    async recoverCreate({ id, fields, deleted }) {
       const tableName = mapping.getTableName(fields);
       try {
         const storedRow = await session.client.findRow(
           { tableName, id },
           tableName === 'annotation' ? [] : ['statecode'],
         );
-        if (storedRow && !isClosedState(storedRow.values.statecode)) {
+        if (
+          storedRow &&
+          !deleted &&
+          !isClosedState(storedRow.values.statecode)
+        ) {
           await runRowWrite(
             session,
             mapping,
