@@ -97,12 +97,12 @@ test.describe('a lead that Salesforce refuses', () => {
     backend,
   }) => {
     await preview.pressButton('Correct');
-    await preview.getField('Company').fill('Whitcombe Clinics');
+    await preview.getField('Company').fill('Wexford Clinics');
     await preview.pressButton('Save changes');
 
     await expect(preview.getText(/^Logged$/)).toBeVisible();
     expect(backend.crms.sfCloud.listLoggedActivities()).toMatchObject([
-      { personCrmId: listPeople(backend, 'Whitcombe')[0].crmId },
+      { personCrmId: listPeople(backend, 'Wexford')[0].crmId },
     ]);
   });
 

@@ -20,7 +20,7 @@ export const SAMPLE_CARDS = {
   ],
   'Known number': [
     'Halden Medical Supply',
-    'Rosa Whitcombe',
+    'Rosa Wexford',
     'Purchasing Manager',
     'Tel 510.555.0164',
     'rosa@halden.example',

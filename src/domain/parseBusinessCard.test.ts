@@ -17,7 +17,7 @@ it.each(readCards('development'))(
 );
 
 // docs/contacts-and-leads.md reports this figure. It stays meaningful only while no rule is written for these cards.
-it('gets 183 of the 192 fields of the held-out cards right', () => {
+it('gets 344 of the 360 fields of the held-out cards right', () => {
   const results = readCards('heldOut').flatMap(
     ({ ocrLines, regionCode, expected }) =>
       Object.entries(parseBusinessCard(ocrLines, regionCode)).map(
@@ -25,7 +25,7 @@ it('gets 183 of the 192 fields of the held-out cards right', () => {
       ),
   );
 
-  expect([results.filter(Boolean).length, results.length]).toEqual([183, 192]);
+  expect([results.filter(Boolean).length, results.length]).toEqual([344, 360]);
 });
 
 it.each([
@@ -48,6 +48,14 @@ it.each([
   [['202-555-0141 (fax) 202-555-0142 (cell)'], '+12025550142'],
   [['202-555-0141 F'], ''],
   [['Fax: 202-555-0141 / 202-555-0143'], ''],
+  [['202-555-0141', 'Fax'], ''],
+  [['202-555-0141', 'Fax', '202-555-0142', 'Phone'], '+12025550142'],
+  [['Suite 4 | 202-555-0141 fax'], ''],
+  [['202-555-0141 fax | ivy@tarn.example'], ''],
+  [['eFax 202-555-0141'], ''],
+  [['Fax No.', '202-555-0141'], ''],
+  [['Tel/Fax 202-555-0142 | E ivy@tarn.example'], '+12025550142'],
+  [['800-555-0150', '202-555-0142'], '+12025550142'],
   [['202·555·0142'], '+12025550142'],
   [['Office 202-555-0142 ext. 12'], '+12025550142'],
   [['0171 3920042', 'www.example.de'], '+491713920042'],

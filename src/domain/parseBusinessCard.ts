@@ -10,13 +10,13 @@ import { findCardName } from './businessCard/findCardName';
 import { findCardPhones } from './businessCard/findCardPhones';
 import { findBestCandidate } from './businessCard/scoring';
 import {
+  hasCompanyEvidence,
   hasLegalForm,
   hasRole,
   isSlogan,
-  listTextItems,
   scoreDomainMatch,
-  type TextItem,
-} from './businessCard/textItems';
+} from './businessCard/textEvidence';
+import { listTextItems, type TextItem } from './businessCard/textItems';
 import {
   ADDRESS_WORDS,
   DEPARTMENT_WORDS,
@@ -55,10 +55,21 @@ function findTitle(
   nameItems: TextItem[],
   domainNames: string[],
 ): TextItem | undefined {
+  const hasCompany = items.some(({ text }) =>
+    hasCompanyEvidence(text, domainNames),
+  );
+  const isBelowName = (index: number): boolean =>
+    nameItems.some(item => item.index === index - 1);
   return findBestCandidate(items, MIN_TITLE_SCORE, ({ text, index }) => [
     [6, hasRole(text)],
     [2.5, !hasRole(text) && hasWordFrom(text, DEPARTMENT_WORDS)],
-    [1.5, nameItems.some(item => item.index === index - 1)],
+    [1.5, isBelowName(index)],
+    [
+      1,
+      isBelowName(index) &&
+        hasCompany &&
+        !hasCompanyEvidence(text, domainNames),
+    ],
     [1, PROFESSION_ENDING.test(text)],
     [-1, hasWordFrom(text, ORGANIZATION_WORDS)],
     [-4, isSlogan(text)],

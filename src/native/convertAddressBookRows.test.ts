@@ -11,10 +11,13 @@ const ANDROID_ROW = {
   familyName: 'Raman',
   company: null,
   jobTitle: null,
-  note: 'Prefers mornings',
+  note: null,
+  department: 'Purchasing',
   thumbnailPath: 'content://com.android.contacts/contacts/7/photo',
   phoneNumbers: [{ id: '31', label: 'Mobile', number: '+12025550142' }],
   emailAddresses: [],
+  postalAddresses: [],
+  imAddresses: [],
   urlAddresses: [{ id: '32', url: 'afterdial://contact/1/old' }],
 };
 
@@ -28,7 +31,18 @@ it('reads an Android row that has only a last name', () => {
     phones: [{ label: 'Mobile', number: '+12025550142' }],
     emails: [],
     urls: ['afterdial://contact/1/old'],
+    hasOtherDetails: false,
   });
+});
+
+it.each([
+  { note: 'Prefers mornings' },
+  { birthday: { month: 5, day: 2 } },
+  { postalAddresses: [{ street: '480 Alder Street' }] },
+])('sets hasOtherDetails for %j', details => {
+  expect(
+    convertRowToEntry({ ...ANDROID_ROW, ...details }).hasOtherDetails,
+  ).toBe(true);
 });
 
 it("keeps the stored row's ids and other values in an update", () => {
@@ -39,7 +53,7 @@ it("keeps the stored row's ids and other values in an update", () => {
 
   expect(convertFieldsToRow(fields, ANDROID_ROW)).toMatchObject({
     rawContactId: '12',
-    note: 'Prefers mornings',
+    department: 'Purchasing',
     urlAddresses: [{ id: '32', url: 'afterdial://contact/1/new' }],
   });
 });

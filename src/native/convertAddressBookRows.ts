@@ -24,6 +24,12 @@ export function convertRowToEntry(row: AddressBookRow): AddressBookEntry {
     phones: row.phoneNumbers.map(({ label, number }) => ({ label, number })),
     emails: row.emailAddresses.map(({ email }) => email),
     urls: row.urlAddresses.map(({ url }) => url),
+    hasOtherDetails: [
+      row.note,
+      row.birthday,
+      ...row.postalAddresses,
+      ...row.imAddresses,
+    ].some(Boolean),
   };
 }
 

@@ -61,26 +61,45 @@ function forwardAndroidResults(
   };
 }
 
-/** iOS reports each text first, and whether it is final in a second event. */
+/** Returns the words of `text` in lower case, each followed by a space. */
+function normalizeWords(text: string): string {
+  return `${text.toLowerCase()} `.replace(/[\p{P}\s]+/gu, ' ');
+}
+
+/** After a pause iOS either starts with an empty text or extends the previous one, depending on its version. */
+function isSamePhrase(
+  textBeforePause: string,
+  text: string,
+  isFinal: boolean,
+): boolean {
+  const previousWords = normalizeWords(textBeforePause);
+  const words = normalizeWords(text);
+  // The end of a session repeats the last phrase. As a partial result, it was spoken twice.
+  return words === previousWords ? isFinal : words.startsWith(previousWords);
+}
+
+/** iOS reports each text first, and in a second event whether a pause or the end of the session follows it. */
 function forwardIosResults(
   voice: VoiceLibrary,
   emitEvent: SpeechListener,
 ): void {
   let text = '';
-  let lastFinalText: string | null = null;
+  let textBeforePause = '';
   voice.onSpeechStart = () => {
-    lastFinalText = null;
+    textBeforePause = '';
   };
   voice.onSpeechResults = ({ value }) => {
     text = value?.[0] ?? '';
   };
-  voice.onSpeechRecognized = ({ isFinal }) => {
-    // A phrase that a pause has completed can be reported again when the session ends.
-    if (isFinal && text === lastFinalText) {
+  voice.onSpeechRecognized = ({ isFinal = false }) => {
+    if (text === '') {
       return;
     }
-    lastFinalText = isFinal ? text : null;
-    emitEvent({ type: isFinal ? 'final' : 'partial', text });
+    if (textBeforePause && !isSamePhrase(textBeforePause, text, isFinal)) {
+      emitEvent({ type: 'final', text: textBeforePause });
+    }
+    textBeforePause = isFinal ? text : '';
+    emitEvent({ type: 'partial', text });
   };
   voice.onSpeechEnd = () => emitEvent({ type: 'end', failure: null });
 }

@@ -67,7 +67,7 @@ export async function findContact(
 /** Like `findContact`, but follows a converted, merged or discarded person to their replacement. */
 export async function findCurrentContact(
   database: SqlReader,
-  id: string,
+  id: string | null,
 ): Promise<Contact | null> {
   const [contact] = await selectContacts(
     database,

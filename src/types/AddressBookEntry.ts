@@ -11,4 +11,6 @@ export interface AddressBookFields {
 
 export interface AddressBookEntry extends AddressBookFields {
   id: string;
+  /** True when the entry has a note, birthday, postal address or messenger name. The app writes none. */
+  hasOtherDetails?: boolean;
 }

@@ -22,9 +22,11 @@ interface AddressBookPickerProps {
 
 function buildSearchText(entry: AddressBookEntry): string {
   const numbers = entry.phones.map(({ number }) => number.replace(/\D/g, ''));
-  return parseSearchTerms(
+  const words = parseSearchTerms(
     [getEntryName(entry), entry.company, ...numbers].join(' '),
-  ).join(' ');
+  );
+  // The search term for an initial begins with a space.
+  return ` ${words.join(' ')}`;
 }
 
 function EntryRow({ entry }: { entry: AddressBookEntry }): ReactNode {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { findContact } from '../../repositories/contactRepository';
+import { findCurrentContact } from '../../repositories/contactRepository';
 import { SPACING } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
@@ -27,7 +27,7 @@ export function ContactField({
   isRequired,
   error,
 }: ContactFieldProps): ReactNode {
-  const contact = useDatabaseQuery(findContact, contactId).data;
+  const contact = useDatabaseQuery(findCurrentContact, contactId).data;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Field label="Contact" isRequired={isRequired} error={error}>

@@ -1,5 +1,6 @@
 import type { ContactFormValues } from '@afterdial/contracts';
-import type { ReactNode } from 'react';
+import { pickBy } from 'es-toolkit';
+import { useRef, type ReactNode } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
@@ -49,11 +50,18 @@ export function NewLeadForm({ scan, call }: NewLeadFormProps): ReactNode {
     form.formState.isDirty || scan !== null,
   );
 
-  function fillFields(values: Partial<ContactFormValues>): void {
-    form.reset(
-      { ...form.getValues(), ...formatPhones(values) },
-      { keepDefaultValues: true },
+  const phoneContactValues = useRef<Partial<ContactFormValues>>({});
+
+  /** Keeps the text that the phone contact has no value for, unless it came from another phone contact. */
+  function fillFromPhoneContact(values: Partial<ContactFormValues>): void {
+    const currentValues = form.getValues();
+    const newValues = pickBy(
+      formatPhones(values),
+      (text, name) =>
+        text !== '' || currentValues[name] === phoneContactValues.current[name],
     );
+    phoneContactValues.current = newValues;
+    form.reset({ ...currentValues, ...newValues }, { keepDefaultValues: true });
   }
 
   const save = useAction(
@@ -76,7 +84,7 @@ export function NewLeadForm({ scan, call }: NewLeadFormProps): ReactNode {
     <PushedScreen
       title="New lead"
       isModal
-      action={<FromPhoneContactsButton onSelect={fillFields} />}
+      action={<FromPhoneContactsButton onSelect={fillFromPhoneContact} />}
       footer={
         <Button
           label="Save lead"

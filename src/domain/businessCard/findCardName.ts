@@ -3,12 +3,13 @@ import { GIVEN_NAMES, SURNAME_PARTICLES } from './nameVocabulary';
 import { parsePersonName, type PersonName } from './parsePersonName';
 import { findBestCandidate } from './scoring';
 import {
+  hasCompanyEvidence,
   hasLegalForm,
   hasRole,
   isSlogan,
   scoreDomainMatch,
-  type TextItem,
-} from './textItems';
+} from './textEvidence';
+import type { TextItem } from './textItems';
 import {
   ADDRESS_WORDS,
   DEPARTMENT_WORDS,
@@ -76,11 +77,8 @@ export function findCardName(
   mailbox: string,
   domainNames: string[],
 ): NameCandidate | undefined {
-  const hasCompany = items.some(
-    ({ text }) =>
-      hasLegalForm(text) ||
-      hasWordFrom(text, ORGANIZATION_WORDS) ||
-      scoreDomainMatch(text, domainNames) > 0,
+  const hasCompany = items.some(({ text }) =>
+    hasCompanyEvidence(text, domainNames),
   );
   return findBestCandidate(
     listCandidates(items, mailbox),

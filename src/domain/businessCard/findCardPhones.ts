@@ -7,115 +7,16 @@ import {
 } from '@afterdial/contracts';
 import { compact } from 'es-toolkit';
 import { listCardDomains } from './findCardEmail';
-import { ADDRESS_WORDS } from './vocabulary';
-import {
-  createWordSet,
-  hasOnlyWordsFrom,
-  hasWordFrom,
-  listWords,
-} from './words';
-
-type NumberKind = 'mobile' | 'direct' | 'work' | 'excluded';
-
-const MOBILE_LABELS = createWordSet(`
-  m c mob mobile mobil mobiel movil cell cel celular cellulare cellular handy portable port gsm hp
-  telemovel tlm kom cep whatsapp iphone
-`);
-const DIRECT_LABELS = createWordSet(
-  'd dd ddi did dir direct direkt directo durchwahl',
-);
-const VOICE_LABELS = createWordSet(
-  't p ph tel phone telephone telefon telefono telefone fon tlf',
-);
-const OFFICE_LABELS = createWordSet('o office work main');
-const FAX_LABELS = createWordSet(
-  'f fx fax faks telefax facsimile telecopie telecopieur telec pager',
-);
-const REGISTRATION_LABELS = createWordSet(`
-  vat tax ein abn acn gst gstin ust idnr hrb siret siren tva iva cif nif cnpj kvk btw nip org reg
-  iban lic license licence nmls dre npi id
-`);
-const LABELS = [
-  MOBILE_LABELS,
-  DIRECT_LABELS,
-  VOICE_LABELS,
-  OFFICE_LABELS,
-  FAX_LABELS,
-];
+import { listPrintedNumbers, type PrintedNumber } from './listPrintedNumbers';
+import { createWordSet } from './words';
 
 /** Country domains that are sold worldwide and say nothing about a card's country. */
 const GENERIC_COUNTRY_DOMAINS = createWordSet(
   'io co ai me tv ly fm cc gg sh so to ag',
 );
 
-/** A longer line without a number ends a column of labels. */
-const MAX_LABEL_LENGTH = 7;
-const NUMBER_PATTERN = /((?:\(?\+ ?)?\(?\d[\d ()./-]{5,}\d)/;
 const NORTH_AMERICAN_FORMAT = /^(?:1\D)?\(?[2-9]\d\d\D{1,2}\d{3}\D\d{4}$/;
-
-interface PrintedNumber {
-  text: string;
-  kind: NumberKind;
-}
-
-function classifyLabel(label: string): NumberKind {
-  if (hasWordFrom(label, FAX_LABELS)) {
-    // "Tel/Fax" is one line for both.
-    return hasWordFrom(label, VOICE_LABELS) && /[/&+]/.test(label)
-      ? 'work'
-      : 'excluded';
-  }
-  if (hasWordFrom(label, REGISTRATION_LABELS)) {
-    return 'excluded';
-  }
-  if (hasWordFrom(label, MOBILE_LABELS)) {
-    return 'mobile';
-  }
-  if (hasWordFrom(label, DIRECT_LABELS)) {
-    return 'direct';
-  }
-  return ADDRESS_WORDS.has(listWords(label).at(-1) ?? '') ? 'excluded' : 'work';
-}
-
-/** Replaces the letters and dashes that the recognizer confuses with digits and hyphens. */
-function repairDigits(line: string): string {
-  return line
-    .normalize('NFKC')
-    .replace(/[‐-―−]|(?<=\d)[·•](?=\d)/g, '-')
-    .replace(/(?<=[\d(][\d ).-]?[ -]?)[\dOoIl]*\d[\dOoIl]*\b/g, digits =>
-      digits.replace(/o/gi, '0').replace(/[Il]/g, '1'),
-    );
-}
-
-function listPrintedNumbers(lines: string[]): PrintedNumber[] {
-  const numbers: PrintedNumber[] = [];
-  // A column of labels is recognized as lines of its own, before the column of numbers.
-  const columnLabels: string[] = [];
-  for (const line of lines) {
-    if (hasOnlyWordsFrom(line, ...LABELS)) {
-      columnLabels.push(line);
-      continue;
-    }
-    // Text and numbers alternate, beginning and ending with text.
-    const parts = repairDigits(line).split(NUMBER_PATTERN);
-    const hasTrailingLabels =
-      listWords(parts[0] ?? '').length === 0 &&
-      hasOnlyWordsFrom(parts.at(-1) ?? '', ...LABELS);
-    for (let index = 1; index < parts.length; index += 2) {
-      const bracketedLabel = /^\s*\(\D+?\)/.exec(parts[index + 1] ?? '')?.[0];
-      const label =
-        bracketedLabel ?? parts[hasTrailingLabels ? index + 1 : index - 1];
-      numbers.push({
-        text: parts[index] ?? '',
-        kind: classifyLabel(label?.trim() || (columnLabels.shift() ?? '')),
-      });
-    }
-    if (parts.length === 1 && line.length > MAX_LABEL_LENGTH) {
-      columnLabels.length = 0;
-    }
-  }
-  return numbers;
-}
+const NORTH_AMERICAN_TOLL_FREE = /^\+18(?:00|33|44|55|66|77|88)/;
 
 function findCardCountry(
   lines: string[],
@@ -167,6 +68,8 @@ export function findCardPhones(
     numbers.find(({ e164 }) => isMobileNumber(e164));
   const otherNumbers = numbers.filter(({ e164 }) => e164 !== mobile?.e164);
   const work =
-    otherNumbers.find(({ kind }) => kind === 'direct') ?? otherNumbers[0];
+    otherNumbers.find(({ kind }) => kind === 'direct') ??
+    otherNumbers.find(({ e164 }) => !NORTH_AMERICAN_TOLL_FREE.test(e164)) ??
+    otherNumbers[0];
   return { mobile: mobile?.e164 ?? '', work: work?.e164 ?? '' };
 }

@@ -8,12 +8,12 @@ export const HONORIFICS = createWordSet(`
 /** Degrees, licences and generations that follow a name. */
 export const NAME_SUFFIXES = createWordSet(`
   jr sr ii iii iv phd md mba msc bsc beng meng cpa cfa cfp esq pe peng ceng pmp rn dds dmd dvm jd
-  llm llb aia cissp acca fca mrics pharmd mph facs cpcu clu
+  llm llb aia cissp acca fca mrics pharmd mph facs cpcu clu ing
 `);
 
 export const SURNAME_PARTICLES = createWordSet(`
   van von vom zu zur der den ter ten de del della dei di da das dos do du des la le los al el bin
-  binti bint ibn abu af st
+  binti bint ibn abu af st te o ni mac
 `);
 
 /** Surnames that are printed before the given name and are rarely given names themselves. */

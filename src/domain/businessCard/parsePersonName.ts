@@ -25,7 +25,7 @@ function isParticle(token: string): boolean {
 }
 
 function isInitial(token: string): boolean {
-  return /^(?:\p{Lu}\.)+$|^\p{Lu}$/u.test(token);
+  return /^(?:\p{Lu}\.)+$|^[A-Z]$/u.test(token);
 }
 
 function isSuffix(token: string): boolean {
@@ -58,7 +58,9 @@ function formatSurname(tokens: string[]): string {
       ) {
         return restoreCase(token);
       }
-      return isUpperCase(token) ? token.toLowerCase() : token;
+      return isUpperCase(token) && token.length > 1
+        ? token.toLowerCase()
+        : token;
     })
     .join(' ');
 }
@@ -75,10 +77,7 @@ function countLeadingSurnameTokens(tokens: string[]): number {
     tokens,
     token => isUpperCase(token) && !isInitial(token),
   );
-  if (
-    capitalTokens.length < tokens.length &&
-    capitalTokens.join('').length > 2
-  ) {
+  if (!tokens.every(isUpperCase) && capitalTokens.join('').length > 2) {
     return capitalTokens.length;
   }
   const firstWord = joinWords(tokens[0] ?? '');
@@ -115,8 +114,12 @@ function findSurnameIndex(tokens: string[], mailbox: string): number {
 }
 
 function removeAffixes(tokens: string[]): string[] {
-  const nameAndSuffixes = dropWhile(tokens, token =>
-    hasOnlyWordsFrom(token, HONORIFICS),
+  // Before a full name, any abbreviation other than an initial is an honorific.
+  const nameAndSuffixes = dropWhile(
+    tokens,
+    (token, index) =>
+      hasOnlyWordsFrom(token, HONORIFICS) ||
+      (/^\p{L}{2,}\./u.test(token) && index < tokens.length - 2),
   );
   // After a full name and a comma, any abbreviation is a qualification.
   const commaIndex = nameAndSuffixes.findIndex(

@@ -42,7 +42,7 @@ export const ORGANIZATION_WORDS = createWordSet(`
   logistics freight shipping transport trading supply supplies distribution wholesale manufacturing
   engineering construction builders architects design studio studios agency media communications
   medical health healthcare dental clinic hospital pharma pharmaceuticals pharmacy diagnostics
-  university college school institute foundation association council law legal energy power electric
+  university college school institute foundation association council city county law legal energy power electric
   electronics robotics analytics security motors automotive aerospace marine foods farms brewing
   bakery coffee catering restaurant hotel hotels plumbing roofing works equipment instruments
   materials packaging plastics steel chemicals products tools interiors photography

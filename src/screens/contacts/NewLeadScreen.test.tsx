@@ -11,7 +11,7 @@ async function pressButton(name) {
 async function openFromContactsTab(buttonName, options) {
   const testApp = await createTestApp(options);
   await renderTestApp(testApp);
-  fireEvent.press(screen.getByLabelText('Contacts'));
+  fireEvent.press(screen.getByText('Contacts'));
   await pressButton(buttonName);
   return testApp;
 }
@@ -41,6 +41,27 @@ it('fills the form from a phone contact', async () => {
   expect(await screen.findByLabelText('Mobile phone')).toHaveDisplayValue(
     '(628) 555-0197',
   );
+});
+
+it('keeps typed text that the phone contact has no value for', async () => {
+  await openFromContactsTab('New lead');
+  await typeText('Company', 'Verran');
+
+  await pressButton('From phone contacts');
+  await pressButton(/June Whitlock/);
+
+  expect(await screen.findByLabelText('Company')).toHaveDisplayValue('Verran');
+});
+
+it("clears a phone contact's values when another one is chosen", async () => {
+  await openFromContactsTab('New lead');
+  await pressButton('From phone contacts');
+  await pressButton(/Felix Navarro/);
+
+  await pressButton('From phone contacts');
+  await pressButton(/June Whitlock/);
+
+  expect(await screen.findByLabelText('Company')).toHaveDisplayValue('');
 });
 
 it('deletes the photo when a scanned lead is abandoned', async () => {

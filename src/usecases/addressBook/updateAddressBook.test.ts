@@ -137,6 +137,69 @@ it('does not copy someone whom the user has saved with the same name and number'
   expect(testApp.addressBook.store.getState().writeCount).toBe(0);
 });
 
+it('does not copy someone without a number whom the user has saved with the same name and email', async () => {
+  const testApp = await createCopyingApp([
+    buildContact({
+      firstName: 'Felix',
+      lastName: 'Navarro',
+      emails: ['Felix@Bayline.example'],
+    }),
+  ]);
+
+  expect(testApp.addressBook.store.getState().writeCount).toBe(0);
+});
+
+async function editCopy({ addressBook }, changes) {
+  const copy = (await addressBook.listEntries()).at(-1);
+  const editedCopy = { ...copy, ...changes };
+  await addressBook.updateEntry(copy.id, editedCopy);
+  return editedCopy;
+}
+
+describe.each([
+  [
+    'a number',
+    {
+      phones: [
+        { label: 'mobile', number: '+12025550142' },
+        { label: 'home', number: '(202) 555-0177' },
+      ],
+    },
+  ],
+  ['an email address', { emails: ['priya@home.example'] }],
+  ['a note', { hasOtherDetails: true }],
+])("a copy that holds %s of the user's", (_, changes) => {
+  it('is kept when copying is turned off', async () => {
+    const testApp = await createCopyingApp([priya]);
+    const entry = await editCopy(testApp, changes);
+
+    await setCopying(testApp, false);
+
+    expect(await testApp.addressBook.listEntries()).toContainEqual(entry);
+  });
+
+  it('is neither overwritten nor copied again when the contact changes', async () => {
+    const testApp = await createCopyingApp([priya]);
+    const entry = await editCopy(testApp, changes);
+    testApp.account.putRecord('contact', { id: priya.id, phones: noor.phones });
+
+    await syncAndCopy(testApp);
+
+    expect((await testApp.addressBook.listEntries()).slice(2)).toEqual([entry]);
+  });
+});
+
+it('removes a copy whose number the phone has only formatted', async () => {
+  const testApp = await createCopyingApp([priya]);
+  await editCopy(testApp, {
+    phones: [{ label: 'Mobile', number: '+1 (202) 555-0142' }],
+  });
+
+  await setCopying(testApp, false);
+
+  expect(listLastNames(testApp)).toEqual(PERSONAL_NAMES);
+});
+
 it('adds no second copy after a reinstall', async () => {
   const { entries } = (await createCopyingApp()).addressBook.store.getState();
   const reinstalledApp = await createTestApp({ contacts: [priya, noor] });

@@ -1,6 +1,4 @@
 import { getFullName, type Contact } from '@afterdial/contracts';
-import { v4 as uuidv4 } from 'uuid';
-import { buildActivityFields } from '../../domain/buildActivityFields';
 import { buildSubject } from '../../domain/callRules';
 import { UserError } from '../../domain/UserError';
 import { findActivity } from '../../repositories/activityRepository';
@@ -10,12 +8,12 @@ import {
   replaceContactReferences,
 } from '../../repositories/contactRepository';
 import {
-  queueCreate,
   queueDelete,
   queueUpdate,
   type WriteTransaction,
 } from '../../sync/queueWrites';
 import type { AppDependencies } from '../AppDependencies';
+import { queueNote } from '../notes/createNote';
 import { commitWrites } from '../sync/commitWrites';
 
 /** Renames a subject that the app has built, such as "Call with Amara Lindqvist". */
@@ -48,17 +46,7 @@ async function moveRecords(
   }
   await replaceContactReferences(transaction, lead.id, replacement.id);
   if (lead.notes) {
-    await queueCreate(
-      transaction,
-      'activity',
-      uuidv4(),
-      buildActivityFields(transaction.serverNow, {
-        kind: 'note',
-        contactId: replacement.id,
-        subject: buildSubject('Note about', replacement),
-        body: lead.notes,
-      }),
-    );
+    await queueNote(transaction, replacement, lead.notes);
   }
 }
 

@@ -165,6 +165,33 @@ describe.each(['android', 'ios'])('on %s', platform => {
     });
   });
 
+  describe('when started again before the last result', () => {
+    beforeEach(async () => {
+      recognizer.stopSession = async () => {};
+      dictation.startRecording('');
+      await speakWords('Call back on');
+      dictation.stopRecording();
+      dictation.startRecording(getText());
+    });
+
+    it('lets that result complete its phrase', async () => {
+      await speakWords('Friday');
+
+      expect(dictation.store.getState().transcript.partialText).toBe(
+        'Call back on Friday',
+      );
+    });
+
+    it('starts a new session when that result does not arrive', async () => {
+      const startSession = jest.spyOn(recognizer, 'startSession');
+
+      testApp.clock.advance(3000);
+      await waitUntil(() => startSession.mock.calls.length > 0);
+
+      expect(dictation.store.getState().status).toBe('recording');
+    });
+  });
+
   it('does not open the microphone when stopped before the session starts', async () => {
     dictation.startRecording('');
 

@@ -55,19 +55,16 @@ export function createDictation({
     level: 0,
     failure: null,
   }));
-  let cancelTimeout: Unsubscribe | undefined;
+  let cancelSilenceTimeout: Unsubscribe | undefined;
+  let cancelResultTimeout: Unsubscribe | undefined;
   let isSessionOffline = false;
   let hasLastSessionFailed = false;
-
-  function replaceTimeout(callback: () => void, delayMs: number): void {
-    cancelTimeout?.();
-    cancelTimeout = clock.setTimeout(callback, delayMs);
-  }
 
   function endRecording(): void {
     const { status, transcript } = store.getState();
     if (status !== 'idle') {
-      cancelTimeout?.();
+      cancelSilenceTimeout?.();
+      cancelResultTimeout?.();
       store.setState({ status: 'idle', transcript: commitPhrase(transcript) });
       speechRecognizer.cancelSession().catch(reportError);
     }
@@ -79,13 +76,22 @@ export function createDictation({
   }
 
   function restartSilenceTimeout(): void {
-    replaceTimeout(() => failRecording('silence'), SILENCE_TIMEOUT_MS);
+    cancelSilenceTimeout?.();
+    cancelSilenceTimeout = clock.setTimeout(
+      () => failRecording('silence'),
+      SILENCE_TIMEOUT_MS,
+    );
   }
 
   function stopRecording(): void {
     if (store.getState().status === 'recording') {
       store.setState({ status: 'finishing', level: 0 });
-      replaceTimeout(endRecording, FINAL_RESULT_TIMEOUT_MS);
+      cancelSilenceTimeout?.();
+      cancelResultTimeout?.();
+      cancelResultTimeout = clock.setTimeout(
+        () => handleSessionEnd(null),
+        FINAL_RESULT_TIMEOUT_MS,
+      );
       speechRecognizer.stopSession().catch(reportError);
     }
   }
@@ -111,6 +117,7 @@ export function createDictation({
   }
 
   function handleSessionEnd(failure: SpeechFailure | null): void {
+    cancelResultTimeout?.();
     commitCurrentPhrase();
     if (store.getState().status === 'finishing') {
       endRecording();
@@ -161,11 +168,11 @@ export function createDictation({
   }
 
   function startRecording(initialText: string): void {
-    const { status } = store.getState();
-    if (status === 'recording') {
-      return;
+    if (store.getState().status !== 'idle') {
+      // Cancelling a session that is finishing would lose its last words. Its end starts the next one.
+      store.setState({ status: 'recording' });
+      return restartSilenceTimeout();
     }
-    endRecording();
     if (initialText.length >= MAX_NOTE_LENGTH) {
       return failRecording('full');
     }
