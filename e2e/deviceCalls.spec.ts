@@ -53,7 +53,7 @@ test.describe('iOS', () => {
     await expect(preview.panel.getByText(PRIYA_LABEL)).toBeVisible();
   });
 
-  test('a dialled call reaches Salesforce when the user leaves the app', async ({
+  test('a dialed call reaches Salesforce when the user leaves the app', async ({
     preview,
     backend,
   }) => {

@@ -1,4 +1,3 @@
-import { regionCodeSchema } from '@afterdial/contracts';
 import {
   getCountry,
   getLocales,
@@ -7,12 +6,14 @@ import {
   usesMetricSystem,
 } from 'react-native-localize';
 import type { DeviceLocale } from '../services/DeviceLocale';
+import { resolveRegionCode } from './resolveRegionCode';
+import NativeSimCard from './specs/NativeSimCard';
 
 export function createNativeLocale(): DeviceLocale {
   return {
     getLanguageTag: () => getLocales()[0]?.languageTag ?? 'en-US',
-    // The device's region can be an area without a numbering plan, such as "World".
-    getRegionCode: () => regionCodeSchema.catch('US').parse(getCountry()),
+    getRegionCode: () =>
+      resolveRegionCode(NativeSimCard?.getCountryCode(), getCountry()),
     getTimeZone,
     uses24HourClock,
     usesMetricSystem,

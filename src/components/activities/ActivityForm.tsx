@@ -52,6 +52,7 @@ export function ActivityForm({
   const start = useController({ control, name: 'startedAt' });
   const duration = useController({ control, name: 'durationSec' });
   const outcome = useController({ control, name: 'outcome' });
+  const [isRecording, setIsRecording] = useState(false);
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
 
   const save = useAction(
@@ -78,7 +79,12 @@ export function ActivityForm({
       title={title}
       isModal
       footer={
-        <Button label="Save" onPress={save.run} isLoading={save.isRunning} />
+        <Button
+          label="Save"
+          onPress={save.run}
+          isLoading={save.isRunning}
+          isDisabled={isRecording}
+        />
       }
     >
       {kind !== 'visit' && (
@@ -121,6 +127,7 @@ export function ActivityForm({
       <DictationField
         control={control}
         name="body"
+        onRecordingChange={setIsRecording}
         label={kind === 'email' ? 'Message' : 'Note'}
       />
     </PushedScreen>

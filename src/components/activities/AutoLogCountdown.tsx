@@ -19,7 +19,11 @@ export function AutoLogCountdown({
       icon="timer-outline"
       color="warning"
       variant="detailStrong"
-      text={platform === 'ios' ? `${countdown} or on leaving` : countdown}
+      text={
+        platform === 'ios'
+          ? `${countdown} or when you leave the app`
+          : countdown
+      }
     />
   );
 }

@@ -165,8 +165,10 @@ export function CallPartyCard({
     <Card tone={getActivityBadge(call).tone}>
       {chosenContact !== undefined && renderParty()}
       <CardFooter>
-        <CallSummary call={call} />
-        <LogStatus call={call} />
+        <Row gap="sm" style={styles.footer}>
+          <CallSummary call={call} />
+          <LogStatus call={call} />
+        </Row>
       </CardFooter>
       {isPickerOpen && (
         <ContactPicker
@@ -181,6 +183,7 @@ export function CallPartyCard({
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   heading: { padding: SPACING.lg },
   wrappingRow: { flexWrap: 'wrap' },
+  footer: { flex: 1, flexWrap: 'wrap', justifyContent: 'space-between' },
   candidate: {
     paddingHorizontal: SPACING.lg,
     borderTopWidth: 1,

@@ -50,9 +50,9 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
   });
   const outcome = useController({ control: form.control, name: 'outcome' });
   const [followUp, setFollowUp] = useState<FollowUp>('none');
-  const { allowLeaving } = useDiscardGuard(
-    form.formState.isDirty || followUp !== 'none',
-  );
+  const [isRecording, setIsRecording] = useState(false);
+  const hasUnsavedChanges = form.formState.isDirty || followUp !== 'none';
+  const { allowLeaving } = useDiscardGuard(hasUnsavedChanges);
 
   function closePrompt(): void {
     allowLeaving();
@@ -73,7 +73,12 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
       isModal
       footer={
         <>
-          <Button label="Save" onPress={save.run} isLoading={save.isRunning} />
+          <Button
+            label="Save"
+            onPress={save.run}
+            isLoading={save.isRunning}
+            isDisabled={isRecording}
+          />
           {call.logState === 'pending' && (
             <SkipCallActions call={call} onSkipped={closePrompt} />
           )}
@@ -87,7 +92,7 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
         unknownNumberAction={
           <CreateLeadButton
             activityId={call.id}
-            hasUnsavedChanges={form.formState.isDirty}
+            hasUnsavedChanges={hasUnsavedChanges}
           />
         }
       />
@@ -113,7 +118,11 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
         outcome={outcome.field.value}
         onChange={outcome.field.onChange}
       />
-      <DictationField control={form.control} name="body" />
+      <DictationField
+        control={form.control}
+        name="body"
+        onRecordingChange={setIsRecording}
+      />
       <FollowUpChips followUp={followUp} onChange={setFollowUp} />
     </PushedScreen>
   );

@@ -30,6 +30,12 @@ async function openPrompt(phone) {
   return testApp;
 }
 
+function recordCall({ clock, dependencies }, call) {
+  return recordCalls(dependencies, [
+    { rawNumber: OWN_NUMBER, startedAt: clock.getNow(), ...call },
+  ]);
+}
+
 async function pressSave(testApp) {
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await screen.findByText('Logged');
@@ -71,14 +77,7 @@ it('asks for a contact before saving a shared number', async () => {
 
 it('logs the direction and duration that the phone did not report', async () => {
   const testApp = await createTestApp({ contacts });
-  await recordCalls(testApp.dependencies, [
-    {
-      rawNumber: OWN_NUMBER,
-      startedAt: testApp.clock.getNow(),
-      direction: null,
-      durationSec: null,
-    },
-  ]);
+  await recordCall(testApp, { direction: null, durationSec: null });
   await renderTestApp(testApp);
   fireEvent.press(await screen.findByText('Review'));
 
@@ -89,6 +88,27 @@ it('logs the direction and duration that the phone did not report', async () => 
   expect(testApp.account.listRecords('activity')).toMatchObject([
     { direction: 'in', durationSec: 240 },
   ]);
+});
+
+it('disables Save while dictation is recording', async () => {
+  await openPrompt(OWN_NUMBER);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Hold to talk' }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Save', disabled: true }),
+  ).toBeOnTheScreen();
+});
+
+it('says on iOS that leaving the app logs the call', async () => {
+  const testApp = await createTestApp({ contacts, platform: 'ios' });
+  await recordCall(testApp, { direction: 'out', durationSec: 120 });
+
+  await renderTestApp(testApp);
+
+  expect(
+    await screen.findByText('Logs in 10 min or when you leave the app'),
+  ).toBeOnTheScreen();
 });
 
 it('asks before closing with an unsaved note', async () => {

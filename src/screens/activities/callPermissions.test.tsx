@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildContact } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
@@ -24,4 +24,21 @@ it('says that capture is off when the call-log permission is denied', async () =
   await openFeedAfterCall('callLog');
 
   expect(await screen.findByText(/^Call capture is off/)).toBeOnTheScreen();
+});
+
+it('logs a call manually when the call-log permission is denied', async () => {
+  const testApp = await openFeedAfterCall('callLog');
+  fireEvent.press(await screen.findByText('Open contacts'));
+  fireEvent.press(await screen.findByText('Priya Raman'));
+  fireEvent.press(await screen.findByLabelText('More actions'));
+  fireEvent.press(await screen.findByText('Log a call'));
+
+  fireEvent.changeText(await screen.findByLabelText('Minutes'), '4');
+  await act(async () => fireEvent.press(screen.getByText('Save')));
+  await screen.findByText('Logged');
+  await act(() => testApp.waitUntilSynced());
+
+  expect(testApp.account.listRecords('activity')).toMatchObject([
+    { subject: 'Call with Priya Raman', durationSec: 240 },
+  ]);
 });

@@ -3,7 +3,7 @@ import { v4 as uuidv4 } from 'uuid';
 import { queueCreate } from '../../sync/queueWrites';
 import type { AppDependencies } from '../AppDependencies';
 import { commitWrites } from '../sync/commitWrites';
-import { buildCallSubject } from './submitActivity';
+import { resolveCallContact } from './resolveCallContact';
 
 /** Queues a call that the user entered because the phone did not report it. */
 export function logCall(
@@ -13,7 +13,7 @@ export function logCall(
   return commitWrites(dependencies, async transaction =>
     queueCreate(transaction, 'activity', uuidv4(), {
       ...call,
-      subject: await buildCallSubject(transaction, call.contactId),
+      ...(await resolveCallContact(transaction, call.contactId)),
     }),
   );
 }

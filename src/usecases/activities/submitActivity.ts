@@ -1,10 +1,7 @@
 import type { ActivityFields } from '@afterdial/contracts';
 import { omit } from 'es-toolkit';
-import type { SqlReader } from '../../database/Database';
-import { buildSubject } from '../../domain/callRules';
 import { UserError } from '../../domain/UserError';
 import { findActivity } from '../../repositories/activityRepository';
-import { findContact } from '../../repositories/contactRepository';
 import {
   queueCreate,
   queueUpdate,
@@ -13,6 +10,7 @@ import {
 import type { LocalActivity } from '../../types/LocalActivity';
 import type { AppDependencies } from '../AppDependencies';
 import { commitWrites } from '../sync/commitWrites';
+import { resolveCallContact } from './resolveCallContact';
 
 export function queuePendingActivity(
   transaction: WriteTransaction,
@@ -26,17 +24,6 @@ export function queuePendingActivity(
   );
 }
 
-export async function buildCallSubject(
-  database: SqlReader,
-  contactId: string | null,
-): Promise<string> {
-  const contact = await findContact(database, contactId);
-  if (!contact) {
-    throw new UserError('Choose who this call was with.');
-  }
-  return buildSubject('Call with', contact);
-}
-
 /** Saves `changes` and queues the activity. If it was queued before, its CRM record is updated. */
 export async function submitActivity(
   dependencies: AppDependencies,
@@ -48,16 +35,15 @@ export async function submitActivity(
     if (!activity) {
       throw new UserError('This activity was deleted.');
     }
-    const newValues = { ...changes };
     const isPending =
       activity.logState === 'pending' || activity.logState === 'skipped';
     const { contactId } = { ...activity, ...changes };
-    if (
+    const needsSubject =
       activity.kind === 'call' &&
-      (isPending || contactId !== activity.contactId)
-    ) {
-      newValues.subject = await buildCallSubject(transaction, contactId);
-    }
+      (isPending || contactId !== activity.contactId);
+    const newValues = needsSubject
+      ? { ...changes, ...(await resolveCallContact(transaction, contactId)) }
+      : changes;
 
     if (isPending) {
       await queuePendingActivity(transaction, { ...activity, ...newValues });
