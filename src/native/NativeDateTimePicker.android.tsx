@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useDependencies } from '../hooks/useDependencies';
 import type { DateTimePickerProps } from '../services/DeviceComponents';
 
 export function NativeDateTimePicker({
@@ -8,6 +9,7 @@ export function NativeDateTimePicker({
   onPick,
   onCancel,
 }: DateTimePickerProps): ReactNode {
+  const { reportError } = useDependencies();
   const handlePick = useEffectEvent(onPick);
   const handleCancel = useEffectEvent(onCancel);
   useEffect(() => {
@@ -16,7 +18,11 @@ export function NativeDateTimePicker({
       value,
       onValueChange: (_event, pickedValue) => handlePick(pickedValue),
       onDismiss: () => handleCancel(),
+      onError(error) {
+        reportError(error);
+        handleCancel();
+      },
     });
-  }, [mode, value]);
+  }, [mode, value, reportError]);
   return null;
 }

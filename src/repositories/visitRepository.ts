@@ -50,6 +50,16 @@ export function listVisitsSince(
   return selectVisits(database, 'check_in_at >= ?', [startTime]);
 }
 
+/** Returns the time of the latest check-in or check-out. */
+export async function findLastVisitChangeTime(
+  database: SqlReader,
+): Promise<string | null> {
+  const [row] = await database.query<{ changedAt: string }>(
+    'SELECT coalesce(check_out_at, check_in_at) AS changed_at FROM visits ORDER BY rowid DESC LIMIT 1',
+  );
+  return row?.changedAt ?? null;
+}
+
 export function saveVisit(transaction: SqlWriter, visit: Visit): Promise<void> {
   return upsertRows(
     transaction,

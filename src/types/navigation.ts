@@ -33,7 +33,7 @@ export type StackRoutes = {
 
   TaskForm: { taskId?: string; contactId?: string };
   EventForm: { eventId?: string; start?: string };
-  VisitsMap: { contactId?: string };
+  VisitsMap: undefined;
 
   ReconnectCrm: undefined;
   Subscription: undefined;

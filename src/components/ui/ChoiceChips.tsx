@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 
-/** A form's single choice, as a grid of equally wide chips. */
+/** A form's single choice, as chips. They are equally wide in a grid, and sized by their labels in one row. */
 export function ChoiceChips<Value extends string>({
   options,
   selectedValue,
@@ -26,7 +26,11 @@ export function ChoiceChips<Value extends string>({
         aria-checked={isSelected}
         hitSlop={SPACING.xs}
         onPress={() => onSelect(value)}
-        style={[styles.chip, isSelected && styles.selectedChip]}
+        style={[
+          styles.chip,
+          columnCount < options.length && styles.gridChip,
+          isSelected && styles.selectedChip,
+        ]}
       >
         {isSelected && (
           <Icon name="checkmark-circle" size={16} color="primary" />
@@ -57,17 +61,20 @@ export function ChoiceChips<Value extends string>({
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   chip: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: SPACING.xs,
     minHeight: SIZE.chip,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xxs,
+    gap: SPACING.xs,
     borderWidth: 1,
     borderColor: colors.surfaceVariant,
     borderRadius: RADIUS.full,
     backgroundColor: colors.surfaceVariant,
   },
+  gridChip: { flexBasis: 0 },
   selectedChip: {
     borderColor: tones.primary.accent,
     backgroundColor: tones.primary.tint,

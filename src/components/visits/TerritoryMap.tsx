@@ -43,7 +43,7 @@ export function TerritoryMap({
   const styles = useStyles();
   const { formatTime } = useFormatter();
   const [center, setCenter] = useState(initialCenter);
-  const [hasHadPosition, setHasHadPosition] = useState(false);
+  const [hasReceivedFix, setHasReceivedFix] = useState(false);
   const [bounds, setBounds] = useState<Bounds | null>(null);
   const [cardHeight, setCardHeight] = useState(0);
   const contacts =
@@ -51,8 +51,8 @@ export function TerritoryMap({
       .data ?? [];
 
   const { userPosition } = markerSources;
-  if (userPosition && !hasHadPosition) {
-    setHasHadPosition(true);
+  if (userPosition && !hasReceivedFix) {
+    setHasReceivedFix(true);
     setCenter(keepsInitialCenter ? center : userPosition);
   }
 

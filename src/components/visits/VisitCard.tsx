@@ -1,30 +1,17 @@
 import { getFullName, type Contact } from '@afterdial/contracts';
-import { differenceInMinutes } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { formatDuration } from '../../domain/createFormatter';
-import {
-  getCoordinates,
-  getDistanceM,
-  type Coordinates,
-} from '../../domain/geography';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDistanceFormatter } from '../../hooks/useDistanceFormatter';
-import { useNow } from '../../hooks/useNow';
-import type { NamedVisit } from '../../repositories/visitRepository';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SHADOW, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { SiteAddress } from './SiteAddress';
-import { useCheckIn } from './useCheckIn';
-import { useCheckOut } from './useCheckOut';
 
-interface VisitCardProps {
+export interface VisitCardProps {
   /** Null when the contact was deleted during the visit. */
   contact: Contact | null;
   measurement: { value: string; label: string } | null;
@@ -32,7 +19,7 @@ interface VisitCardProps {
   onSelect: (contactId: string) => void;
 }
 
-function VisitCard({
+export function VisitCard({
   contact,
   measurement,
   button,
@@ -84,74 +71,6 @@ function VisitCard({
       {contact && <SiteAddress contact={contact} onSelect={onSelect} />}
       {button}
     </Card>
-  );
-}
-
-interface CheckInCardProps extends Pick<VisitCardProps, 'onSelect'> {
-  contact: Contact;
-  userPosition: Coordinates | null;
-}
-
-export function CheckInCard({
-  userPosition,
-  ...cardProps
-}: CheckInCardProps): ReactNode {
-  const checkIn = useCheckIn();
-  const formatDistance = useDistanceFormatter();
-  const site = getCoordinates(cardProps.contact);
-  return (
-    <VisitCard
-      {...cardProps}
-      measurement={
-        userPosition &&
-        site && {
-          value: formatDistance(getDistanceM(userPosition, site)),
-          label: 'away',
-        }
-      }
-      button={
-        <Button
-          label="Check in"
-          icon="location"
-          onPress={() => checkIn.run(cardProps.contact)}
-          isLoading={checkIn.isRunning}
-        />
-      }
-    />
-  );
-}
-
-interface CheckOutCardProps extends Pick<
-  VisitCardProps,
-  'contact' | 'onSelect'
-> {
-  visit: NamedVisit;
-}
-
-export function CheckOutCard({
-  visit,
-  ...cardProps
-}: CheckOutCardProps): ReactNode {
-  const checkOut = useCheckOut();
-  const elapsedMinutes = differenceInMinutes(useNow(), visit.checkInAt);
-  return (
-    <VisitCard
-      {...cardProps}
-      measurement={{
-        value:
-          elapsedMinutes < 1 ? '0 min' : formatDuration(elapsedMinutes * 60),
-        label: 'on site',
-      }}
-      button={
-        <Button
-          label="Check out"
-          icon="exit"
-          variant="tonal"
-          onPress={checkOut.run}
-          isLoading={checkOut.isRunning}
-        />
-      }
-    />
   );
 }
 

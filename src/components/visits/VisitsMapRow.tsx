@@ -12,7 +12,7 @@ export function VisitsMapRow(): ReactNode {
       icon="map-outline"
       title="Visits map"
       value={openVisit ? 'Checked in' : undefined}
-      onPress={() => navigation.navigate('VisitsMap', {})}
+      onPress={() => navigation.navigate('VisitsMap')}
     />
   );
 }

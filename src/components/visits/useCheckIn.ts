@@ -13,6 +13,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { findOpenVisit } from '../../repositories/visitRepository';
 import { ensurePermission } from '../../usecases/app/ensurePermission';
 import { checkIn } from '../../usecases/visits/checkIn';
+import { hasVisitJustChanged } from '../../usecases/visits/hasVisitJustChanged';
 import { PERMISSION_DESCRIPTIONS } from '../permissions/permissionDescriptions';
 import { getSiteName } from './getSiteName';
 
@@ -40,6 +41,9 @@ export function useCheckIn(): Action<[contact: Contact]> {
   }
 
   return useAction(async contact => {
+    if (await hasVisitJustChanged(dependencies)) {
+      return;
+    }
     if (!(await ensurePermission(dependencies, 'location'))) {
       return showMessage(PERMISSION_DESCRIPTIONS.location.offMessage, {
         label: 'Open settings',

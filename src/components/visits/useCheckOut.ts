@@ -3,6 +3,7 @@ import { useAction, type Action } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFeedback } from '../../hooks/useFeedback';
 import { checkOut, type CheckOutResult } from '../../usecases/visits/checkOut';
+import { hasVisitJustChanged } from '../../usecases/visits/hasVisitJustChanged';
 
 function describeResult(result: CheckOutResult): string {
   switch (result.status) {
@@ -18,7 +19,9 @@ function describeResult(result: CheckOutResult): string {
 export function useCheckOut(): Action<[]> {
   const dependencies = useDependencies();
   const { showMessage } = useFeedback();
-  return useAction(async () =>
-    showMessage(describeResult(await checkOut(dependencies))),
-  );
+  return useAction(async () => {
+    if (!(await hasVisitJustChanged(dependencies))) {
+      showMessage(describeResult(await checkOut(dependencies)));
+    }
+  });
 }

@@ -90,7 +90,7 @@ export function CalendarScreen(): ReactNode {
           icon="map-outline"
           accessibilityLabel="Visits map"
           isOutlined
-          onPress={() => navigation.navigate('VisitsMap', {})}
+          onPress={() => navigation.navigate('VisitsMap')}
         />
       }
     >

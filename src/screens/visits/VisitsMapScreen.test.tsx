@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { EXAMPLE_FIXES } from '../../../dev/device/createFakeGeolocation';
-import { buildContact } from '../../../dev/testing/builders';
+import { buildContact, MINUTE_MS } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 
@@ -27,16 +27,44 @@ async function openMap(geolocationState = {}, options = {}) {
   return testApp;
 }
 
+async function pressButton(testApp, label) {
+  const button = await screen.findByText(label);
+  await act(async () => fireEvent.press(button));
+  await act(() => testApp.waitUntilSynced());
+}
+
 it('checks in with the nearest contact without asking within 300 m', async () => {
   const testApp = await openMap();
   await screen.findByText('390 ft');
 
-  fireEvent.press(screen.getByText('Check in'));
-  await screen.findByText('Check out');
-  await act(() => testApp.waitUntilSynced());
+  await pressButton(testApp, 'Check in');
 
   expect(testApp.account.listRecords('activity')).toMatchObject([
     { subject: 'Visit with Priya Raman' },
+  ]);
+});
+
+it('stays checked in after a double tap on Check in', async () => {
+  const testApp = await openMap();
+
+  await pressButton(testApp, 'Check in');
+  await pressButton(testApp, 'Check out');
+
+  expect(testApp.account.listRecords('activity')).toMatchObject([
+    { durationSec: null },
+  ]);
+});
+
+it('logs no second visit after a double tap on Check out', async () => {
+  const testApp = await openMap();
+  await pressButton(testApp, 'Check in');
+  await act(async () => testApp.clock.advance(MINUTE_MS));
+
+  await pressButton(testApp, 'Check out');
+  await pressButton(testApp, 'Check in');
+
+  expect(testApp.account.listRecords('activity')).toMatchObject([
+    { durationSec: 60 },
   ]);
 });
 

@@ -5,9 +5,10 @@ import { AppText } from '../../components/ui/AppText';
 import { ErrorState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
 import { PushedScreen } from '../../components/ui/PushedScreen';
+import { CheckInCard } from '../../components/visits/CheckInCard';
+import { CheckOutCard } from '../../components/visits/CheckOutCard';
 import { NearbyContactList } from '../../components/visits/NearbyContactList';
 import { TerritoryMap } from '../../components/visits/TerritoryMap';
-import { CheckInCard, CheckOutCard } from '../../components/visits/VisitCard';
 import { formatCount } from '../../domain/createFormatter';
 import { getCoordinates } from '../../domain/geography';
 import { useCurrentFix } from '../../hooks/useCurrentFix';
@@ -17,12 +18,9 @@ import { useNow } from '../../hooks/useNow';
 import { usePermission } from '../../hooks/usePermission';
 import { useRecordedRoute } from '../../hooks/useRecordedRoute';
 import { listVisitsSince } from '../../repositories/visitRepository';
-import type { ScreenProps } from '../../types/navigation';
 import { findVisitTarget } from '../../usecases/visits/findVisitTarget';
 
-export function VisitsMapScreen({
-  route,
-}: ScreenProps<'VisitsMap'>): ReactNode {
+export function VisitsMapScreen(): ReactNode {
   const { StreetMap } = useDeviceComponents();
   const isLocationGranted = usePermission('location') === 'granted';
   const fix = useCurrentFix();
@@ -30,9 +28,7 @@ export function VisitsMapScreen({
   const dayStart = startOfDay(useNow()).toISOString();
   const visits = useDatabaseQuery(listVisitsSince, dayStart).data ?? [];
   const recordedRoute = useRecordedRoute(dayStart);
-  const [selectedContactId, selectContact] = useState(
-    route.params.contactId ?? null,
-  );
+  const [selectedContactId, selectContact] = useState<string | null>(null);
   const target = useDatabaseQuery(
     findVisitTarget,
     selectedContactId,
