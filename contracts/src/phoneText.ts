@@ -13,9 +13,12 @@ const ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 /** Codes that hide or show the caller's number, or suspend call waiting, for one call. */
 const PER_CALL_CODES = /(?:[*#]31[*#]|\*(?:23|67|70|82)#?)[, ]*(?=[*#+(\d])/g;
 
+/** Without its country code, the rest of the number would be read as a national one. */
+const COUNTRY_CODE_AND_SEPARATOR = /((?:\+|^00)\d{1,3}) ?[,;:~|]+/g;
+
 const EXTENSION_LABELS = [
   'ext(?:n|ensi[oó]n)?',
-  'x',
+  'e?x',
   '#',
   'poste',
   'dw',
@@ -56,8 +59,10 @@ export function normalizePhoneText(phoneText: string): string {
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(DASHES, '-')
     .replace(ARABIC_DIGITS, digit => parseDigits(digit))
-    .replace(/[ \t]+/g, ' ')
+    .replace(/[ \t_·•]+/g, ' ')
+    .replace(/\[(\d+)]/g, '($1)')
     .replace(/\+[ (]+/g, '+')
+    .replace(COUNTRY_CODE_AND_SEPARATOR, '$1')
     .replace(PER_CALL_CODES, '');
 }
 

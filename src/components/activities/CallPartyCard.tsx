@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useCrmName } from '../../hooks/useAccount';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
-import { findContact } from '../../repositories/contactRepository';
+import { findCurrentContact } from '../../repositories/contactRepository';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
 import type { LocalActivity } from '../../types/LocalActivity';
@@ -60,7 +60,7 @@ export function CallPartyCard({
   const crmName = useCrmName();
   const { formatPhone } = useFormatter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const chosenContact = useDatabaseQuery(findContact, contactId).data;
+  const chosenContact = useDatabaseQuery(findCurrentContact, contactId).data;
   const candidates =
     useDatabaseQuery(listCallCandidates, call.phone).data ?? [];
   const phoneText = call.phone && formatPhone(call.phone);

@@ -9,7 +9,7 @@ export async function resolveCallContact(
   database: SqlReader,
   contactId: string | null,
 ): Promise<Pick<ActivityFields, 'contactId' | 'subject'>> {
-  const contact = contactId && (await findCurrentContact(database, contactId));
+  const contact = await findCurrentContact(database, contactId);
   if (!contact) {
     throw new UserError('Choose who this call was with.');
   }
