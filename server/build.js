@@ -6,6 +6,7 @@ const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 await build({
   entryPoints: ['src/main.ts'],
   outfile: 'build/main.js',
+  tsconfig: 'tsconfig.json',
   bundle: true,
   platform: 'node',
   format: 'esm',
