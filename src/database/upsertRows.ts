@@ -18,9 +18,14 @@ export async function upsertRows<Name extends string>(
     .map(column => `${column} = excluded.${column}`)
     .join();
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    // A first sync passes a million values, for which `flatMap` is several times slower.
+    const parameters: SqlValue[] = [];
+    for (const row of batch) {
+      parameters.push(...propertyNames.map(name => row[name] ?? null));
+    }
     await database.execute(
       `INSERT INTO ${tableName} (${columns.join()}) VALUES ${batch.map(() => placeholders).join()} ON CONFLICT DO UPDATE SET ${assignments}`,
-      batch.flatMap(row => propertyNames.map(name => row[name] ?? null)),
+      parameters,
     );
   }
 }

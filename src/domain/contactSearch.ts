@@ -1,13 +1,20 @@
 import type { ContactFields } from '@afterdial/contracts';
 import { deburr } from 'es-toolkit';
 
-const IGNORED_PUNCTUATION = /[()+.,/'’\-‐-―\u200E\u202A-\u202E]/g;
+// "(0)" is the trunk prefix in a number such as +49 (0) 30 23125010.
+const IGNORED_PUNCTUATION = /\(0\)|[()+.,/'’\-‐-―\u200E\u202A-\u202E]/g;
+// `deburr` is slow, so it receives only the text that it can change.
+const NON_ASCII_TEXT = /[^ -~]+/g;
 const MIN_FULL_NUMBER_DIGITS = 7;
 
 function normalizeText(text: string): string {
-  return deburr(text).toLowerCase().replace(IGNORED_PUNCTUATION, '');
+  return text
+    .toLowerCase()
+    .replace(NON_ASCII_TEXT, part => deburr(part).replaceAll('ς', 'σ'))
+    .replace(IGNORED_PUNCTUATION, '');
 }
 
+/** A space precedes every word, so a term that starts with one matches only the start of a word. */
 export function buildSearchText({
   firstName,
   lastName,
@@ -17,7 +24,7 @@ export function buildSearchText({
   const numbers = phones.map(phone =>
     (phone.e164 ?? phone.text).replace(/\D/g, ''),
   );
-  return `${normalizeText(`${firstName} ${lastName} ${company ?? ''}`)} ${numbers.join(' ')}`;
+  return ` ${normalizeText(`${firstName} ${lastName} ${company ?? ''}`)} ${numbers.join(' ')}`;
 }
 
 /** Returns the strings that must all occur in a contact's search text. */
@@ -27,7 +34,8 @@ export function parseSearchTerms(query: string): string[] {
     .filter(word => word !== '');
   const digits = words.join('');
   if (!/^\d+$/.test(digits)) {
-    return words;
+    // A single letter is an initial.
+    return words.map(word => word.replace(/^[a-z]$/, ' $&'));
   }
   // E.164 has neither the trunk prefix 0 nor the international prefix 00.
   return [

@@ -84,6 +84,36 @@ describe('listContactsByDistance', () => {
     expect(listNames(contacts)).toEqual(['Here', 'East']);
   });
 
+  it('includes distant contacts when too few are near', async () => {
+    const database = await createDatabaseWith({
+      Antipode: [-60, -170],
+      Here: [60, 10],
+    });
+
+    const contacts = await listContactsByDistance(
+      database,
+      { lat: 60, lng: 10 },
+      2,
+    );
+
+    expect(listNames(contacts)).toEqual(['Here', 'Antipode']);
+  });
+
+  it('finds the nearest contact across the 180th meridian', async () => {
+    const database = await createDatabaseWith({
+      SameSide: [0, 179.98],
+      OtherSide: [0, -179.999],
+    });
+
+    const contacts = await listContactsByDistance(
+      database,
+      { lat: 0, lng: 179.999 },
+      1,
+    );
+
+    expect(listNames(contacts)).toEqual(['OtherSide']);
+  });
+
   it('orders by name when origin is null', async () => {
     const database = await createDatabaseWith({
       Tran: [1, 1],

@@ -19,6 +19,9 @@ const HAS_POSITION = 'lat IS NOT NULL AND lng IS NOT NULL';
 // An equirectangular approximation, because the phone's SQLite may lack trigonometric functions.
 const EAST_OFFSET = 'min(abs(lng - ?2), 360 - abs(lng - ?2)) * ?3';
 const SQUARED_DISTANCE = `(lat - ?1) * (lat - ?1) + ${EAST_OFFSET} * ${EAST_OFFSET}`;
+const IS_WITHIN_RADIUS = `lat >= ?1 - ?4 AND lat <= ?1 + ?4 AND ${SQUARED_DISTANCE} <= ?4 * ?4`;
+const SEARCH_RADII_DEGREES = [0.03, 0.1, 0.3, 1];
+const WORLD_RADIUS_DEGREES = 360;
 
 /** Returns the parameters ?1 to ?3 of SQUARED_DISTANCE. */
 function buildOriginParameters({ lat, lng }: Coordinates): number[] {
@@ -63,6 +66,24 @@ export async function listContactsInBounds(
   );
 }
 
+/** Returns a radius that holds `contactCount` contacts, so that the nearest are found without reading all. */
+async function findSearchRadius(
+  database: SqlReader,
+  origin: Coordinates,
+  contactCount: number,
+): Promise<number> {
+  for (const radiusDegrees of SEARCH_RADII_DEGREES) {
+    const rows = await database.query(
+      `SELECT 1 FROM contacts INDEXED BY contacts_by_position WHERE ${IS_WITHIN_RADIUS} LIMIT 1 OFFSET ?5`,
+      [...buildOriginParameters(origin), radiusDegrees, contactCount - 1],
+    );
+    if (rows.length > 0) {
+      return radiusDegrees;
+    }
+  }
+  return WORLD_RADIUS_DEGREES;
+}
+
 /** Returns contacts that have a position: the nearest first, or by name when `origin` is null. */
 export async function listContactsByDistance(
   database: SqlReader,
@@ -76,12 +97,13 @@ export async function listContactsByDistance(
       [limit],
     );
   }
+  const radiusDegrees = await findSearchRadius(database, origin, limit);
   const contacts = await selectPositionedContacts(
     database,
     `WHERE rowid IN (
        SELECT rowid FROM contacts INDEXED BY contacts_by_position
-       WHERE ${HAS_POSITION} ORDER BY ${SQUARED_DISTANCE} LIMIT ?4)`,
-    [...buildOriginParameters(origin), limit],
+       WHERE ${IS_WITHIN_RADIUS} ORDER BY ${SQUARED_DISTANCE} LIMIT ?5)`,
+    [...buildOriginParameters(origin), radiusDegrees, limit],
   );
   return sortBy(contacts, [contact => getDistanceM(origin, contact)]);
 }

@@ -1,5 +1,6 @@
 import { buildContact } from '../../dev/testing/builders';
 import { createTestApp } from '../../dev/testing/createTestApp';
+import { listTableReads } from '../../dev/testing/listTableReads';
 import { listContacts } from './contactRepository';
 
 const contacts = [
@@ -16,33 +17,77 @@ const contacts = [
     phone: '+14155550119',
   }),
   buildContact({ firstName: 'Sofía', lastName: 'Álvarez', company: 'Lab_One' }),
+  buildContact({ firstName: 'Οδυσσέας', lastName: 'Weiß', company: null }),
 ];
 
-it.each([
-  ['', ['Álvarez', "O'Halloran", 'Żak']],
-  ['  ALVAREZ ', ['Álvarez']],
-  ['zak lukasz', ['Żak']],
-  ['o’hall', ["O'Halloran"]],
-  ['bridget bright', ["O'Halloran"]],
-  ['(415) 555-0119', ["O'Halloran"]],
-  ['020 7946 0142', ['Żak']],
-  ['0044 20 7946', ['Żak']],
-  ['%', ['Żak']],
-  ['_', ['Álvarez']],
-  ["' OR 1=1 --", []],
-])(
-  'finds for the query %j the contacts %j',
-  async (searchQuery, expectedLastNames) => {
-    const { database } = await createTestApp({ contacts });
+describe.each([
+  [
+    'lists everyone for an empty query',
+    { '': ['Álvarez', "O'Halloran", 'Weiß', 'Żak'] },
+  ],
+  [
+    'ignores letter case',
+    {
+      '  BRIDGET ': ["O'Halloran"],
+      ŻAK: ['Żak'],
+      ΟΔΥΣ: ['Weiß'],
+      WEIẞ: ['Weiß'],
+    },
+  ],
+  [
+    'ignores accents',
+    {
+      alvarez: ['Álvarez'],
+      lukasz: ['Żak'],
+      brídget: ["O'Halloran"],
+      weiss: ['Weiß'],
+    },
+  ],
+  [
+    'ignores word order',
+    { 'zak lukasz': ['Żak'], 'bright bridget': ["O'Halloran"] },
+  ],
+  ['ignores the kind of apostrophe', { 'o’hall': ["O'Halloran"] }],
+  [
+    'ignores phone punctuation and dialing prefixes',
+    {
+      '(415) 555-0119': ["O'Halloran"],
+      '415.555.0119': ["O'Halloran"],
+      '020 7946 0142': ['Żak'],
+      '0044 20 7946': ['Żak'],
+      '+44 (0) 20 7946': ['Żak'],
+    },
+  ],
+  ['reads a single letter as an initial', { s: ['Álvarez'], 'l zak': ['Żak'] }],
+  [
+    'treats wildcards and SQL as text',
+    { '%': ['Żak'], _: ['Álvarez'], "' OR 1=1 --": [] },
+  ],
+])('listContacts %s', (_description, lastNamesByQuery) => {
+  it.each(Object.entries(lastNamesByQuery))(
+    'finds for %j the contacts %j',
+    async (searchQuery, expectedLastNames) => {
+      const { database } = await createTestApp({ contacts });
 
-    const foundContacts = await listContacts(
-      database,
-      { searchQuery, crmKind: 'all' },
-      10,
-    );
+      const foundContacts = await listContacts(
+        database,
+        { searchQuery, crmKind: 'all' },
+        10,
+      );
 
-    expect(foundContacts.map(contact => contact.lastName)).toEqual(
-      expectedLastNames,
-    );
-  },
-);
+      expect(foundContacts.map(contact => contact.lastName)).toEqual(
+        expectedLastNames,
+      );
+    },
+  );
+});
+
+it('searches only the name index', async () => {
+  const { database } = await createTestApp();
+
+  const reads = await listTableReads(database, 'contacts', reader =>
+    listContacts(reader, { searchQuery: 'zak', crmKind: 'lead' }, 10),
+  );
+
+  expect(reads).toEqual(['SCAN contacts USING INDEX contacts_by_name']);
+});

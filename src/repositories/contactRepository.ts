@@ -82,7 +82,10 @@ export function listContacts(
   { searchQuery, crmKind }: ContactFilter,
   limit: number,
 ): Promise<Contact[]> {
-  const parameters = parseSearchTerms(searchQuery);
+  // The longest term rules out the most rows, so SQLite tests it first.
+  const parameters = parseSearchTerms(searchQuery).sort(
+    (first, second) => second.length - first.length,
+  );
   const conditions = parameters.map(() => 'instr(search_text, ?)');
   if (crmKind !== 'all') {
     conditions.push('crm_kind = ?');
