@@ -35,7 +35,7 @@ export function FooterLinks({ children }: { children?: ReactNode }): ReactNode {
   const { browser } = useDependencies();
   const openUrl = useAction((url: string) => browser.openUrl(url));
   return (
-    <Row gap="sm" style={styles.links}>
+    <Row style={styles.links}>
       <FooterLink
         label="Terms of use"
         onPress={() => openUrl.run(TERMS_OF_USE_URL)}
@@ -51,13 +51,14 @@ export function FooterLinks({ children }: { children?: ReactNode }): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   links: {
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
     borderTopWidth: 1,
     borderColor: colors.border,
     marginBottom: -SPACING.sm,
   },
   link: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: SIZE.target,
     minHeight: SIZE.target,
     justifyContent: 'center',
