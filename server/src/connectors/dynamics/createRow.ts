@@ -1,4 +1,4 @@
-import { CrmError } from '../CrmError.ts';
+import { UnfinishedCreateError } from '../UnfinishedCreateError.ts';
 import { assignListColumns } from './assignListColumns.ts';
 import { isPossibleRejection } from './classifyDynamicsError.ts';
 import type { DynamicsSession } from './DynamicsSession.ts';
@@ -8,9 +8,6 @@ import { saveOverflowNote } from './overflowNotes.ts';
 import { buildPersonBinding } from './personReferences.ts';
 import type { RowWrite } from './RecordMapping.ts';
 import { runOptionalStep } from './runOptionalStep.ts';
-
-/** Dynamics accepted a new row and refused a request that finishes it. */
-export class UnfinishedRowError extends CrmError {}
 
 /**
  * Sends the requests that follow the insert; each can be repeated. When Dynamics refuses one,
@@ -35,7 +32,7 @@ export async function finishRow(
     await runOptionalStep(session, 'deleteUnfinishedRow', () =>
       client.deleteRow(row),
     );
-    throw new UnfinishedRowError(error.kind, error.message);
+    throw new UnfinishedCreateError(error.kind, error.message);
   }
 }
 

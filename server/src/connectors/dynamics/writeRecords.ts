@@ -1,7 +1,8 @@
 import { getContactId, type RecordFields } from '@afterdial/contracts';
 import type { CrmRecord, CrmRecordWriter, CrmWrite } from '../CrmConnector.ts';
+import { UnfinishedCreateError } from '../UnfinishedCreateError.ts';
 import { isRejection } from './classifyDynamicsError.ts';
-import { createRow, finishRow, UnfinishedRowError } from './createRow.ts';
+import { createRow, finishRow } from './createRow.ts';
 import type { DynamicsSession } from './DynamicsSession.ts';
 import { overwriteRow, updateChangedColumns } from './editRow.ts';
 import { resolvePerson } from './personReferences.ts';
@@ -70,7 +71,7 @@ export function createRecordWriter<Fields extends RecordFields>(
         return storedRow ? [id] : [];
       } catch (error) {
         // The `create` that follows sends the user's corrections, or reports the refusal again.
-        if (isRejection(error) || error instanceof UnfinishedRowError) {
+        if (isRejection(error) || error instanceof UnfinishedCreateError) {
           return [];
         }
         throw error;
