@@ -1,7 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { Config, State } from 'react-native-background-geolocation';
 import { z } from 'zod';
-import { createSerialRunner } from '../domain/createSerialRunner';
 import type { WorkHours } from '../domain/isWithinWorkHours';
 import {
   LOCATION_RETENTION_DAYS,
@@ -84,8 +83,6 @@ function buildConfig(schedule: string[]): Config {
 export function createScheduledTracker(
   library: TrackingLibrary,
 ): LocationTracker {
-  const runSerially = createSerialRunner();
-
   /** Does nothing while the library is ready. */
   function initializeLibrary(): Promise<unknown> {
     return library.ready({ ...buildConfig([]), reset: false });
@@ -118,9 +115,7 @@ export function createScheduledTracker(
 
   return {
     setTrackingHours: workHours =>
-      runSerially(() =>
-        applySchedule(workHours ? buildSchedule(workHours) : []),
-      ),
+      applySchedule(workHours ? buildSchedule(workHours) : []),
     listPoints: async () =>
       z.array(locationSchema).parse(await library.getLocations()),
     async deletePoints(ids) {

@@ -10,7 +10,7 @@ export interface LocationPoint extends LocationFix {
 
 /** Records the route into its own store, also while the app is closed. */
 export interface LocationTracker {
-  /** Tracks every day within `workHours`, or never when it is null. Calls apply in order, and repeating a value does nothing. */
+  /** Tracks every day within `workHours`, or never when it is null. Repeating a value does nothing. */
   setTrackingHours(workHours: WorkHours | null): Promise<void>;
   /** The system can stop tracking late, so a point can be outside the tracking hours. */
   listPoints(): Promise<LocationPoint[]>;

@@ -7,7 +7,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useUserSettings } from '../../hooks/useUserSettings';
 import { LOCATION_RETENTION_DAYS } from '../../services/LocationTracker';
 import { enableBackgroundLocation } from '../../usecases/visits/enableBackgroundLocation';
-import { saveLocationSettings } from '../../usecases/visits/saveLocationSettings';
+import { updateUserSettings } from '../../usecases/settings/updateUserSettings';
 import { SwitchRow } from '../ui/SwitchRow';
 import { formatWorkHours } from './workHoursText';
 
@@ -23,7 +23,7 @@ export function BackgroundLocationRow(): ReactNode {
 
   const changeSetting = useAction(async (isOn: boolean) => {
     if (!isOn) {
-      return saveLocationSettings(dependencies, { bgLocation: false });
+      return updateUserSettings(dependencies, { bgLocation: false });
     }
     const isConfirmed = await askConfirmation({
       icon: 'battery-half-outline',

@@ -22,7 +22,7 @@ async function openMap(geolocationState = {}, options = {}) {
   await renderTestApp(testApp);
   fireEvent.press(screen.getByText('More'));
   fireEvent.press(await screen.findByText('Visits map'));
-  await screen.findByText('Check in');
+  await screen.findByText('0 check-ins today');
   await act(() => testApp.waitUntilSynced());
   return testApp;
 }
@@ -68,25 +68,42 @@ it('logs no second visit after a double tap on Check out', async () => {
   ]);
 });
 
-it.each([
-  ['Poor fix', /^Your location is only accurate to 0.9 mi/],
-  ['No fix', /so the visit will be logged without it/],
-])('states the reason for asking with "%s"', async (fixName, expectedText) => {
-  await openMap({ fix: EXAMPLE_FIXES[fixName] });
+it('states the accuracy of a poor fix', async () => {
+  const testApp = await openMap({ fix: EXAMPLE_FIXES['Poor fix'] });
 
-  fireEvent.press(screen.getByText('Check in'));
+  await pressButton(testApp, 'Check in');
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Your location is only accurate to 0.9 mi/),
+  ).toBeOnTheScreen();
+});
+
+it('offers no contact as the nearest without a fix', async () => {
+  await openMap({ fix: null });
+
+  await screen.findByText(/^Your phone can’t find your location/);
+
+  expect(screen.queryByText('Check in')).toBeNull();
+});
+
+it('says that a visit without a fix gets no coordinates', async () => {
+  const testApp = await openMap({ fix: null, hasMapsApiKey: false });
+  await pressButton(testApp, 'Priya Raman');
+
+  await pressButton(testApp, 'Check in');
+
+  expect(
+    await screen.findByText(/so the visit will be logged without it/),
+  ).toBeOnTheScreen();
 });
 
 it('logs nothing when the confirmation is cancelled', async () => {
-  const testApp = await openMap({ fix: null });
-  fireEvent.press(screen.getByText('Check in'));
+  const testApp = await openMap({ fix: EXAMPLE_FIXES['Poor fix'] });
+  await pressButton(testApp, 'Check in');
 
-  fireEvent.press(await screen.findByText('Cancel'));
-  await act(() => testApp.waitUntilSynced());
+  await pressButton(testApp, 'Cancel');
 
-  expect(screen.getByText('0 check-ins today')).toBeOnTheScreen();
+  expect(testApp.account.listRecords('activity')).toEqual([]);
 });
 
 it('offers a colleague who shares the marker', async () => {

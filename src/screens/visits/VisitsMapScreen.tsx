@@ -17,6 +17,7 @@ import { useDeviceComponents } from '../../hooks/useDeviceComponents';
 import { useNow } from '../../hooks/useNow';
 import { usePermission } from '../../hooks/usePermission';
 import { useRecordedRoute } from '../../hooks/useRecordedRoute';
+import { listContactsByDistance } from '../../repositories/contactPositionRepository';
 import { listVisitsSince } from '../../repositories/visitRepository';
 import { findVisitTarget } from '../../usecases/visits/findVisitTarget';
 
@@ -29,6 +30,9 @@ export function VisitsMapScreen(): ReactNode {
   const visits = useDatabaseQuery(listVisitsSince, dayStart).data ?? [];
   const recordedRoute = useRecordedRoute(dayStart);
   const [selectedContactId, selectContact] = useState<string | null>(null);
+  // Centers the map on the user's territory until there is a fix.
+  const [firstContact] =
+    useDatabaseQuery(listContactsByDistance, null, 1).data ?? [];
   const target = useDatabaseQuery(
     findVisitTarget,
     selectedContactId,
@@ -76,7 +80,8 @@ export function VisitsMapScreen(): ReactNode {
   }
 
   function renderContent(): ReactNode {
-    const initialCenter = getCoordinates(contact) ?? userPosition;
+    const initialCenter =
+      getCoordinates(contact) ?? userPosition ?? getCoordinates(firstContact);
     if (StreetMap && initialCenter) {
       return (
         <TerritoryMap

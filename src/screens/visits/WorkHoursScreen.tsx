@@ -16,7 +16,7 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUserSettings } from '../../hooks/useUserSettings';
 import type { ScreenProps } from '../../types/navigation';
-import { saveLocationSettings } from '../../usecases/visits/saveLocationSettings';
+import { updateUserSettings } from '../../usecases/settings/updateUserSettings';
 
 const workHoursSchema = userSettingsSchema.shape.workHours.refine(
   ({ start, end }) => start !== end,
@@ -40,7 +40,7 @@ export function WorkHoursScreen({
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const save = useAction(
     form.handleSubmit(async workHours => {
-      await saveLocationSettings(dependencies, { workHours });
+      await updateUserSettings(dependencies, { workHours });
       allowLeaving();
       navigation.goBack();
     }),

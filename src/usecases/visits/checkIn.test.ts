@@ -4,7 +4,6 @@ import {
   MINUTE_MS,
 } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
-import { listActivities } from '../../repositories/activityRepository';
 import {
   findOpenVisit,
   listVisitsSince,

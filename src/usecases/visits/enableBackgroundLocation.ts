@@ -1,7 +1,7 @@
 import { UserError } from '../../domain/UserError';
 import type { AppDependencies } from '../AppDependencies';
 import { requestPermission } from '../permissions/requestPermission';
-import { saveLocationSettings } from './saveLocationSettings';
+import { updateUserSettings } from '../settings/updateUserSettings';
 
 export async function enableBackgroundLocation(
   dependencies: AppDependencies,
@@ -17,5 +17,5 @@ export async function enableBackgroundLocation(
       `Set Afterdial’s location access to “${optionName}”, then turn this on again.`,
     );
   }
-  await saveLocationSettings(dependencies, { bgLocation: true });
+  await updateUserSettings(dependencies, { bgLocation: true });
 }

@@ -33,10 +33,8 @@ export async function findVisitTarget(
       openVisit,
     };
   }
-  const [nearestContact = null] = await listContactsByDistance(
-    database,
-    userPosition,
-    1,
-  );
+  const [nearestContact = null] = userPosition
+    ? await listContactsByDistance(database, userPosition, 1)
+    : [];
   return { contact: nearestContact, openVisit: null };
 }

@@ -6,7 +6,7 @@ import { refreshPermissions } from '../permissions/refreshPermissions';
 import { getUserSettings } from '../settings/getUserSettings';
 import { syncWithServer } from '../sync/runSyncCycle';
 import { enableBackgroundLocation } from './enableBackgroundLocation';
-import { saveLocationSettings } from './saveLocationSettings';
+import { updateUserSettings } from '../settings/updateUserSettings';
 import { updateLocationTracking } from './updateLocationTracking';
 
 const buildFix = (lat, accuracyM = 10) => ({ lat, lng: -122.4, accuracyM });
@@ -15,7 +15,7 @@ const buildFix = (lat, accuracyM = 10) => ({ lat, lng: -122.4, accuracyM });
 async function createTrackingApp(settings = {}) {
   const testApp = await createTestApp();
   testApp.geolocation.setFix(buildFix(37.1));
-  await saveLocationSettings(testApp.dependencies, {
+  await updateUserSettings(testApp.dependencies, {
     bgLocation: true,
     ...settings,
   });
@@ -63,7 +63,9 @@ it.each([
     const { dependencies, locationTracker } = await createTrackingApp();
 
     const isTracking = await dependencies.runWithSyncLock(async () => {
-      await saveLocationSettings(dependencies, changes);
+      await updateUserSettings(dependencies, changes);
+      // Waits for the integration update that the change has started.
+      await dependencies.runWithIntegrationLock(async () => {});
       return locationTracker.isTracking();
     });
 

@@ -8,7 +8,16 @@ import { LOCATION_RETENTION_DAYS } from '../../services/LocationTracker';
 import { isAppReady } from '../app/isAppReady';
 import type { AppDependencies } from '../AppDependencies';
 import { getUserSettings } from '../settings/getUserSettings';
-import { updateTrackingHours } from './updateTrackingHours';
+
+function updateTrackingHours(dependencies: AppDependencies): Promise<void> {
+  const { locationTracker, permissionStore } = dependencies;
+  const { bgLocation, workHours } = getUserSettings(dependencies);
+  const isEnabled =
+    bgLocation &&
+    isAppReady(dependencies) &&
+    permissionStore.getState().backgroundLocation === 'granted';
+  return locationTracker.setTrackingHours(isEnabled ? workHours : null);
+}
 
 /** Deletes by id, so a point that is recorded meanwhile stays for the next import. */
 async function importPoints(
