@@ -69,6 +69,21 @@ export async function findRecordsByCrmId(
   return new Map(records.map(record => [record.crmId, record]));
 }
 
+/** Lists the records whose create was sent to the CRM and has not succeeded. */
+export async function listUnfinishedCreateIds(
+  database: Database,
+  connectionId: string,
+): Promise<Set<string>> {
+  const records = await database
+    .selectFrom('records')
+    .select('id')
+    .where('connectionId', '=', connectionId)
+    .where('logState', '<>', 'logged')
+    .where('createAttempt', 'is not', null)
+    .execute();
+  return new Set(records.map(record => record.id));
+}
+
 export function listRecordsByContactId(
   database: Database,
   connectionId: string,

@@ -173,11 +173,20 @@ function changeInCrm({ type, recordIndex }, writeRecord) {
   }
 }
 
-function editInCrm(step) {
+async function editInCrm(step) {
   const { type, changesByType } = step;
-  changeInCrm(step, crmId =>
-    crm[`update${RECORD_TYPES[type].crmName}`](crmId, changesByType[type]),
-  );
+  const changes = changesByType[type];
+  const { events } = await app.user.getSyncPage();
+  changeInCrm(step, crmId => {
+    // Salesforce events have no key: one whose create response was lost is found only by its times.
+    const movesUnlinkedEvent =
+      crm === backend.crms.sfCloud &&
+      'start' in changes &&
+      !events.some(event => event.crmId === crmId);
+    if (!movesUnlinkedEvent) {
+      crm[`update${RECORD_TYPES[type].crmName}`](crmId, changes);
+    }
+  });
 }
 
 function deleteInCrm(step) {

@@ -1,6 +1,7 @@
 import type { RecordFields } from '@afterdial/contracts';
 import { addSeconds } from 'date-fns';
 import { CrmError } from '../connectors/CrmError.ts';
+import { UnfinishedCreateError } from '../connectors/UnfinishedCreateError.ts';
 import type {
   CreateAttempt,
   Database,
@@ -25,7 +26,7 @@ export async function linkCreatedRecord(
     return false;
   }
   const candidateIds = await getWriter(job, record).recoverCreate(
-    { id, fields: createAttempt.crmFields },
+    { id, fields: createAttempt.crmFields, deleted: record.deleted },
     new Date(createAttempt.firstSentAt),
   );
   const linkedRecords = await findRecordsByCrmId(
@@ -104,12 +105,12 @@ export async function sendCreate(
     );
   } catch (error) {
     if (error instanceof CrmError && error.kind !== 'unanswered') {
-      // A rejected request has created nothing, so there is nothing to look up.
+      const hasCreatedNothing =
+        error.kind === 'rejected' && !(error instanceof UnfinishedCreateError);
       await setRecordValues(database, record, {
-        createAttempt:
-          error.kind === 'rejected'
-            ? null
-            : { ...createAttempt, inFlightUntil: null },
+        createAttempt: hasCreatedNothing
+          ? null
+          : { ...createAttempt, inFlightUntil: null },
       });
     }
     throw error;

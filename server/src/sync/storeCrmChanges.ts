@@ -8,7 +8,11 @@ import { max } from 'date-fns';
 import { compact, isEqual } from 'es-toolkit';
 import type { CrmChanges, CrmRecord } from '../connectors/CrmConnector.ts';
 import type { Database } from '../database/schema.ts';
-import { findRecordsByCrmId, lockRecords } from '../records/recordQueries.ts';
+import {
+  findRecordsByCrmId,
+  listUnfinishedCreateIds,
+  lockRecords,
+} from '../records/recordQueries.ts';
 import {
   upsertPulledRecords,
   type PulledRecord,
@@ -34,9 +38,14 @@ async function storeRecords(
     crmIds,
   );
 
+  // In Dynamics the app's id is the CRM id, and a refused create can leave an unfinished row.
+  const unfinishedIds = await listUnfinishedCreateIds(
+    transaction,
+    connectionId,
+  );
   const latestRecords = [
     ...new Map(crmRecords.map(record => [record.crmId, record])).values(),
-  ];
+  ].filter(record => !unfinishedIds.has(record.crmId));
   const changedRecords = latestRecords.flatMap(
     ({ crmId, fields: crmFields, updatedAt }): PulledRecord[] => {
       const stored = storedRecords.get(crmId);
