@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { LocationFix } from '../domain/geography';
+import { waitForDelay } from '../usecases/app/waitForDelay';
 import { useDependencies } from './useDependencies';
 import { usePermission } from './usePermission';
 
@@ -20,9 +21,7 @@ export function useCurrentFix(): LocationFix | null | undefined {
           if (lifecycle.getState() !== 'background') {
             setFix(await geolocation.getCurrentFix());
           }
-          await new Promise<void>(resolve =>
-            clock.setTimeout(resolve, REFRESH_INTERVAL_MS),
-          );
+          await waitForDelay(clock, REFRESH_INTERVAL_MS);
         }
       }
       pollFix().catch(reportError);

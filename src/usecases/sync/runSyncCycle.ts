@@ -46,8 +46,8 @@ async function pushThenPullPage(
   }
 }
 
-/** Releases the lock between pages and pushes before each, so a first sync never holds up a call. */
-async function exchangeUntilIdle(dependencies: AppDependencies): Promise<void> {
+/** Releases the lock between pages and pushes before each, so a first sync never delays a call. */
+async function syncUntilIdle(dependencies: AppDependencies): Promise<void> {
   const { clock, lifecycle, syncStore } = dependencies;
   let pollDelayMs = FIRST_POLL_DELAY_MS;
   while (true) {
@@ -59,7 +59,7 @@ async function exchangeUntilIdle(dependencies: AppDependencies): Promise<void> {
       pollDelayMs = FIRST_POLL_DELAY_MS;
       continue;
     }
-    // One poller is enough, and only a user who is looking needs one.
+    // Only one sync polls at a time, and only in the foreground.
     if (
       !isCrmBusy ||
       syncStore.getState().isPollScheduled ||
@@ -74,7 +74,7 @@ async function exchangeUntilIdle(dependencies: AppDependencies): Promise<void> {
   }
 }
 
-/** Pushes, then pulls what the server has, at no cost to the CRM's allowance. Failures go to the sync store. */
+/** Pushes, then pulls what the server has, without requesting a pull from the CRM. Failures go to the sync store. */
 export async function syncWithServer(
   dependencies: AppDependencies,
 ): Promise<void> {
@@ -89,7 +89,7 @@ export async function syncWithServer(
     const isOnline = await network.isOnline();
     syncStore.setState({ isOnline });
     if (isOnline) {
-      await exchangeUntilIdle(dependencies);
+      await syncUntilIdle(dependencies);
     }
     await rematchPendingCalls(dependencies);
   } catch (error) {
