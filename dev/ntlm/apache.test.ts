@@ -53,7 +53,7 @@ describe('after a password change with 20 calls queued', () => {
     await user.pullFromCrm();
   });
 
-  it('has spent one failed logon', () => {
+  it('has caused one failed logon', () => {
     expect(apache.countFailedLogons()).toBe(1);
   });
 

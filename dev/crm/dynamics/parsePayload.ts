@@ -84,9 +84,6 @@ function parseBinding(
   target: unknown,
 ): RowValues {
   const lookup = table.lookups[property];
-  if (lookup && target === null && store.edition === 'cloud') {
-    return { [lookup.column]: null };
-  }
   const [, tableName, id] =
     /^\/(\w+)s\(([\da-f-]{36})\)$/.exec(String(target)) ?? [];
   if (!id || !lookup || tableName !== lookup.targetTableName) {

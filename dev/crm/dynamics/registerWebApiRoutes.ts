@@ -21,18 +21,11 @@ const DATA_PATH = /^(\w+)(?:\(([\da-f-]{36})\))?(?:\/(\w+)\/\$ref)?$/;
 
 type WebApiRequest = FastifyRequest<{
   Params: { '*': string };
-  Headers: {
-    prefer?: string;
-    'x-forwarded-host'?: string;
-    'x-forwarded-proto'?: string;
-  };
+  Headers: { prefer?: string };
 }>;
 
-/** Returns the URL as the client wrote it, also behind a reverse proxy. */
-function getPublicUrl({ headers, protocol, host, url }: WebApiRequest): URL {
-  return new URL(
-    `${headers['x-forwarded-proto'] ?? protocol}://${headers['x-forwarded-host'] ?? host}${url}`,
-  );
+function getRequestUrl({ protocol, host, url }: WebApiRequest): URL {
+  return new URL(`${protocol}://${host}${url}`);
 }
 
 function getInstalledTable(
@@ -48,7 +41,7 @@ function getInstalledTable(
 
 function handleRead(store: DataverseStore, request: WebApiRequest): object {
   const path = request.params['*'];
-  if (path === 'WhoAmI' || path === 'WhoAmI()') {
+  if (path === 'WhoAmI') {
     const { userId, organizationId } = store.state;
     return {
       BusinessUnitId: organizationId,
@@ -71,7 +64,7 @@ function handleRead(store: DataverseStore, request: WebApiRequest): object {
   }
   const [, entitySet = path, id] = DATA_PATH.exec(path) ?? [];
   const table = getInstalledTable(store, entitySet);
-  const url = getPublicUrl(request);
+  const url = getRequestUrl(request);
   requirePrivilege(store, table.name, 'Read');
   if (id) {
     const selectColumns = parseSelect(
@@ -102,7 +95,7 @@ function handleWrite(
 
   if (method === 'POST' && path === entitySet) {
     const newId = createRow(store, table, parsePayload(store, table, body));
-    reply.header('OData-EntityId', `${getPublicUrl(request).href}(${newId})`);
+    reply.header('OData-EntityId', `${getRequestUrl(request).href}(${newId})`);
   } else if (method === 'PATCH' && id && !lookupProperty) {
     const payload = parsePayload(store, table, body);
     if (headers['if-match'] || store.findRow(table.name, id)) {
@@ -146,7 +139,7 @@ export function registerWebApiRoutes(
     });
     if (
       store.edition === 'onPremises' &&
-      getPublicUrl(request).search.length > MAX_ON_PREMISES_QUERY_LENGTH
+      getRequestUrl(request).search.length > MAX_ON_PREMISES_QUERY_LENGTH
     ) {
       return reply
         .status(404)

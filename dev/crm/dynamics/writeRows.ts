@@ -43,16 +43,16 @@ function validateChange(
       'An appointment needs a start, and an end that is not before it.',
     );
   }
-  const brokenRule = store.state.validationRules.find(
+  const violatedRule = store.state.validationRules.find(
     ({ tableName, column, forbiddenText }) =>
       tableName === table.name &&
       String(values[column] ?? '').includes(forbiddenText),
   );
-  if (brokenRule) {
+  if (violatedRule) {
     throw new DataverseError(
       store.edition === 'cloud' ? 400 : 500,
       '0x80040265',
-      brokenRule.message,
+      violatedRule.message,
     );
   }
 }

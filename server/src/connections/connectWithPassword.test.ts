@@ -85,7 +85,7 @@ it('asks for a client ID when the server uses AD FS', async () => {
   );
 });
 
-it('spends no failed logon on confirming a change of organization', async () => {
+it('causes no failed logon when confirming a change of organization', async () => {
   await connectCrm(user, 'sfCloud');
 
   const results = [
@@ -146,7 +146,7 @@ describe.each(['NTLM', 'AD FS'])(
       await user.waitUntilIdle();
     });
 
-    it('spends one failed logon on 5 calls and a pull', async () => {
+    it('causes one failed logon for 5 calls and a pull', async () => {
       await user.pullFromCrm();
 
       expect(dynamics.state.failedLogonCount).toBe(1);

@@ -132,17 +132,20 @@ describeEachCrm((getClient, crmType) => {
     expect(crm.listLoggedActivities()).toMatchObject([{ crmId }]);
   });
 
-  it.each(['dropRequest', 'serverError', 'htmlErrorPage', 'rateLimit'])(
-    'has one record after the fault %s',
-    async fault => {
-      crm.faults.failNext(fault, WRITE_REQUEST);
-      const { id } = await logActivity('call');
+  it.each([
+    'dropRequest',
+    'serverError',
+    'htmlErrorPage',
+    'htmlSuccessPage',
+    'rateLimit',
+  ])('has one record after the fault %s', async fault => {
+    crm.faults.failNext(fault, WRITE_REQUEST);
+    const { id } = await logActivity('call');
 
-      const { crmId } = await client.waitForRetry(id);
+    const { crmId } = await client.waitForRetry(id);
 
-      expect(crm.listLoggedActivities()).toMatchObject([{ crmId }]);
-    },
-  );
+    expect(crm.listLoggedActivities()).toMatchObject([{ crmId }]);
+  });
 
   it('removes an unanswered create from the CRM when the user deletes the call', async () => {
     crm.faults.failNext('dropResponse', WRITE_REQUEST);

@@ -16,13 +16,13 @@ function assignColumns(
   const getStoredText = (column: string): string =>
     crmTextSchema.parse(storedValues[column]) ?? '';
   const addedTexts = difference(uniq(texts), columns.map(getStoredText));
-  const [vacatedColumns, freeColumns] = partition(
+  const [clearedColumns, freeColumns] = partition(
     columns.filter(column => !texts.includes(getStoredText(column))),
     column => previousTexts.includes(getStoredText(column)),
   );
-  const changedColumns = [...vacatedColumns, ...freeColumns].slice(
+  const changedColumns = [...clearedColumns, ...freeColumns].slice(
     0,
-    Math.max(vacatedColumns.length, addedTexts.length),
+    Math.max(clearedColumns.length, addedTexts.length),
   );
   return changedColumns.map((column, index) => [
     column,

@@ -47,7 +47,7 @@ describe.each(['NTLM', 'Negotiate', 'AD FS'])('with %s', authentication => {
     expect((await signIn()).crmUserId).toBe(dynamics.state.dataverse.userId);
   });
 
-  it('spends one failed logon on a wrong password', async () => {
+  it('causes one failed logon for a wrong password', async () => {
     await expect(signIn({ password: 'wrong' })).rejects.toThrow(
       RejectedLogonError,
     );
