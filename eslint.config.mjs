@@ -48,7 +48,12 @@ export default defineConfig(
         },
         {
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
-          message: 'Use a theme colour.',
+          message: 'Use a theme color.',
+        },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/(Text|Heading)$/] > JSXExpressionContainer > Literal',
+          message: 'A phone renders a string only inside AppText.',
         },
       ],
     },
