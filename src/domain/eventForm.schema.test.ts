@@ -4,6 +4,7 @@ import {
   createEventFormSchema,
   getDefaultEventStart,
   movePeriod,
+  switchAllDay,
 } from './eventForm.schema';
 
 function parseEdit(storedEvent, changes) {
@@ -59,6 +60,18 @@ it('stores a blank location as null', () => {
 
 it('stores the local dates of an evening event that becomes all-day', () => {
   const period = buildPeriod(true, '2027-01-14T21:00', '2027-01-14T22:00');
+
+  expect(parseEdit(buildEventFields(), { period }).data).toMatchObject({
+    start: '2027-01-14',
+    end: '2027-01-14',
+  });
+});
+
+it('keeps an event that ends at midnight on one day when it becomes all-day', () => {
+  const period = switchAllDay(
+    buildPeriod(false, '2027-01-14T23:00', '2027-01-15T00:00'),
+    true,
+  );
 
   expect(parseEdit(buildEventFields(), { period }).data).toMatchObject({
     start: '2027-01-14',

@@ -14,6 +14,8 @@ import {
   isSameDay,
   parseISO,
   setHours,
+  startOfDay,
+  subMinutes,
 } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { isEqual } from 'es-toolkit';
@@ -59,6 +61,19 @@ export function movePeriod(period: EventPeriod, start: Date): EventPeriod {
         differenceInMilliseconds(start, period.start),
       );
   return { ...period, start, end };
+}
+
+/** An end at midnight moves back by a minute, because an all-day event includes the date of its end. */
+export function switchAllDay(
+  { start, end }: EventPeriod,
+  isAllDay: boolean,
+): EventPeriod {
+  const endsAtMidnight = end > start && isEqual(end, startOfDay(end));
+  return {
+    isAllDay,
+    start,
+    end: isAllDay && endsAtMidnight ? subMinutes(end, 1) : end,
+  };
 }
 
 function convertToPeriod({ isAllDay, start, end }: EventTimes): EventPeriod {

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { movePeriod, type EventPeriod } from '../../domain/eventForm.schema';
+import {
+  movePeriod,
+  switchAllDay,
+  type EventPeriod,
+} from '../../domain/eventForm.schema';
 import { Card } from '../ui/Card';
 import { DateTimeField } from '../ui/DateTimeField';
 import { Notice } from '../ui/Notice';
@@ -54,7 +58,7 @@ export function EventPeriodFields({
           icon="sunny-outline"
           title="All day"
           isOn={period.isAllDay}
-          onChange={isAllDay => onChange({ ...period, isAllDay })}
+          onChange={isAllDay => onChange(switchAllDay(period, isAllDay))}
         />
       </Card>
       {renderBoundary('Start', period.start, start =>
