@@ -83,6 +83,20 @@ describe('a call', () => {
 });
 
 describe('an unanswered create', () => {
+  it('is linked when the CRM commits it after the first lookup', async () => {
+    salesforce.faults.failNext('dropRequest', CREATE_TASK);
+    const { id } = await logCall();
+    await advanceMinutes(1);
+    const crmId = salesforce.insertRow('Task', {
+      CallObject: `afterdial:activity:${id}`,
+    });
+
+    expect(await advanceMinutes(10)).toMatchObject({
+      crmId,
+      logState: 'logged',
+    });
+  });
+
   it('is found by its quoted subject when CallObject is hidden', async () => {
     salesforce.state.hiddenNames.push('Task.CallObject');
     await connectCrm(user);
