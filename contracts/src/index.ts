@@ -15,5 +15,6 @@ export * from './phoneNumber.ts';
 export * from './phoneNumberMetadata.ts';
 export * from './record.schema.ts';
 export * from './recordEdit.ts';
+export * from './settingsChanges.ts';
 export * from './sync.schema.ts';
 export * from './task.schema.ts';

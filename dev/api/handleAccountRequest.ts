@@ -1,7 +1,9 @@
 import {
+  applySettingsChanges,
   getFieldNames,
   LOGGED_DELIVERY,
   RECORD_PATHS,
+  settingsChangesSchema,
 } from '@afterdial/contracts';
 import { addDays } from 'date-fns';
 import { z } from 'zod';
@@ -113,7 +115,10 @@ export function handleAccountRequest(
     case 'GET /account':
       return { status: 200, body: account.buildAccount(now) };
     case 'PATCH /account/settings':
-      account.user.settings = { ...account.user.settings, ...request.values };
+      account.user.settings = applySettingsChanges(
+        account.user.settings,
+        settingsChangesSchema.parse(request.values),
+      );
       return { status: 200, body: account.buildAccount(now) };
     default:
       return account.entitlement.state === 'expired'

@@ -19,7 +19,7 @@ import {
   type RecordType,
   type RetryRequest,
   type SyncPage,
-  type UserSettings,
+  type SettingsChanges,
   type VerifyRequest,
   type VerifyResponse,
 } from '@afterdial/contracts';
@@ -40,7 +40,7 @@ export interface BackendClient {
   getAccount(): Promise<Account>;
   deleteAccount(): Promise<void>;
   submitPurchase(request: PurchaseRequest): Promise<Account>;
-  updateSettings(settings: Partial<UserSettings>): Promise<Account>;
+  updateSettings(changes: SettingsChanges): Promise<Account>;
   authorizeCrm(
     request: AuthorizeRequest,
   ): Promise<{ authorizationUrl: string }>;
@@ -95,8 +95,8 @@ export function createBackendClient(options: HttpClientOptions): BackendClient {
     deleteAccount: () => http.delete('/account'),
     submitPurchase: request =>
       parseBody(accountSchema, http.post('/billing/purchases', request)),
-    updateSettings: settings =>
-      parseBody(accountSchema, http.patch('/account/settings', settings)),
+    updateSettings: changes =>
+      parseBody(accountSchema, http.patch('/account/settings', changes)),
     authorizeCrm: request =>
       parseBody(authorizeResponseSchema, http.post('/crm/authorize', request)),
     connectCrm: request =>

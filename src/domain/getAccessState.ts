@@ -1,5 +1,5 @@
 import type { Account, Entitlement } from '@afterdial/contracts';
-import { addHours } from 'date-fns';
+import { differenceInHours } from 'date-fns';
 
 export const ENTITLEMENT_CACHE_HOURS = 72;
 
@@ -28,8 +28,10 @@ function isEntitled(
   { entitlement, serverTime }: Account,
   serverNow: Date,
 ): boolean {
+  // The absolute value also ends the cache of a device whose clock was set far back.
+  const ageHours = Math.abs(differenceInHours(serverNow, serverTime));
   return (
-    serverNow < addHours(serverTime, ENTITLEMENT_CACHE_HOURS) &&
+    ageHours < ENTITLEMENT_CACHE_HOURS &&
     !hasEntitlementEnded(entitlement, serverNow)
   );
 }

@@ -1,6 +1,5 @@
 import { compact } from 'es-toolkit';
 import { formatCount } from '../domain/createFormatter';
-import { STORE_TITLES } from '../domain/storeTitles';
 import { countUnsentItems } from '../repositories/unsentItemRepository';
 import { deleteAccount } from '../usecases/account/deleteAccount';
 import { useAccount, useCrmName } from './useAccount';
@@ -28,7 +27,7 @@ export function useAccountDeletion(): Action<[]> {
         lostCount > 0 &&
           `${formatCount(lostCount, 'unsent item')} will be deleted.`,
         willRenew &&
-          `You keep paying until you cancel your subscription in ${STORE_TITLES[dependencies.platform]}.`,
+          'You keep paying until you cancel your subscription in the store where you bought it.',
       ]).join('\n\n'),
       confirmLabel: 'Delete',
       isDestructive: true,

@@ -1,6 +1,5 @@
 import { formatCount } from '../domain/createFormatter';
 import { prepareSignOut, signOut } from '../usecases/account/signOut';
-import { useCrmName } from './useAccount';
 import { useAction, type Action } from './useAction';
 import { useDependencies } from './useDependencies';
 import { useFeedback } from './useFeedback';
@@ -9,7 +8,6 @@ import { useFeedback } from './useFeedback';
 export function useSignOut(): Action<[]> {
   const dependencies = useDependencies();
   const { askConfirmation } = useFeedback();
-  const crmName = useCrmName();
 
   return useAction(async () => {
     const unsentCount = await prepareSignOut(dependencies);
@@ -18,7 +16,7 @@ export function useSignOut(): Action<[]> {
       title: 'Sign out?',
       message:
         unsentCount > 0
-          ? `${formatCount(unsentCount, 'item')} on this phone will be deleted without reaching ${crmName}.`
+          ? `${formatCount(unsentCount, 'unsent item')} on this phone will be deleted for good.`
           : 'Calls stop logging, and Afterdial’s data is removed from this phone.',
       confirmLabel: 'Sign out',
       isDestructive: true,

@@ -18,6 +18,12 @@ import type {
 
 const { ANDROID, IOS } = PERMISSIONS;
 
+// Before Android 10 (API level 29), the location permission includes the background.
+const ANDROID_BACKGROUND_LOCATION =
+  Number(Platform.Version) >= 29
+    ? ANDROID.ACCESS_BACKGROUND_LOCATION
+    : ANDROID.ACCESS_FINE_LOCATION;
+
 const SYSTEM_PERMISSIONS: Record<
   Exclude<PermissionName, 'notifications'>,
   Record<'android' | 'ios', Permission[]>
@@ -44,7 +50,7 @@ const SYSTEM_PERMISSIONS: Record<
     ios: [IOS.LOCATION_WHEN_IN_USE],
   },
   backgroundLocation: {
-    android: [ANDROID.ACCESS_BACKGROUND_LOCATION],
+    android: [ANDROID_BACKGROUND_LOCATION],
     ios: [IOS.LOCATION_ALWAYS],
   },
 };

@@ -88,6 +88,20 @@ it('rejects with any other error code', async () => {
   await expect(requestPurchase()).rejects.toThrow('network-error');
 });
 
+it('does not fail a purchase with the error of an earlier price request', async () => {
+  const bufferedErrors = [];
+  iap.purchaseErrorListener = listener => {
+    bufferedErrors.splice(0).forEach(listener);
+    return addListener('error', listener);
+  };
+  storeBilling.subscribeToPurchases(() => {});
+  const emitError = listeners.error ?? (error => bufferedErrors.push(error));
+
+  emitError({ code: 'query-product' });
+
+  expect(await requestPurchase()).toBe('purchased');
+});
+
 it('removes its listeners after a purchase', async () => {
   await requestPurchase();
 

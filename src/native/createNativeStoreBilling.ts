@@ -1,5 +1,5 @@
 import { APP_ID } from '@afterdial/contracts';
-import { uniqBy } from 'es-toolkit';
+import { noop, uniqBy } from 'es-toolkit';
 import type * as Iap from 'react-native-iap';
 import { PLAN_IDS } from '../config/appConfig';
 import type { PurchaseResult } from '../services/Billing';
@@ -103,8 +103,13 @@ export function createNativeStoreBilling(iap: typeof Iap): StoreBilling {
       await iap.restorePurchases();
     },
     subscribeToPurchases(listener) {
-      const subscription = iap.purchaseUpdatedListener(listener);
-      return () => subscription.remove();
+      const subscriptions = [
+        iap.purchaseUpdatedListener(listener),
+        // A failed price request rejects and also emits an error. Without a listener, the library
+        // buffers that event and delivers it to the next purchase.
+        iap.purchaseErrorListener(noop),
+      ];
+      return () => subscriptions.forEach(subscription => subscription.remove());
     },
     openSubscriptionSettings: planId =>
       iap.deepLinkToSubscriptions({

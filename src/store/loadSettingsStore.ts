@@ -1,4 +1,4 @@
-import { userSettingsSchema } from '@afterdial/contracts';
+import { settingsChangesSchema } from '@afterdial/contracts';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { SettingsStorage } from '../services/SettingsStorage';
@@ -18,7 +18,7 @@ const localSettingsSchema = z.object({
     .nullable()
     .default(null),
   /** Changes to the account's settings that the server has not confirmed. */
-  unsentUserSettings: userSettingsSchema.partial().default({}),
+  unsentUserSettings: settingsChangesSchema.default({}),
 });
 export type LocalSettings = z.infer<typeof localSettingsSchema>;
 

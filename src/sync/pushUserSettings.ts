@@ -1,17 +1,36 @@
+import { difference, pickBy, union } from 'es-toolkit';
 import { storeAccount } from './storeAccount';
 import type { SyncDependencies } from './SyncDependencies';
+
+export function hasUnsentSettings({
+  settingsStore,
+}: SyncDependencies): boolean {
+  return Object.keys(settingsStore.getState().unsentUserSettings).length > 0;
+}
 
 /** Sends changed account settings; the caller holds the sync lock. */
 export async function pushUserSettings(
   dependencies: SyncDependencies,
 ): Promise<void> {
-  const { backend, settingsStore } = dependencies;
-  const sentSettings = settingsStore.getState().unsentUserSettings;
-  if (Object.keys(sentSettings).length === 0) {
+  if (!hasUnsentSettings(dependencies)) {
     return;
   }
-  await storeAccount(dependencies, await backend.updateSettings(sentSettings));
-  if (settingsStore.getState().unsentUserSettings === sentSettings) {
-    await settingsStore.saveSettings({ unsentUserSettings: {} });
+  const { backend, settingsStore } = dependencies;
+  const sentChanges = settingsStore.getState().unsentUserSettings;
+  const account = await backend.updateSettings(sentChanges);
+  await storeAccount(dependencies, account);
+
+  // Another phone can have filled the account's list. The omitted numbers stay excluded on this one.
+  const omittedNumbers = difference(
+    Object.keys(pickBy(sentChanges.isExcludedByNumber ?? {}, Boolean)),
+    account.user.settings.excludedNumbers,
+  );
+  const { privateExcludedNumbers, unsentUserSettings } =
+    settingsStore.getState();
+  if (unsentUserSettings === sentChanges) {
+    await settingsStore.saveSettings({
+      unsentUserSettings: {},
+      privateExcludedNumbers: union(privateExcludedNumbers, omittedNumbers),
+    });
   }
 }

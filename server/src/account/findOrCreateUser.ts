@@ -3,16 +3,31 @@ import type { StoredUser } from '../database/schema.ts';
 import { hashWithKey } from '../secrets/hashing.ts';
 import type { ServerContext } from '../ServerContext.ts';
 
-/** A new user gets a trial unless `email` had one before its account was deleted. */
+const GMAIL_DOMAINS = ['gmail.com', 'googlemail.com'];
+
+/** Equal for the aliases of one mailbox: those with a "+tag" and, at Gmail, those with other dots. */
+function getMailboxAddress(email: string): string {
+  const [localPart = '', domain = ''] = email.replace(/\+.*@/, '@').split('@');
+  return GMAIL_DOMAINS.includes(domain)
+    ? `${localPart.replaceAll('.', '')}@gmail.com`
+    : `${localPart}@${domain}`;
+}
+
+/** A new user gets a trial unless the mailbox of `email` has had one, also in a deleted account. */
 export function findOrCreateUser(
   context: ServerContext,
   email: string,
 ): Promise<StoredUser> {
   const now = context.getNow();
+  const emailHash = hashWithKey(
+    context.encryptionKey,
+    'trial',
+    getMailboxAddress(email),
+  );
   return context.database.transaction().execute(async transaction => {
     const firstTrial = await transaction
       .insertInto('usedTrials')
-      .values({ emailHash: hashWithKey(context.encryptionKey, 'trial', email) })
+      .values({ emailHash })
       .onConflict(conflict => conflict.doNothing())
       .returning('emailHash')
       .executeTakeFirst();

@@ -1,8 +1,7 @@
 import {
   purchaseRequestSchema,
-  userSettingsSchema,
+  settingsChangesSchema,
 } from '@afterdial/contracts';
-import { sql } from 'kysely';
 import { buildAccount } from '../auth/buildAccount.ts';
 import { deleteSession } from '../auth/sessions.ts';
 import { redeemPurchase } from '../billing/redeemPurchase.ts';
@@ -10,6 +9,7 @@ import { findCurrentSubscription } from '../billing/subscriptionQueries.ts';
 import type { HttpApi } from '../http/HttpApi.ts';
 import type { ServerContext } from '../ServerContext.ts';
 import { deleteUser } from './deleteUser.ts';
+import { updateSettings } from './updateSettings.ts';
 
 export function registerAccountRoutes(
   api: HttpApi,
@@ -21,17 +21,14 @@ export function registerAccountRoutes(
 
   api.patch(
     '/account/settings',
-    { schema: { body: userSettingsSchema.partial() } },
-    async request => {
-      const user = await context.database
-        .updateTable('users')
-        .set({
-          settings: sql`settings || ${JSON.stringify(request.body)}::jsonb`,
-        })
-        .where('id', '=', request.session.user.id)
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      return buildAccount({ ...request.session, user }, context.getNow());
+    { schema: { body: settingsChangesSchema } },
+    async ({ session, body }) => {
+      const user = await updateSettings(
+        context.database,
+        session.user.id,
+        body,
+      );
+      return buildAccount({ ...session, user }, context.getNow());
     },
   );
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { RECORD_PATHS } from '@afterdial/contracts';
 import { ApiUser } from '../../../dev/testing/ApiUser.ts';
+import { getEntitlement } from '../../../dev/testing/billingRequests.ts';
 import { DAY_MS, MINUTE_MS } from '../../../dev/testing/builders.ts';
 import { startTestBackend } from '../../../dev/testing/startTestBackend.ts';
 
@@ -35,6 +36,21 @@ it("allows a feature route in the trial's last minute", async () => {
 
   expect((await user.getSyncPage()).account.entitlement.state).toBe('trial');
 });
+
+it.each([
+  ['dana@example.com', 'dana+2@example.com', 'expired'],
+  ['dana.whitlock@gmail.com', 'd.anawhitlock@googlemail.com', 'expired'],
+  ['jo.anne@example.com', 'joanne@example.com', 'trial'],
+])(
+  'after %s, starts %s as %s',
+  async (firstEmail, secondEmail, expectedState) => {
+    await new ApiUser(backend).signIn(firstEmail);
+
+    user = await new ApiUser(backend).signIn(secondEmail);
+
+    expect((await getEntitlement(user)).state).toBe(expectedState);
+  },
+);
 
 describe('in the minute after the trial', () => {
   beforeAll(async () => {

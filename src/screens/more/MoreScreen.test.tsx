@@ -54,7 +54,7 @@ describe('with a subscription', () => {
     await pressText('Delete account');
 
     expect(
-      await screen.findByText(/cancel your subscription in the App Store/),
+      await screen.findByText(/You keep paying until you cancel/),
     ).toBeOnTheScreen();
   });
 });

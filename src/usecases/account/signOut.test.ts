@@ -27,6 +27,7 @@ const ALL_DATA_LOCATIONS = [
   'addressBook',
   'phoneCalendar',
   'locationTracker',
+  'route',
 ];
 let testApp;
 let dependencies;
@@ -55,6 +56,9 @@ async function listDataLocations() {
     locationTracker:
       testApp.locationTracker.isTracking() ||
       (await testApp.locationTracker.listPoints()).length > 0,
+    route:
+      (await testApp.database.query('SELECT 1 FROM location_points')).length >
+      0,
   };
   return ALL_DATA_LOCATIONS.filter(name => hasDataByLocation[name]);
 }
@@ -92,6 +96,30 @@ describe('on a phone that uses every feature', () => {
     expect(await listDataLocations()).toEqual([]);
   });
 
+  it('shows a second user nothing of a first whose session has just expired', async () => {
+    testApp.backend.failNext(401);
+    await Promise.allSettled([dependencies.backend.getAccount()]);
+
+    await signIn(dependencies, { email: 'other@example.com', code: '000000' });
+    await runBackgroundTask(dependencies);
+
+    expect(await listDataLocations()).toEqual([]);
+  });
+
+  it.each(['contacts', 'calendar'])(
+    'removes the copies when the permission "%s" returns after a sign-out',
+    async permissionName => {
+      testApp.permissions.setPermission(permissionName, 'denied');
+      await runBackgroundTask(dependencies);
+      await signOut(dependencies);
+
+      testApp.permissions.setPermission(permissionName, 'granted');
+      await runBackgroundTask(dependencies);
+
+      expect(await listDataLocations()).toEqual([]);
+    },
+  );
+
   it('removes everything when the account is deleted', async () => {
     await deleteAccount(dependencies);
 
@@ -120,10 +148,10 @@ describe('prepareSignOut', () => {
     await testApp.waitUntilSynced();
   });
 
-  it('counts the queued and pending items that it cannot send', async () => {
+  it('counts a queued write, a pending call and the changed settings when offline', async () => {
     await captureTestCall(testApp, { phone });
 
-    expect(await prepareSignOut(dependencies)).toBe(2);
+    expect(await prepareSignOut(dependencies)).toBe(3);
   });
 
   it('sends the queue and the changed settings', async () => {

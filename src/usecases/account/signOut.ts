@@ -2,11 +2,17 @@ import { clearDatabase } from '../../database/clearDatabase';
 import { countPhoneOnlyItems } from '../../repositories/unsentItemRepository';
 import { makeScheduledWritesDue } from '../../repositories/writeQueueRepository';
 import { pushQueuedWrites } from '../../sync/pushQueuedWrites';
-import { pushUserSettings } from '../../sync/pushUserSettings';
+import {
+  hasUnsentSettings,
+  pushUserSettings,
+} from '../../sync/pushUserSettings';
 import { updateDeviceIntegrations } from '../app/updateDeviceIntegrations';
 import type { AppDependencies } from '../AppDependencies';
 
-/** Tries to send the queue and the settings, and returns how many items a sign-out would still discard. */
+/**
+ * Tries to send the queue and the settings, and returns how many items a sign-out would still
+ * discard. Changed settings count as one item.
+ */
 export async function prepareSignOut(
   dependencies: AppDependencies,
 ): Promise<number> {
@@ -22,7 +28,8 @@ export async function prepareSignOut(
       dependencies.runWithSyncLock(() => pushUserSettings(dependencies)),
     ]);
   }
-  return countPhoneOnlyItems(database);
+  const itemCount = await countPhoneOnlyItems(database);
+  return hasUnsentSettings(dependencies) ? itemCount + 1 : itemCount;
 }
 
 /** Ends the session on this phone and removes everything that it stored. */

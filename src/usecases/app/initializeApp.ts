@@ -12,6 +12,7 @@ import { loadSettingsStore } from '../../store/loadSettingsStore';
 import type { AppDependencies } from '../AppDependencies';
 import { createBilling } from '../billing/createBilling';
 import { refreshPermissions } from '../permissions/refreshPermissions';
+import { updateDeviceIntegrations } from './updateDeviceIntegrations';
 
 async function restoreToken(
   { tokenStorage, reportError }: DeviceServices,
@@ -49,6 +50,7 @@ export async function initializeApp(
     onUnauthorized() {
       authStore.setState({ token: null });
       services.tokenStorage.clearToken().catch(services.reportError);
+      updateDeviceIntegrations(dependencies).catch(services.reportError);
     },
   });
 

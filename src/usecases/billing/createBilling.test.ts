@@ -1,5 +1,6 @@
-import { createTestApp } from '../../../dev/testing/createTestApp';
+import { createTestApp, TEST_EMAIL } from '../../../dev/testing/createTestApp';
 import { waitUntil } from '../../../dev/testing/waitUntil';
+import { signIn } from '../account/signIn';
 import { startPurchaseDelivery } from './startPurchaseDelivery';
 
 const PLAN_ID = 'com.afterdial.app.monthly';
@@ -54,6 +55,17 @@ it.each([422, 424, 'timeout'])(
   },
 );
 
+it.each([500, 'timeout'])(
+  'says that the payment is safe after the failure %s',
+  async fault => {
+    testApp.backend.failNext(fault);
+
+    await expect(billing.purchase(PLAN_ID)).rejects.toThrow(
+      'You won’t be charged twice',
+    );
+  },
+);
+
 it('grants nothing for a pending purchase', async () => {
   testApp.storeBilling.addPurchase('pending');
 
@@ -90,6 +102,29 @@ describe('startPurchaseDelivery', () => {
     startPurchaseDelivery(testApp.dependencies);
 
     testApp.storeBilling.approvePendingPurchases();
+
+    await waitUntilFinished();
+    expect(getCachedState()).toBe('active');
+  });
+
+  it('completes an interrupted purchase at sign-in', async () => {
+    testApp = await createTestApp({ isSignedIn: false });
+    testApp.storeBilling.addPurchase('unfinished');
+    startPurchaseDelivery(testApp.dependencies);
+
+    await signIn(testApp.dependencies, { email: TEST_EMAIL, code: '000000' });
+
+    await waitUntilFinished();
+    expect(getCachedState()).toBe('active');
+  });
+
+  it('tries again when the network returns', async () => {
+    testApp.storeBilling.addPurchase('unfinished');
+    testApp.network.setOnline(false);
+    testApp.backend.failNext('timeout');
+    startPurchaseDelivery(testApp.dependencies);
+
+    testApp.network.setOnline(true);
 
     await waitUntilFinished();
     expect(getCachedState()).toBe('active');

@@ -1,4 +1,5 @@
 import type { Entitlement } from '@afterdial/contracts';
+import { hasBackendErrorKind } from '../../api/BackendError';
 import { STORE_TITLES } from '../../domain/storeTitles';
 import { UserError } from '../../domain/UserError';
 import type { Billing } from '../../services/Billing';
@@ -8,6 +9,9 @@ import { storeAccount } from '../../sync/storeAccount';
 import type { SyncDependencies } from '../../sync/SyncDependencies';
 
 type BillingDependencies = DeviceServices & SyncDependencies;
+
+const UNCONFIRMED_PURCHASE_TEXT =
+  'Afterdial can’t confirm your purchase right now. You won’t be charged twice: check your connection, then try Restore purchase.';
 
 function getCachedEntitlement({ authStore }: BillingDependencies): Entitlement {
   const { account } = authStore.getState();
@@ -54,7 +58,9 @@ export function createBilling(dependencies: BillingDependencies): Billing {
     const entitlement = getCachedEntitlement(dependencies);
     const failure = results.find(result => result.status === 'rejected');
     if (failure && entitlement.state !== 'active') {
-      throw failure.reason;
+      throw hasBackendErrorKind(failure.reason, ['unreachable', 'transient'])
+        ? new UserError(UNCONFIRMED_PURCHASE_TEXT)
+        : failure.reason;
     }
     return entitlement;
   }

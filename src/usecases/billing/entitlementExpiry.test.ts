@@ -47,6 +47,30 @@ describe('with a subscription', () => {
     },
   );
 
+  it.each([
+    [1, true],
+    [365 * 24, false],
+  ])(
+    'with the clock set back by %i hours, the app is usable offline: %s',
+    (hourCount, expectedIsReady) => {
+      testApp.clock.advance(-hourCount * HOUR_MS);
+
+      expect(isAppReady(testApp.dependencies)).toBe(expectedIsReady);
+    },
+  );
+
+  it('stops location when a request outside a sync ends the session', async () => {
+    await updateUserSettings(testApp.dependencies, { bgLocation: true });
+    await openApp();
+    testApp.backend.failNext(401);
+
+    await Promise.allSettled([testApp.dependencies.backend.getAccount()]);
+
+    expect(await waitUntil(() => !testApp.locationTracker.isTracking())).toBe(
+      true,
+    );
+  });
+
   it('imports a call from the 74th hour offline once the subscription is confirmed', async () => {
     testApp.clock.advance(73 * HOUR_MS);
     await captureTestCall(testApp, { phone });

@@ -7,6 +7,7 @@ export function startPurchaseDelivery({
   authStore,
   billing,
   lifecycle,
+  network,
   reportError,
   storeBilling,
 }: AppDependencies): Unsubscribe {
@@ -22,19 +23,31 @@ export function startPurchaseDelivery({
     });
   }
 
-  const unsubscribeFromStore =
-    storeBilling.subscribeToPurchases(deliverPurchases);
-  const unsubscribeFromLifecycle = lifecycle.subscribe(state => {
-    const isSubscribed =
-      authStore.getState().account?.entitlement.state === 'active';
-    if (state === 'active' && !isSubscribed) {
+  function retryDelivery(): void {
+    if (authStore.getState().account?.entitlement.state !== 'active') {
       deliverPurchases();
     }
-  });
+  }
+
+  const unsubscribeFunctions = [
+    storeBilling.subscribeToPurchases(deliverPurchases),
+    authStore.subscribe(({ token }, previous) => {
+      if (token !== previous.token) {
+        deliverPurchases();
+      }
+    }),
+    lifecycle.subscribe(state => {
+      if (state === 'active') {
+        retryDelivery();
+      }
+    }),
+    network.subscribe(isOnline => {
+      if (isOnline) {
+        retryDelivery();
+      }
+    }),
+  ];
   deliverPurchases();
 
-  return () => {
-    unsubscribeFromStore();
-    unsubscribeFromLifecycle();
-  };
+  return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
 }

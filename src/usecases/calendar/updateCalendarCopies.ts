@@ -17,6 +17,9 @@ import type { EventCopy, TimeRange } from '../../services/PhoneCalendar';
 import { isAppReady } from '../app/isAppReady';
 import type { AppDependencies } from '../AppDependencies';
 
+// Kept outside the database and the settings, which a sign-out clears while the copies may remain.
+const OWNER_STORAGE_KEY = 'calendarCopyOwnerId';
+
 function isCopyingEnabled(dependencies: AppDependencies): boolean {
   return (
     dependencies.settingsStore.getState().copyEventsToCalendar &&
@@ -57,6 +60,22 @@ async function removeCopies(
     await phoneCalendar.removeCopy(copy);
     await deleteEventCopy(database, copy.deviceEventId);
   }
+}
+
+/** Removes the copies of a user who signed out while the app had no calendar access. */
+async function removePreviousOwnerCopies(
+  dependencies: AppDependencies,
+): Promise<void> {
+  const { authStore, phoneCalendar, settingsStorage } = dependencies;
+  const userId = authStore.getState().account?.user.id ?? '';
+  const ownerId = await settingsStorage.getItem(OWNER_STORAGE_KEY);
+  if (ownerId && ownerId !== userId) {
+    await removeCopies(
+      dependencies,
+      await phoneCalendar.listCopies(ownerId, getCopyRange(dependencies)),
+    );
+  }
+  await settingsStorage.setItem(OWNER_STORAGE_KEY, userId);
 }
 
 /** Returns how many events needed saving. It stops when copying is disabled, because a sign-out waits for it. */
@@ -102,6 +121,7 @@ export async function updateCalendarCopies(
     return;
   }
 
+  await removePreviousOwnerCopies(dependencies);
   // An interrupted run leaves no scan key, so the next one finds a copy whose id was never stored.
   await resetCalendarCopyState(database);
   const isScanEmpty =

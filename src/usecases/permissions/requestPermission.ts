@@ -8,12 +8,13 @@ export async function requestPermission(
   name: PermissionName,
 ): Promise<boolean> {
   const { permissions, permissionStore } = dependencies;
-  if (permissionStore.getState()[name] === 'blocked') {
-    await permissions.openSystemSettings();
-    return false;
-  }
+  const wasBlocked = permissionStore.getState()[name] === 'blocked';
+  // Also when blocked, because on Android only a request shows that settings have lifted the block.
   const state = await permissions.requestPermission(name);
   permissionStore.setState({ [name]: state });
+  if (wasBlocked && state === 'blocked') {
+    await permissions.openSystemSettings();
+  }
   updateDeviceIntegrations(dependencies).catch(dependencies.reportError);
   return state === 'granted';
 }

@@ -1,4 +1,5 @@
 import {
+  applySettingsChanges,
   DEFAULT_USER_SETTINGS,
   type Account,
   type UserSettings,
@@ -10,10 +11,10 @@ export function mergeUserSettings(
   account: Account | null,
   { unsentUserSettings }: LocalSettings,
 ): UserSettings {
-  return {
-    ...(account?.user.settings ?? DEFAULT_USER_SETTINGS),
-    ...unsentUserSettings,
-  };
+  return applySettingsChanges(
+    account?.user.settings ?? DEFAULT_USER_SETTINGS,
+    unsentUserSettings,
+  );
 }
 
 /** Returns the account's settings with the unsent changes applied. */
