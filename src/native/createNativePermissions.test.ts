@@ -1,8 +1,10 @@
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 // The library reads its native module when it is imported.
 NativeModules.RNPermissions = { check: jest.fn() };
 const { createNativePermissions } = require('./createNativePermissions');
+
+afterEach(() => jest.restoreAllMocks());
 
 it.each([
   ['granted', 'granted', 'granted'],
@@ -34,3 +36,20 @@ it('reports the call log as unavailable on iOS', async () => {
     'unavailable',
   );
 });
+
+it.each([
+  [28, 'android.permission.ACCESS_FINE_LOCATION'],
+  [29, 'android.permission.ACCESS_BACKGROUND_LOCATION'],
+])(
+  'at Android API level %i, checks background location as %s',
+  async (apiLevel, expectedPermission) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+
+    await createNativePermissions().checkPermission('backgroundLocation');
+
+    expect(NativeModules.RNPermissions.check).toHaveBeenLastCalledWith(
+      expectedPermission,
+    );
+  },
+);

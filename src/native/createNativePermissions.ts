@@ -18,14 +18,10 @@ import type {
 
 const { ANDROID, IOS } = PERMISSIONS;
 
-// Before Android 10 (API level 29), the location permission includes the background.
-const ANDROID_BACKGROUND_LOCATION =
-  Number(Platform.Version) >= 29
-    ? ANDROID.ACCESS_BACKGROUND_LOCATION
-    : ANDROID.ACCESS_FINE_LOCATION;
+type SystemPermissionName = Exclude<PermissionName, 'notifications'>;
 
 const SYSTEM_PERMISSIONS: Record<
-  Exclude<PermissionName, 'notifications'>,
+  SystemPermissionName,
   Record<'android' | 'ios', Permission[]>
 > = {
   callLog: {
@@ -50,10 +46,20 @@ const SYSTEM_PERMISSIONS: Record<
     ios: [IOS.LOCATION_WHEN_IN_USE],
   },
   backgroundLocation: {
-    android: [ANDROID_BACKGROUND_LOCATION],
+    android: [ANDROID.ACCESS_BACKGROUND_LOCATION],
     ios: [IOS.LOCATION_ALWAYS],
   },
 };
+
+function listSystemPermissions(name: SystemPermissionName): Permission[] {
+  if (Platform.OS !== 'android') {
+    return SYSTEM_PERMISSIONS[name].ios;
+  }
+  // Before Android 10 (API level 29), the location permission includes the background.
+  return name === 'backgroundLocation' && Platform.Version < 29
+    ? SYSTEM_PERMISSIONS.location.android
+    : SYSTEM_PERMISSIONS[name].android;
+}
 
 /** A feature's state is the worst state among the system permissions that it needs. */
 function combineStatuses(statuses: PermissionStatus[]): PermissionState {
@@ -68,28 +74,23 @@ function combineStatuses(statuses: PermissionStatus[]): PermissionState {
 }
 
 export function createNativePermissions(): Permissions {
-  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   return {
     async checkPermission(name) {
       return combineStatuses(
         name === 'notifications'
           ? [(await checkNotifications()).status]
-          : Object.values(
-              await checkMultiple(SYSTEM_PERMISSIONS[name][platform]),
-            ),
+          : Object.values(await checkMultiple(listSystemPermissions(name))),
       );
     },
     async requestPermission(name) {
-      if (name === 'calendar' && platform === 'ios') {
+      if (name === 'calendar' && Platform.OS === 'ios') {
         // The calendar library sees no calendar until a restart unless it has asked for access itself.
         await CalendarEvents.requestPermissions();
       }
       return combineStatuses(
         name === 'notifications'
           ? [(await requestNotifications(['alert', 'sound'])).status]
-          : Object.values(
-              await requestMultiple(SYSTEM_PERMISSIONS[name][platform]),
-            ),
+          : Object.values(await requestMultiple(listSystemPermissions(name))),
       );
     },
     openSystemSettings: () => openSettings(),

@@ -7,6 +7,8 @@ import type { Checkout } from './useCheckout';
 
 export function CheckoutButtons({
   notice,
+  plans,
+  reloadPlans,
   restore,
   selectedPlan,
   subscribe,
@@ -15,16 +17,20 @@ export function CheckoutButtons({
     <>
       <Column gap="md">
         {notice && <Notice {...notice} />}
-        <Button
-          label={
-            selectedPlan
-              ? `Subscribe for ${selectedPlan.displayPrice} a month`
-              : 'Subscribe'
-          }
-          onPress={() => selectedPlan && subscribe.run(selectedPlan)}
-          isLoading={subscribe.isRunning}
-          isDisabled={!selectedPlan || restore.isRunning}
-        />
+        {selectedPlan ? (
+          <Button
+            label={`Subscribe for ${selectedPlan.displayPrice} a month`}
+            onPress={() => subscribe.run(selectedPlan)}
+            isLoading={subscribe.isRunning}
+            isDisabled={restore.isRunning}
+          />
+        ) : (
+          <Button
+            label={plans ? 'Try again' : 'Loading prices'}
+            onPress={reloadPlans}
+            isLoading={!plans}
+          />
+        )}
       </Column>
       <TextButton
         label={restore.isRunning ? 'Restoring…' : 'Restore purchase'}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { PRIVACY_POLICY_URL, TERMS_OF_USE_URL } from '../../config/appConfig';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SIZE, SPACING, type ContentColor } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Stack';
@@ -19,7 +19,6 @@ export function FooterLink({
   color = 'textMuted',
   onPress,
 }: FooterLinkProps): ReactNode {
-  const styles = useStyles();
   return (
     <Touchable onPress={onPress} style={styles.link}>
       <AppText variant="caption" color={color} textAlign="center">
@@ -31,7 +30,6 @@ export function FooterLink({
 
 /** The legal links that both stores require beside a price, followed by `children`. */
 export function FooterLinks({ children }: { children?: ReactNode }): ReactNode {
-  const styles = useStyles();
   const { browser } = useDependencies();
   const openUrl = useAction((url: string) => browser.openUrl(url));
   return (
@@ -49,12 +47,10 @@ export function FooterLinks({ children }: { children?: ReactNode }): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   links: {
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
-    borderTopWidth: 1,
-    borderColor: colors.border,
     marginBottom: -SPACING.sm,
   },
   link: {
@@ -63,4 +59,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: SIZE.target,
     justifyContent: 'center',
   },
-}));
+});

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { Section } from '../ui/Section';
 import { Column, Row } from '../ui/Stack';
 
 const BENEFITS = [
@@ -23,5 +25,15 @@ export function PlanBenefits(): ReactNode {
         </Row>
       ))}
     </Column>
+  );
+}
+
+export function PlanBenefitsSection(): ReactNode {
+  return (
+    <Section title="Included">
+      <Card isPadded>
+        <PlanBenefits />
+      </Card>
+    </Section>
   );
 }

@@ -1,31 +1,20 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import { STORE_TITLES } from '../../domain/storeTitles';
 import { useDependencies } from '../../hooks/useDependencies';
 import { AppText } from '../ui/AppText';
-import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
+import { PlanBenefitsSection } from './PlanBenefits';
 import { PlanCard } from './PlanCard';
 import type { Checkout } from './useCheckout';
 
 export function PlanList({
   plans,
-  reloadPlans,
   selectedPlan,
   selectPlan,
 }: Checkout): ReactNode {
   const storeTitle = STORE_TITLES[useDependencies().platform];
-  if (!plans) {
-    return <ActivityIndicator aria-label="Loading plans" />;
-  }
-  if (!selectedPlan) {
-    return (
-      <Notice
-        tone="error"
-        text={`Prices didn’t load. Check that you’re online and signed in to ${storeTitle}.`}
-        action={{ label: 'Retry', onPress: reloadPlans }}
-      />
-    );
+  if (!plans || !selectedPlan) {
+    return <PlanBenefitsSection />;
   }
   return (
     <Section title="Your plan">

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { STORE_TITLES } from '../../domain/storeTitles';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -24,12 +25,12 @@ export interface Checkout {
   selectPlan: (plan: Plan) => void;
   subscribe: Action<[Plan]>;
   restore: Action<[]>;
-  /** Why the last attempt started no subscription. */
+  /** Why the last attempt started no subscription, or why no plan is offered. */
   notice: { text: string; tone: ToneName } | undefined;
 }
 
 export function useCheckout(): Checkout {
-  const { billing, reportError, storeBilling } = useDependencies();
+  const { billing, platform, reportError, storeBilling } = useDependencies();
   const { showMessage } = useFeedback();
   const [plans, setPlans] = useState<Plan[]>();
   const [chosenPlan, setChosenPlan] = useState<Plan>();
@@ -63,13 +64,21 @@ export function useCheckout(): Checkout {
   );
   const restore = useAction(() => showResult(billing.restore()), showError);
 
+  const noPlansNotice: Checkout['notice'] = {
+    text: `Prices didn’t load. Check that you’re online and signed in to ${STORE_TITLES[platform]}.`,
+    tone: 'error',
+  };
+
   return {
     plans,
-    reloadPlans: () => setPlans(undefined),
+    reloadPlans() {
+      setNotice(undefined);
+      setPlans(undefined);
+    },
     selectedPlan: chosenPlan ?? plans?.[0],
     selectPlan: setChosenPlan,
     subscribe,
     restore,
-    notice,
+    notice: notice ?? (plans?.length === 0 ? noPlansNotice : undefined),
   };
 }

@@ -55,12 +55,12 @@ it('says that there is nothing to restore', async () => {
   ).toBeOnTheScreen();
 });
 
-it('loads the prices again on Retry', async () => {
+it('loads the prices again on request', async () => {
   testApp.network.setOnline(false);
   await openAfterTrial();
   await act(async () => testApp.network.setOnline(true));
 
-  await pressText('Retry');
+  await pressText('Try again');
 
   expect(await screen.findByText(SUBSCRIBE_LABEL)).toBeOnTheScreen();
   expect(testApp.reportedErrors.splice(0)).toHaveLength(1);

@@ -39,7 +39,7 @@ function ExpiredPaywall({ planId }: { planId: string }): ReactNode {
   );
 }
 
-/** The cached entitlement is too old to count. Its user may be paying, so nothing is offered for sale. */
+/** The cached entitlement has expired. The subscription can still be active, so no plan is offered. */
 function OfflinePaywall(): ReactNode {
   const dependencies = useDependencies();
   const { isOnline, runningSyncCount } = useStore(dependencies.syncStore);

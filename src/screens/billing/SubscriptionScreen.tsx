@@ -2,7 +2,7 @@ import type { Entitlement } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
 import { CheckoutButtons } from '../../components/billing/CheckoutButtons';
 import { FooterLinks } from '../../components/billing/FooterLinks';
-import { PlanBenefits } from '../../components/billing/PlanBenefits';
+import { PlanBenefitsSection } from '../../components/billing/PlanBenefits';
 import { PlanList } from '../../components/billing/PlanList';
 import { useCheckout } from '../../components/billing/useCheckout';
 import { Button } from '../../components/ui/Button';
@@ -10,8 +10,6 @@ import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { LogoHeading } from '../../components/ui/LogoHeading';
 import { PushedScreen } from '../../components/ui/PushedScreen';
-import { Section } from '../../components/ui/Section';
-import { Column } from '../../components/ui/Stack';
 import { formatCount } from '../../domain/createFormatter';
 import { getTrialDaysLeft } from '../../domain/getTrialDaysLeft';
 import { useAccount, useCrmName } from '../../hooks/useAccount';
@@ -27,17 +25,13 @@ function TrialSubscription(entitlement: Entitlement): ReactNode {
   return (
     <PushedScreen
       title="Subscription"
-      footer={
-        <>
-          <CheckoutButtons {...checkout} />
-          <FooterLinks />
-        </>
-      }
+      footer={<CheckoutButtons {...checkout} />}
     >
       <LogoHeading title={`${formatCount(dayCount, 'day')} left in your trial`}>
         Subscribe to keep your calls and emails logging themselves to {crmName}.
       </LogoHeading>
       <PlanList {...checkout} />
+      <FooterLinks />
     </PushedScreen>
   );
 }
@@ -57,14 +51,11 @@ function ActiveSubscription({
     <PushedScreen
       title="Subscription"
       footer={
-        <Column gap="md">
-          <Button
-            label="Manage subscription"
-            icon="open-outline"
-            onPress={openSettings.run}
-          />
-          <FooterLinks />
-        </Column>
+        <Button
+          label="Manage subscription"
+          icon="open-outline"
+          onPress={openSettings.run}
+        />
       }
     >
       <LogoHeading title="You’re subscribed">
@@ -81,11 +72,8 @@ function ActiveSubscription({
           />
         </Card>
       )}
-      <Section title="Included">
-        <Card isPadded>
-          <PlanBenefits />
-        </Card>
-      </Section>
+      <PlanBenefitsSection />
+      <FooterLinks />
     </PushedScreen>
   );
 }

@@ -19,10 +19,15 @@ const getCachedState = () =>
 const waitUntilFinished = () =>
   waitUntil(() => listPurchaseStates()[0] === 'finished');
 
-it('activates the entitlement and finishes the purchase', async () => {
+it('activates the entitlement', async () => {
   await billing.purchase(PLAN_ID);
 
   expect(getCachedState()).toBe('active');
+});
+
+it('finishes a purchase that the server has stored', async () => {
+  await billing.purchase(PLAN_ID);
+
   expect(listPurchaseStates()).toEqual(['finished']);
 });
 
