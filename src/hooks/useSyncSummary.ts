@@ -11,7 +11,7 @@ import { useNow } from './useNow';
 export interface SyncAlert {
   tone: 'warning' | 'error';
   text: string;
-  action?: { label: string; routeName: 'ReconnectCrm' | 'SyncStatus' };
+  action: { label: string; routeName: 'ReconnectCrm' | 'SyncStatus' };
 }
 
 export type SyncSummary = SyncAlert | { tone: 'quiet'; text: string };
@@ -37,6 +37,7 @@ export function useSyncSummary(): SyncSummary {
     return {
       tone: 'warning',
       text: unsentCount > 0 ? `Offline — ${unsentCount} pending` : 'Offline',
+      action: showDetails,
     };
   }
   if (connection?.status === 'needsReauth') {

@@ -1,12 +1,11 @@
 import SystemDateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/ui/Button';
 import { Overlay } from '../components/ui/Overlay';
 import { Section } from '../components/ui/Section';
 import type { DateTimePickerProps } from '../services/DeviceComponents';
-import { RADIUS, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
 
 /** iOS has no picker dialog, so its picker is shown in a sheet. */
 export function NativeDateTimePicker({
@@ -16,14 +15,13 @@ export function NativeDateTimePicker({
   onPick,
   onCancel,
 }: DateTimePickerProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const [selectedValue, setSelectedValue] = useState(value);
   return (
     <Overlay
       label={label}
       position="bottom"
       onDismiss={onCancel}
-      style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}
+      style={styles.sheet}
     >
       <Section title={label}>
         <SystemDateTimePicker
@@ -40,10 +38,6 @@ export function NativeDateTimePicker({
 }
 
 const styles = StyleSheet.create({
-  sheet: {
-    padding: SPACING.lg,
-    borderTopLeftRadius: RADIUS.lg,
-    borderTopRightRadius: RADIUS.lg,
-  },
+  sheet: { padding: SPACING.lg },
   picker: { alignSelf: 'center' },
 });

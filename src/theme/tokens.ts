@@ -50,11 +50,16 @@ export const FONTS = {
   bold: 'Inter-Bold',
 };
 
+/** The size at which text stops growing with the system's font scale: body text at 200%. */
+export const MAX_FONT_SIZE = 32;
+/** The largest font scale for text in bars and badges, which cannot scroll or wrap. */
+export const COMPACT_FONT_SCALE = 1.4;
+
 function defineText(
   fontSize: number,
   lineHeight: number,
   fontFamily: string,
-): TextStyle {
+): TextStyle & { fontSize: number } {
   return { fontSize, lineHeight, fontFamily, letterSpacing: 0 };
 }
 
@@ -96,7 +101,7 @@ const LIGHT_COLORS = {
   surfaceRaised: '#FFFFFF',
   text: '#1D283A',
   textSecondary: '#344256',
-  textMuted: '#5C6B7F',
+  textMuted: '#58667A',
   onPrimary: '#FFFFFF',
   border: '#E1E7EF',
   inputBorder: '#7C8A9E',
@@ -104,7 +109,7 @@ const LIGHT_COLORS = {
   switchThumb: '#FFFFFF',
   // The camera screen is dark in both themes.
   cameraBackground: '#000000',
-  cameraControl: '#FFFFFF33',
+  cameraControl: '#00000066',
   onCamera: '#FFFFFF',
 };
 

@@ -9,7 +9,7 @@ import type { LocalActivity } from '../../types/LocalActivity';
 import { submitActivity } from '../../usecases/activities/submitActivity';
 import { retryWrite } from '../../usecases/sync/retryWrites';
 import { Button } from '../ui/Button';
-import { Column } from '../ui/Stack';
+import { ButtonRow } from '../ui/ButtonRow';
 
 /** The buttons under an activity's details. */
 export function ActivityActions({
@@ -33,7 +33,21 @@ export function ActivityActions({
     return <Button label={`Log to ${crmName}`} onPress={submit.run} />;
   }
   return (
-    <Column gap="sm">
+    <ButtonRow>
+      <Button
+        label="Edit"
+        icon="create-outline"
+        variant="outlined"
+        onPress={() => navigation.navigate('EditActivity', { activityId })}
+      />
+      {crmUrl ? (
+        <Button
+          label={`Open in ${crmName}`}
+          icon="open-outline"
+          variant="tonal"
+          onPress={() => openUrl.run(crmUrl)}
+        />
+      ) : null}
       {logState === 'failed' && (
         <Button
           label="Retry"
@@ -42,20 +56,6 @@ export function ActivityActions({
           isLoading={retry.isRunning}
         />
       )}
-      <Button
-        label="Edit"
-        icon="create-outline"
-        variant="tonal"
-        onPress={() => navigation.navigate('EditActivity', { activityId })}
-      />
-      {crmUrl ? (
-        <Button
-          label={`Open in ${crmName}`}
-          icon="open-outline"
-          variant="outlined"
-          onPress={() => openUrl.run(crmUrl)}
-        />
-      ) : null}
-    </Column>
+    </ButtonRow>
   );
 }

@@ -5,7 +5,6 @@ import { useNow } from '../../hooks/useNow';
 import type { LocalActivity } from '../../types/LocalActivity';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
-import { DIRECTION_LABELS } from './activityAppearance';
 
 export function ActivityFacts({
   activity,
@@ -16,7 +15,6 @@ export function ActivityFacts({
     kind,
     subject,
     startedAt,
-    direction,
     phone,
     durationSec,
     outcome,
@@ -39,13 +37,6 @@ export function ActivityFacts({
         label="When"
         title={formatDayAndTime(startedAt, now)}
       />
-      {kind === 'call' && direction !== null && (
-        <ListRow
-          icon="swap-horizontal-outline"
-          label="Direction"
-          title={DIRECTION_LABELS[direction]}
-        />
-      )}
       {phone !== null && (
         <ListRow
           icon="call-outline"

@@ -1,11 +1,9 @@
-import { createEdit, type ActivityFields } from '@afterdial/contracts';
+import type { ActivityFields } from '@afterdial/contracts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import {
-  activityFormSchema,
-  callFormSchema,
-} from '../../domain/activityForm.schema';
+import type { ScrollView } from 'react-native';
+import { createActivityChangesSchema } from '../../domain/activityForm.schema';
 import { buildDurationInput } from '../../domain/duration.schema';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -39,8 +37,10 @@ export function ActivityForm({
   const [initialFields] = useState(activity);
   const { kind } = initialFields;
   const isCall = kind === 'call';
-  const { control, formState, handleSubmit, setError } = useForm({
-    resolver: zodResolver(isCall ? callFormSchema : activityFormSchema),
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(
+      createActivityChangesSchema(initialFields, () => clock.getNow()),
+    ),
     defaultValues: {
       ...initialFields,
       durationSec: buildDurationInput(initialFields.durationSec),
@@ -53,31 +53,25 @@ export function ActivityForm({
   const duration = useController({ control, name: 'durationSec' });
   const outcome = useController({ control, name: 'outcome' });
   const [isRecording, setIsRecording] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
 
   const save = useAction(
-    handleSubmit(async values => {
-      const now = clock.getNow().toISOString();
-      const changes = createEdit(initialFields, values, now)?.changes ?? {};
-      if (changes.startedAt) {
-        if (changes.startedAt > now) {
-          setError('startedAt', { message: 'Choose a time in the past.' });
-          return;
-        }
-        changes.utcOffsetMinutes = -new Date(
-          changes.startedAt,
-        ).getTimezoneOffset();
-      }
-      await onSave(changes);
-      allowLeaving();
-      navigation.goBack();
-    }),
+    handleSubmit(
+      async changes => {
+        await onSave(changes);
+        allowLeaving();
+        navigation.goBack();
+      },
+      () => scrollViewRef.current?.scrollTo({ y: 0 }),
+    ),
   );
 
   return (
     <PushedScreen
       title={title}
       isModal
+      scrollViewRef={scrollViewRef}
       footer={
         <Button
           label="Save"

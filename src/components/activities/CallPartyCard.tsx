@@ -10,6 +10,7 @@ import type { LocalActivity } from '../../types/LocalActivity';
 import { listCallCandidates } from '../../usecases/calls/listCallCandidates';
 import { ContactPicker } from '../contacts/ContactPicker';
 import { ContactRow } from '../contacts/ContactRow';
+import { AdaptiveRow } from '../ui/AdaptiveRow';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
@@ -72,10 +73,12 @@ export function CallPartyCard({
     return (
       <Row gap="md" style={styles.heading}>
         <Avatar name={getFullName(contact)} size="large" />
-        <Column isFlexible>
-          <AppText variant="subtitle">{getFullName(contact)}</AppText>
+        <AdaptiveRow trailing={changeButton} style={styles.flexible}>
+          <AppText variant="subtitle" numberOfLines={2}>
+            {getFullName(contact)}
+          </AppText>
           {contact.company ? (
-            <AppText variant="detail" color="textSecondary">
+            <AppText variant="detail" color="textSecondary" numberOfLines={2}>
               {contact.company}
             </AppText>
           ) : null}
@@ -84,8 +87,7 @@ export function CallPartyCard({
               {phoneText}
             </AppText>
           ) : null}
-        </Column>
-        {changeButton}
+        </AdaptiveRow>
       </Row>
     );
   }
@@ -93,17 +95,14 @@ export function CallPartyCard({
   function renderCandidates(): ReactNode {
     return (
       <Column role="radiogroup">
-        <Row gap="md" style={styles.heading}>
-          <Column isFlexible>
-            <AppText variant="subtitle">Who did you speak to?</AppText>
-            <AppText variant="detail" color="textSecondary">
-              {candidates.length > 1
-                ? `${candidates.length} contacts share ${phoneText}`
-                : phoneText}
-            </AppText>
-          </Column>
-          {changeButton}
-        </Row>
+        <AdaptiveRow trailing={changeButton} style={styles.heading}>
+          <AppText variant="subtitle">Who did you speak to?</AppText>
+          <AppText variant="detail" color="textSecondary">
+            {candidates.length > 1
+              ? `${candidates.length} contacts share ${phoneText}`
+              : phoneText}
+          </AppText>
+        </AdaptiveRow>
         {candidates.slice(0, MAX_LISTED_CANDIDATE_COUNT).map(candidate => {
           const isSelected = candidate.id === contactId;
           return (
@@ -181,9 +180,10 @@ export function CallPartyCard({
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  heading: { padding: SPACING.lg },
+  heading: { padding: SPACING.lg, paddingRight: SPACING.md },
+  flexible: { flex: 1 },
   wrappingRow: { flexWrap: 'wrap' },
-  footer: { flex: 1, flexWrap: 'wrap', justifyContent: 'space-between' },
+  footer: { flexWrap: 'wrap', justifyContent: 'space-between' },
   candidate: {
     paddingHorizontal: SPACING.lg,
     borderTopWidth: 1,

@@ -4,7 +4,7 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useNow } from '../../hooks/useNow';
 import { getDayTotals } from '../../repositories/activityRepository';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { SPACING } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Stack';
@@ -32,8 +32,17 @@ export function DayTotalsCard(): ReactNode {
           aria-label={`${label}: ${value}`}
           style={[styles.total, index > 0 && styles.dividedTotal]}
         >
-          <AppText variant="subtitle">{value}</AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText
+            variant="subtitle"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {value}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {label}
           </AppText>
         </Column>

@@ -1,12 +1,10 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useCrmName } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { IconName } from '../../types/IconName';
 import type { LocalActivity } from '../../types/LocalActivity';
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
-import { Column, Row } from '../ui/Stack';
+import { StatusCard } from '../ui/StatusCard';
 import { LOG_STATE_BADGES } from './activityAppearance';
 
 function getHeading(
@@ -33,27 +31,14 @@ export function DeliveryCard({
   activity: LocalActivity;
 }): ReactNode {
   const { logState, error, nextAttemptAt } = activity;
-  const { icon, title } = getHeading(activity, useCrmName());
+  const heading = getHeading(activity, useCrmName());
   const { formatTime } = useFormatter();
   const { tone } = LOG_STATE_BADGES[logState];
+  const detailLines = compact([
+    error,
+    nextAttemptAt && `Next try at ${formatTime(nextAttemptAt)}`,
+  ]);
   return (
-    <Card tone={tone} isPadded>
-      <Row gap="md">
-        <IconTile icon={icon} tone={tone} />
-        <Column gap="xxs" isFlexible>
-          <AppText variant="bodyStrong">{title}</AppText>
-          {error ? (
-            <AppText variant="detail" color="textSecondary" selectable>
-              {error}
-            </AppText>
-          ) : null}
-          {nextAttemptAt ? (
-            <AppText variant="detail" color="textMuted">
-              Next try at {formatTime(nextAttemptAt)}
-            </AppText>
-          ) : null}
-        </Column>
-      </Row>
-    </Card>
+    <StatusCard {...heading} tone={tone} detail={detailLines.join('\n')} />
   );
 }

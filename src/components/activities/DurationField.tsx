@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { DurationInput } from '../../domain/duration.schema';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { AppTextInput } from '../ui/AppTextInput';
 import { Field } from '../ui/Field';
 import { Column, Row } from '../ui/Stack';
 import { InputFrame } from '../ui/TextField';
@@ -26,7 +26,6 @@ export function DurationField({
   hint,
   error,
 }: DurationFieldProps): ReactNode {
-  const styles = useStyles();
   const [focusedName, setFocusedName] = useState<keyof DurationInput>();
   return (
     <Field label="Duration" hint={hint} error={error}>
@@ -38,7 +37,8 @@ export function DurationField({
               hasError={Boolean(error)}
             >
               <Row style={styles.unit}>
-                <TextInput
+                <AppTextInput
+                  placeholder="0"
                   aria-label={label}
                   inputMode="numeric"
                   selectTextOnFocus
@@ -60,13 +60,7 @@ export function DurationField({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   unit: { paddingRight: SPACING.md },
-  input: {
-    ...TYPOGRAPHY.body,
-    flex: 1,
-    minWidth: 0,
-    padding: SPACING.md,
-    color: colors.text,
-  },
-}));
+  input: { flex: 1 },
+});

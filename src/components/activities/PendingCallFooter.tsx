@@ -36,7 +36,14 @@ export function PendingCallFooter({
     useDatabaseQuery(listCallCandidates, call.phone).data ?? [];
   const reviewLabel = call.contactId ? 'Review' : 'Choose contact';
   return (
-    <CardFooter>
+    <CardFooter
+      action={
+        <InlineButton
+          label={call.autoLogAt ? 'Add note' : reviewLabel}
+          onPress={() => openActivity(call)}
+        />
+      }
+    >
       {call.autoLogAt ? (
         <AutoLogCountdown autoLogAt={call.autoLogAt} />
       ) : (
@@ -45,10 +52,6 @@ export function PendingCallFooter({
           text={describeReviewReason(call, candidates.length, crmName)}
         />
       )}
-      <InlineButton
-        label={call.autoLogAt ? 'Add note' : reviewLabel}
-        onPress={() => openActivity(call)}
-      />
     </CardFooter>
   );
 }

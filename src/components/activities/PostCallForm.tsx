@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { callFormSchema } from '../../domain/activityForm.schema';
 import { buildDurationInput } from '../../domain/duration.schema';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { LocalActivity } from '../../types/LocalActivity';
 import { submitActivity } from '../../usecases/activities/submitActivity';
 import {
@@ -51,6 +53,8 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
   const outcome = useController({ control: form.control, name: 'outcome' });
   const [followUp, setFollowUp] = useState<FollowUp>('none');
   const [isRecording, setIsRecording] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const scrollViewRef = useRef<ScrollView>(null);
   const hasUnsavedChanges = form.formState.isDirty || followUp !== 'none';
   const { allowLeaving } = useDiscardGuard(hasUnsavedChanges);
 
@@ -60,17 +64,21 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
   }
 
   const save = useAction(
-    form.handleSubmit(async changes => {
-      await submitActivity(dependencies, call.id, changes);
-      await saveFollowUpTask(dependencies, call.id, followUp);
-      closePrompt();
-    }),
+    form.handleSubmit(
+      async changes => {
+        await submitActivity(dependencies, call.id, changes);
+        await saveFollowUpTask(dependencies, call.id, followUp);
+        closePrompt();
+      },
+      () => scrollViewRef.current?.scrollTo({ y: 0 }),
+    ),
   );
 
   return (
     <PushedScreen
       title="Log this call"
       isModal
+      scrollViewRef={scrollViewRef}
       footer={
         <>
           <Button
@@ -79,12 +87,15 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
             isLoading={save.isRunning}
             isDisabled={isRecording}
           />
-          {call.logState === 'pending' && (
+          {call.logState === 'pending' && !isKeyboardVisible && (
             <SkipCallActions call={call} onSkipped={closePrompt} />
           )}
         </>
       }
     >
+      {contact.fieldState.error?.message ? (
+        <Notice tone="error" text={contact.fieldState.error.message} />
+      ) : null}
       <CallPartyCard
         call={call}
         contactId={contact.field.value}
@@ -96,9 +107,6 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
           />
         }
       />
-      {contact.fieldState.error?.message ? (
-        <Notice tone="error" text={contact.fieldState.error.message} />
-      ) : null}
       {call.direction === null && (
         <DirectionChips
           direction={direction.field.value}

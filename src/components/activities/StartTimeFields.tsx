@@ -1,8 +1,7 @@
 import { set } from 'date-fns';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { DateTimeField } from '../ui/DateTimeField';
-import { Column, Row } from '../ui/Stack';
+import { FieldRow } from '../ui/FieldRow';
 
 interface StartTimeFieldsProps {
   startedAt: string;
@@ -26,28 +25,20 @@ export function StartTimeFields({
 }: StartTimeFieldsProps): ReactNode {
   const start = new Date(startedAt);
   return (
-    <Row gap="sm" style={styles.fields}>
-      <Column isFlexible>
-        <DateTimeField
-          label="Date"
-          mode="date"
-          value={start}
-          onChange={day => onChange(combineDayAndTime(day, start))}
-        />
-      </Column>
-      <Column isFlexible>
-        <DateTimeField
-          label="Time"
-          mode="time"
-          value={start}
-          onChange={time => onChange(combineDayAndTime(start, time))}
-          error={error}
-        />
-      </Column>
-    </Row>
+    <FieldRow>
+      <DateTimeField
+        label="Date"
+        mode="date"
+        value={start}
+        onChange={day => onChange(combineDayAndTime(day, start))}
+      />
+      <DateTimeField
+        label="Time"
+        mode="time"
+        value={start}
+        onChange={time => onChange(combineDayAndTime(start, time))}
+        error={error}
+      />
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { alignItems: 'flex-start' },
-});

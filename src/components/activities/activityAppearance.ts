@@ -34,6 +34,13 @@ export function getActivityBadge({
     : LOG_STATE_BADGES[logState];
 }
 
+/** "Outgoing call" or "Visit" */
+export function getKindTitle({ kind, direction }: LocalActivity): string {
+  return kind === 'call' && direction
+    ? `${DIRECTION_LABELS[direction]} call`
+    : KIND_APPEARANCE[kind].label;
+}
+
 /** "Outgoing · 4 min 12 s" or "Visit · 45 min" */
 export function describeActivity(activity: LocalActivity): string {
   const { kind, direction, durationSec } = activity;

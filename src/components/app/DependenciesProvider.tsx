@@ -66,7 +66,7 @@ export function DependenciesProvider({
     <Screen>
       {hasFailed && (
         <ErrorState
-          message="Afterdial couldn’t open its data. Nothing was deleted."
+          message="Afterdial couldn’t open its data. Nothing was deleted. If it happens again, free up storage or restart your phone."
           onRetry={() => setHasFailed(false)}
         />
       )}

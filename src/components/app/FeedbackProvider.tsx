@@ -1,15 +1,16 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import {
   FeedbackContext,
   type ConfirmationRequest,
   type Feedback,
   type MessageAction,
 } from '../../hooks/useFeedback';
-import { FONTS, RADIUS, SIZE } from '../../theme/tokens';
+import { FONTS, RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { AppDialog } from '../ui/AppDialog';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
+import { OverlayHost } from '../ui/OverlayHost';
 
 const MESSAGE_DURATION_MS = 5000;
 
@@ -18,7 +19,7 @@ interface OpenConfirmation {
   resolve: (isConfirmed: boolean) => void;
 }
 
-/** Hosts the confirmation dialog, the snackbar and every portal. */
+/** Hosts the confirmation dialog, the snackbar and every overlay. */
 export function FeedbackProvider({
   children,
 }: {
@@ -37,7 +38,14 @@ export function FeedbackProvider({
         new Promise(resolve =>
           setConfirmations(queue => [...queue, { request, resolve }]),
         ),
-      showMessage: (text, action) => setMessage({ text, action }),
+      showMessage(text, action) {
+        // The keyboard would cover the snackbar, and iOS has no live regions.
+        Keyboard.dismiss();
+        AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+          queue: true,
+        });
+        setMessage({ text, action });
+      },
     }),
     [],
   );
@@ -49,7 +57,7 @@ export function FeedbackProvider({
 
   return (
     <FeedbackContext value={feedback}>
-      <Portal.Host>
+      <OverlayHost>
         {children}
         {confirmation && (
           <AppDialog
@@ -59,7 +67,7 @@ export function FeedbackProvider({
             onDismiss={() => answerConfirmation(false)}
           />
         )}
-      </Portal.Host>
+      </OverlayHost>
       {message && (
         <Snackbar
           key={message.text}
@@ -85,6 +93,6 @@ export function FeedbackProvider({
 const styles = StyleSheet.create({
   // Above the tab bar, the floating button and any screen's footer.
   snackbarWrapper: { bottom: SIZE.button + FLOATING_BUTTON_CLEARANCE },
-  snackbar: { borderRadius: RADIUS.md },
+  snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.md },
   actionLabel: { fontFamily: FONTS.bold },
 });

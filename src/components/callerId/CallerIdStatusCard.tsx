@@ -2,34 +2,20 @@ import type { ReactNode } from 'react';
 import { useCrmName } from '../../hooks/useAccount';
 import type { CallerIdStatus } from '../../hooks/useCallerIdStatus';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { ToneName } from '../../theme/tokens';
-import type { IconName } from '../../types/IconName';
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
-import { Column, Row } from '../ui/Stack';
+import { StatusCard, type StatusCardProps } from '../ui/StatusCard';
 
 interface CallerIdStatusCardProps {
   status: CallerIdStatus;
   entryCount: number;
-  errorCode: string | null;
-}
-
-interface StatusContent {
-  icon: IconName;
-  tone: ToneName;
-  title: string;
-  detail: string;
 }
 
 export function CallerIdStatusCard({
   status,
   entryCount,
-  errorCode,
 }: CallerIdStatusCardProps): ReactNode {
   const crmName = useCrmName();
   const formatter = useFormatter();
-  const contentByStatus: Record<CallerIdStatus, StatusContent> = {
+  const contentByStatus: Record<CallerIdStatus, StatusCardProps> = {
     on: {
       icon: 'checkmark-circle',
       tone: 'success',
@@ -58,21 +44,9 @@ export function CallerIdStatusCard({
       icon: 'alert-circle',
       tone: 'error',
       title: 'Names weren’t updated',
-      detail: `Your phone reported error ${errorCode}. Afterdial tries again after each sync. If it keeps happening, restart your phone.`,
+      detail:
+        'Afterdial tries again after each sync. If it keeps happening, restart your phone.',
     },
   };
-  const { icon, tone, title, detail } = contentByStatus[status];
-  return (
-    <Card tone={tone} isPadded>
-      <Row gap="md">
-        <IconTile icon={icon} tone={tone} size={44} />
-        <Column isFlexible gap="xxs">
-          <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="detail" color="textMuted">
-            {detail}
-          </AppText>
-        </Column>
-      </Row>
-    </Card>
-  );
+  return <StatusCard {...contentByStatus[status]} />;
 }

@@ -1,12 +1,12 @@
 import { CRM_NAMES, crmTypeSchema, type CrmType } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconText } from '../ui/IconText';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-import { Column } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { AdministratorButton } from './AdministratorButton';
 import { CRM_APPEARANCE } from './crmAppearance';
 import { CrmTypeCard } from './CrmTypeCard';
@@ -18,22 +18,22 @@ import { useConnectCrm } from './useConnectCrm';
 interface ConnectCrmFormProps {
   header: ReactNode;
   introduction: string;
-  secondaryAction?: ReactNode;
+  secondaryActions?: ReactNode;
   onConnected?: (crmName: string) => void;
 }
 
 export function ConnectCrmForm({
   header,
   introduction,
-  secondaryAction,
+  secondaryActions,
   onConnected,
 }: ConnectCrmFormProps): ReactNode {
   const state = useConnectCrm(onConnected);
   const { crmType, connect, environmentChoice, errorMessage } = state;
-  const targetName =
-    crmType === 'dynCloud' && environmentChoice
-      ? environmentChoice.selected.name
-      : CRM_NAMES[crmType];
+  const environment =
+    crmType === 'dynCloud' ? environmentChoice?.selected : undefined;
+  const targetName = environment?.name ?? CRM_NAMES[crmType];
+  const listedTypes = environment ? [crmType] : crmTypeSchema.options;
 
   const fieldsByCrmType: Record<CrmType, ReactNode> = {
     sfCloud: <SalesforceHostFields control={state.salesforceControl} />,
@@ -64,7 +64,7 @@ export function ConnectCrmForm({
       footer={
         <Column gap="md">
           {errorMessage !== null && (
-            <Column>
+            <ScrollView persistentScrollbar style={styles.error}>
               <Notice tone="error" text={errorMessage} />
               {errorMessage.includes('administrator') && (
                 <AdministratorButton
@@ -72,7 +72,7 @@ export function ConnectCrmForm({
                   errorMessage={errorMessage}
                 />
               )}
-            </Column>
+            </ScrollView>
           )}
           <Button
             label={
@@ -86,9 +86,9 @@ export function ConnectCrmForm({
         </Column>
       }
     >
-      <AppText color="textSecondary">{introduction}</AppText>
+      {!environment && <AppText color="textSecondary">{introduction}</AppText>}
       <Column gap="md" role="radiogroup">
-        {crmTypeSchema.options.map(type => (
+        {listedTypes.map(type => (
           <CrmTypeCard
             key={type}
             crmType={type}
@@ -106,12 +106,14 @@ export function ConnectCrmForm({
           variant="detail"
           text={CRM_APPEARANCE[crmType].securityNote}
         />
-        {secondaryAction}
+        <Row gap="xl">{secondaryActions}</Row>
       </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  // With large text, a long message would leave no room for the form.
+  error: { maxHeight: 180 },
   footnote: { marginTop: 'auto', alignItems: 'center' },
 });

@@ -7,6 +7,7 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
 import { disconnectCrm } from '../../usecases/connection/disconnectCrm';
+import { AdaptiveRow } from '../ui/AdaptiveRow';
 import { AppText } from '../ui/AppText';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -45,26 +46,28 @@ export function ConnectionCard({
       <Column gap="md" style={styles.summary}>
         <Row gap="md">
           <IconTile icon={icon} tone="primary" />
-          <Column isFlexible>
+          <AdaptiveRow
+            trailing={<Badge {...STATUS_BADGES[connection.status]} />}
+            style={styles.labels}
+          >
             <AppText variant="bodyStrong">{crmName}</AppText>
             <AppText variant="detail" color="textMuted" numberOfLines={1}>
               {connection.instanceUrl.replace('https://', '')}
             </AppText>
-          </Column>
-          <Badge {...STATUS_BADGES[connection.status]} />
+          </AdaptiveRow>
         </Row>
         {connection.error !== null && (
           <Notice tone="error" text={connection.error} />
         )}
       </Column>
       <Row style={styles.actions}>
-        <Column isFlexible>
+        <Column style={styles.action}>
           <TextButton
             label="Reconnect"
             onPress={() => navigation.navigate('ReconnectCrm')}
           />
         </Column>
-        <Column isFlexible style={styles.secondAction}>
+        <Column style={styles.action}>
           <TextButton
             label="Disconnect"
             color="textSecondary"
@@ -79,6 +82,14 @@ export function ConnectionCard({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   summary: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  actions: { borderTopWidth: 1, borderColor: colors.border },
-  secondAction: { borderLeftWidth: 1, borderColor: colors.border },
+  labels: { flex: 1 },
+  // The card clips the left border of each row's first action.
+  actions: { flexWrap: 'wrap', marginLeft: -1 },
+  action: {
+    flexGrow: 1,
+    minWidth: '50%',
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
 }));

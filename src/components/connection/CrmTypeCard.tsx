@@ -32,6 +32,7 @@ export function CrmTypeCard({
       <Touchable
         role="radio"
         aria-label={title}
+        accessibilityHint={description}
         aria-checked={isSelected}
         disabled={isDisabled}
         onPress={onSelect}

@@ -44,8 +44,11 @@ export function SalesforceHostFields({
   control: HostFormControl;
 }): ReactNode {
   const styles = useStyles();
-  const { field: hostKind } = useController({ control, name: 'hostKind' });
-  const [isExpanded, setIsExpanded] = useState(hostKind.value !== 'production');
+  const { field: hostKind, formState } = useController({
+    control,
+    name: 'hostKind',
+  });
+  const [isExpanded, setIsExpanded] = useState(formState.isDirty);
 
   if (!isExpanded) {
     return (
@@ -74,7 +77,7 @@ export function SalesforceHostFields({
           control={control}
           name="loginHost"
           label="Salesforce address"
-          placeholder="yourcompany.my.salesforce.com"
+          placeholder="acme.my.salesforce.com"
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}

@@ -44,7 +44,7 @@ export function ComposeEmailForm({
   const [wasDraft] = useState(draftId !== undefined);
   const [chosenContactId, setChosenContactId] = useState(initialContactId);
   const [isDialogOpen, setIsDialogOpen] = useState(wasDraft);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: initialValues,
   });
@@ -115,6 +115,7 @@ export function ComposeEmailForm({
       }
     >
       <RecipientField
+        ref={recipients.field.ref}
         input={recipients.field.value}
         onChange={changeRecipients}
         onChooseContact={id => setChosenContactId(chosenContactId ?? id)}
@@ -126,7 +127,14 @@ export function ComposeEmailForm({
           onChange={setChosenContactId}
         />
       )}
-      <FormTextField control={control} name="subject" label="Subject" />
+      <FormTextField
+        control={control}
+        name="subject"
+        label="Subject"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('body')}
+      />
       <FormTextField
         control={control}
         name="body"

@@ -18,14 +18,16 @@ export function PendingEmailFooter({
   const openActivity = useOpenActivity();
   const logEmail = useAction(() => submitActivity(dependencies, email.id, {}));
   return isEmailDraft(email) ? (
-    <CardFooter>
+    <CardFooter
+      action={
+        <InlineButton label="Answer" onPress={() => openActivity(email)} />
+      }
+    >
       <IconText icon="help-circle-outline" text="Did you send this?" />
-      <InlineButton label="Answer" onPress={() => openActivity(email)} />
     </CardFooter>
   ) : (
-    <CardFooter>
+    <CardFooter action={<InlineButton label="Log it" onPress={logEmail.run} />}>
       <IconText icon="phone-portrait-outline" text="Only on this phone" />
-      <InlineButton label="Log it" onPress={logEmail.run} />
     </CardFooter>
   );
 }

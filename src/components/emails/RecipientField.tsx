@@ -1,13 +1,12 @@
 import { without } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import {
   acceptTypedAddresses,
   type RecipientInput,
 } from '../../domain/emailForm.schema';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { SIZE, SPACING, TYPOGRAPHY } from '../../theme/tokens';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { SIZE, SPACING } from '../../theme/tokens';
+import { AppTextInput } from '../ui/AppTextInput';
 import { Field } from '../ui/Field';
 import { Column, Row } from '../ui/Stack';
 import { InputFrame } from '../ui/TextField';
@@ -20,6 +19,7 @@ interface RecipientFieldProps {
   /** Called in addition to `onChange` when a suggestion is chosen. */
   onChooseContact: (contactId: string) => void;
   error?: string;
+  ref: Ref<TextInput>;
 }
 
 export function RecipientField({
@@ -27,10 +27,9 @@ export function RecipientField({
   onChange,
   onChooseContact,
   error,
+  ref,
 }: RecipientFieldProps): ReactNode {
   const { addresses, text } = input;
-  const styles = useStyles();
-  const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   function changeText(newText: string): void {
@@ -53,10 +52,11 @@ export function RecipientField({
                 }
               />
             ))}
-            <TextInput
+            <AppTextInput
+              ref={ref}
               aria-label="To"
               placeholder={addresses.length === 0 ? 'Name or email' : undefined}
-              placeholderTextColor={colors.textMuted}
+              autoFocus={addresses.length === 0}
               inputMode="email"
               autoCapitalize="none"
               autoComplete="off"
@@ -86,16 +86,13 @@ export function RecipientField({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   chips: { flexWrap: 'wrap', padding: SPACING.sm },
   input: {
-    ...TYPOGRAPHY.body,
     flexGrow: 1,
     flexBasis: SPACING.lg,
-    minWidth: 0,
     minHeight: SIZE.inlineButton,
     padding: SPACING.xs,
-    color: colors.text,
   },
   filledInput: { flexBasis: '60%' },
-}));
+});

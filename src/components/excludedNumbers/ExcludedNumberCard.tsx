@@ -9,8 +9,8 @@ import { excludeNumber } from '../../usecases/calls/excludeNumber';
 import { listCallCandidates } from '../../usecases/calls/listCallCandidates';
 import { removeExcludedNumber } from '../../usecases/calls/removeExcludedNumber';
 import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
-import { TextButton } from '../ui/TextButton';
 
 export function ExcludedNumberCard({ phone }: { phone: string }): ReactNode {
   const dependencies = useDependencies();
@@ -43,7 +43,14 @@ export function ExcludedNumberCard({ phone }: { phone: string }): ReactNode {
         icon="ban-outline"
         title={phoneText}
         description={describeNumber()}
-        trailing={<TextButton label="Remove" onPress={remove.run} />}
+        trailing={
+          <IconButton
+            icon="trash-outline"
+            color="textMuted"
+            accessibilityLabel={`Remove ${phoneText}`}
+            onPress={remove.run}
+          />
+        }
       />
     </Card>
   );

@@ -43,7 +43,7 @@ export function CodeField({
                 <AppText
                   variant="headline"
                   textAlign="center"
-                  maxFontSizeMultiplier={1.4}
+
                   style={styles.digit}
                 >
                   {code[index] ?? ' '}

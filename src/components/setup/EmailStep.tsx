@@ -43,7 +43,7 @@ export function EmailStep({
       }
     >
       <LogoHeading title="Sign in to Afterdial">
-        We’ll email you a code. No password needed.
+        We’ll email you a code.{'\n'}No password needed.
       </LogoHeading>
       <Card isPadded>
         <FormTextField

@@ -7,6 +7,7 @@ import { getAccountState } from '../../repositories/accountStateRepository';
 import { countContacts } from '../../repositories/contactRepository';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS } from '../../theme/tokens';
+import { AdaptiveRow } from '../ui/AdaptiveRow';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -29,22 +30,28 @@ export function FirstSyncProgress(): ReactNode {
       );
   const totalText =
     expectedCount && !isComplete ? ` of ${formatNumber(expectedCount)}` : '';
+  const countText = `${formatNumber(contactCount)}${totalText} ${contactCount === 1 && !totalText ? 'contact' : 'contacts'}`;
 
   return (
     <Card isPadded>
-      <Row gap="sm" style={styles.labels}>
+      <Row gap="sm">
         <Icon
           name={isComplete ? 'checkmark-circle' : 'sync'}
           size={18}
           color={isComplete ? 'success' : 'primary'}
         />
-        <AppText variant="labelStrong" style={styles.title}>
-          {isComplete ? `${crmName} connected` : `Syncing ${crmName}`}
-        </AppText>
-        <AppText
-          variant="detail"
-          color="textMuted"
-        >{`${formatNumber(contactCount)}${totalText} ${contactCount === 1 && !totalText ? 'contact' : 'contacts'}`}</AppText>
+        <AdaptiveRow
+          trailing={
+            <AppText variant="detail" color="textMuted" style={styles.count}>
+              {countText}
+            </AppText>
+          }
+          style={styles.labels}
+        >
+          <AppText variant="labelStrong">
+            {isComplete ? `${crmName} connected` : `Syncing ${crmName}`}
+          </AppText>
+        </AdaptiveRow>
       </Row>
       <View
         accessible
@@ -62,8 +69,8 @@ export function FirstSyncProgress(): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  labels: { flexWrap: 'wrap' },
-  title: { flexGrow: 1 },
+  labels: { flex: 1 },
+  count: { flexShrink: 1 },
   track: { borderRadius: RADIUS.full, backgroundColor: colors.border },
   fill: {
     height: 6,

@@ -29,22 +29,12 @@ function ExampleCard({
       <IconTile icon={icon} />
       <Column isFlexible>
         <Row gap="xs">
-          <AppText
-            variant="labelStrong"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={styles.title}
-          >
+          <AppText variant="labelStrong" numberOfLines={1} style={styles.title}>
             {title}
           </AppText>
           <Badge {...badge} />
         </Row>
-        <AppText
-          variant="detail"
-          color="textMuted"
-          numberOfLines={1}
-          allowFontScaling={false}
-        >
+        <AppText variant="detail" color="textMuted" numberOfLines={1}>
           {detail}
         </AppText>
       </Column>
@@ -89,7 +79,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xl,
     borderRadius: RADIUS.lg,
     backgroundColor: tones.primary.tint,
@@ -100,19 +90,23 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: tones.primary.tint,
     borderRadius: RADIUS.full,
   },
-  firstCard: { width: '86%' },
+  firstCard: { width: '88%', maxWidth: 280 },
   card: {
-    alignSelf: 'stretch',
+    width: '100%',
+    maxWidth: 316,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     padding: SPACING.md,
     paddingLeft: SPACING.lg,
     backgroundColor: colors.surfaceRaised,
   },
   title: { flex: 1 },
   arrow: {
-    padding: SPACING.sm,
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADIUS.full,
     backgroundColor: tones.primary.accent,
     boxShadow: `0 0 0 6px ${tones.primary.border}`,

@@ -17,19 +17,22 @@ export function RetryFooter({
   const dependencies = useDependencies();
   const retry = useAction(() => retryWrite(dependencies, recordId));
   return (
-    <CardFooter>
+    <CardFooter
+      action={
+        <InlineButton
+          label="Retry"
+          icon="refresh"
+          onPress={retry.run}
+          isDisabled={retry.isRunning}
+        />
+      }
+    >
       <IconText
         icon="alert-circle-outline"
         color="error"
         variant="detailStrong"
         numberOfLines={3}
         text={error ?? 'This wasn’t sent.'}
-      />
-      <InlineButton
-        label="Retry"
-        icon="refresh"
-        onPress={retry.run}
-        isDisabled={retry.isRunning}
       />
     </CardFooter>
   );

@@ -1,72 +1,66 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { SyncAlert } from '../../hooks/useSyncSummary';
-import { SIZE, SPACING } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, SIZE, SPACING } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
+import { AdaptiveRow } from '../ui/AdaptiveRow';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
 export function SyncBanner({ alert }: { alert: SyncAlert }): ReactNode {
   const { tone, text, action } = alert;
   const navigation = useAppNavigation();
   const { tint, border } = useAppTheme().tones[tone];
-  const content = (
-    <Row
-      gap="sm"
-      style={[
-        styles.banner,
-        action && styles.pressableBanner,
-        { backgroundColor: tint, borderColor: border },
-      ]}
+  const textProps = { color: tone, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+  useAnnouncement(text);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate(action.routeName)}
+      style={[styles.banner, { backgroundColor: tint, borderColor: border }]}
     >
       <Icon
         name={tone === 'error' ? 'alert-circle' : 'cloud-offline-outline'}
         size={18}
         color={tone}
       />
-      <AppText
-        variant="detailStrong"
-        color={tone}
-        numberOfLines={3}
-        style={styles.text}
+      <AdaptiveRow
+        trailing={
+          <AppText
+            {...textProps}
+            variant="detailStrong"
+            style={styles.actionLabel}
+          >
+            {action.label}
+          </AppText>
+        }
+        style={styles.labels}
       >
-        {text}
-      </AppText>
-      {action && (
-        <AppText
-          variant="detailStrong"
-          color={tone}
-          textAlign="right"
-          style={styles.actionLabel}
-        >
-          {action.label}
+        <AppText {...textProps} variant="detailMedium">
+          {text}
         </AppText>
-      )}
-      {action && <Icon name="chevron-forward" size={14} color={tone} />}
-    </Row>
-  );
-  return action ? (
-    <Touchable onPress={() => navigation.navigate(action.routeName)}>
-      {content}
+      </AdaptiveRow>
+      <Icon name="chevron-forward" size={14} color={tone} />
     </Touchable>
-  ) : (
-    <View role="status">{content}</View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The negative margin puts the tinted border over the header's own.
   banner: {
+    minHeight: SIZE.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    // Puts the tinted border over the header's own.
     marginBottom: -1,
-    paddingHorizontal: SPACING.lg,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     borderBottomWidth: 1,
   },
-  pressableBanner: { minHeight: SIZE.target },
-  text: { flex: 1 },
-  actionLabel: { maxWidth: '55%' },
+  labels: { flex: 1 },
+  actionLabel: { flexShrink: 1 },
 });

@@ -6,9 +6,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { UnsentItem } from '../../repositories/unsentItemRepository';
 import type { IconName } from '../../types/IconName';
 import { LOG_STATE_BADGES } from '../activities/activityAppearance';
-import { Badge } from '../ui/Badge';
-import { Card } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
+import { AppText } from '../ui/AppText';
+import { RecordCard } from '../ui/RecordCard';
 import { RetryFooter } from './RetryFooter';
 
 const RECORD_APPEARANCE: Record<RecordType, { label: string; icon: IconName }> =
@@ -24,7 +23,6 @@ export function UnsentItemCard({ item }: { item: UnsentItem }): ReactNode {
   const navigation = useAppNavigation();
   const { formatTime } = useFormatter();
   const { label, icon } = RECORD_APPEARANCE[recordType];
-  const badge = LOG_STATE_BADGES[item.logState];
   const isDeletion = item.operation === 'delete';
   const hasFailed = item.logState === 'failed';
 
@@ -42,20 +40,21 @@ export function UnsentItemCard({ item }: { item: UnsentItem }): ReactNode {
   }
 
   return (
-    <Card tone={badge.tone}>
-      <ListRow
-        icon={icon}
-        title={item.title}
-        description={joinDetails([
+    <RecordCard
+      icon={icon}
+      title={item.title}
+      badge={LOG_STATE_BADGES[item.logState]}
+      onPress={isDeletion ? undefined : openRecord}
+      footer={hasFailed && <RetryFooter recordId={recordId} error={error} />}
+    >
+      <AppText variant="detail" color="textMuted">
+        {joinDetails([
           isDeletion ? `${label} to delete` : label,
           attempts > 0 && formatCount(attempts, 'attempt'),
           nextAttemptAt && `Next try at ${formatTime(nextAttemptAt)}`,
           !hasFailed && error,
         ])}
-        trailing={<Badge {...badge} />}
-        onPress={isDeletion ? undefined : openRecord}
-      />
-      {hasFailed && <RetryFooter recordId={recordId} error={error} />}
-    </Card>
+      </AppText>
+    </RecordCard>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import type { IconName } from '../../types/IconName';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
@@ -28,14 +27,8 @@ export function ActionSheet({
   actions,
   onClose,
 }: ActionSheetProps): ReactNode {
-  const insets = useSafeAreaInsets();
   return (
-    <Overlay
-      label={title}
-      position="bottom"
-      onDismiss={onClose}
-      style={[styles.sheet, { paddingBottom: insets.bottom }]}
-    >
+    <Overlay label={title} position="bottom" onDismiss={onClose}>
       <ScrollView contentContainerStyle={styles.content}>
         <SectionTitle title={title} />
         {actions.map(({ icon, label, description, onPress }, index) => (
@@ -64,11 +57,6 @@ export function ActionSheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: {
-    maxHeight: '85%',
-    borderTopLeftRadius: RADIUS.lg,
-    borderTopRightRadius: RADIUS.lg,
-  },
   content: {
     gap: SPACING.md,
     padding: SPACING.lg,

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import type { ConfirmationRequest } from '../../hooks/useFeedback';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 
 interface AppDialogProps extends ConfirmationRequest {
   onConfirm: () => void;
@@ -27,12 +28,7 @@ export function AppDialog({
   onDismiss,
 }: AppDialogProps): ReactNode {
   return (
-    <Overlay
-      label={title}
-      onDismiss={onDismiss}
-      position="center"
-      style={styles.dialog}
-    >
+    <Overlay label={title} onDismiss={onDismiss} position="floating">
       <ScrollView contentContainerStyle={styles.content}>
         {icon && (
           <IconTile
@@ -47,28 +43,19 @@ export function AppDialog({
           </AppText>
           <AppText color="textSecondary">{message}</AppText>
         </Column>
-        <Row gap="md">
-          <Column isFlexible>
-            <Button label={cancelLabel} variant="outlined" onPress={onCancel} />
-          </Column>
-          <Column isFlexible>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
-              onPress={onConfirm}
-            />
-          </Column>
-        </Row>
+        <ButtonRow>
+          <Button label={cancelLabel} variant="outlined" onPress={onCancel} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            onPress={onConfirm}
+          />
+        </ButtonRow>
       </ScrollView>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    maxHeight: '85%',
-    marginHorizontal: SPACING.xl,
-    borderRadius: RADIUS.lg,
-  },
   content: { gap: SPACING.lg, padding: SPACING.lg + SPACING.xs },
 });

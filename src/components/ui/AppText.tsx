@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import {
   getContentColor,
+  MAX_FONT_SIZE,
   TYPOGRAPHY,
   type ContentColor,
 } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ContentColor;
   textAlign?: 'center' | 'right';
@@ -23,6 +24,7 @@ export function AppText({
   const theme = useAppTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SIZE / TYPOGRAPHY[variant].fontSize}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, type ToneName } from '../../theme/tokens';
+import {
+  COMPACT_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  type ToneName,
+} from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from './AppText';
 
@@ -15,7 +20,11 @@ export function Badge({ label, tone }: BadgeProps): ReactNode {
     <View
       style={[styles.badge, { backgroundColor: tint, borderColor: border }]}
     >
-      <AppText variant="badge" color={tone} maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="badge"
+        color={tone}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {label}
       </AppText>
     </View>

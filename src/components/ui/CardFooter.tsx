@@ -1,22 +1,27 @@
 import type { ReactNode } from 'react';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SIZE, SPACING } from '../../theme/tokens';
-import { Row } from './Stack';
+import { AdaptiveRow } from './AdaptiveRow';
 
-/** A card's last row, with one child at each end. */
-export function CardFooter({ children }: { children: ReactNode }): ReactNode {
+/** A card's last row: a status and the action that it needs. */
+export function CardFooter({
+  children,
+  action,
+}: {
+  children: ReactNode;
+  action?: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap="sm" style={styles.footer}>
+    <AdaptiveRow trailing={action} style={styles.footer}>
       {children}
-    </Row>
+    </AdaptiveRow>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   footer: {
     minHeight: SIZE.target,
-    justifyContent: 'space-between',
     paddingVertical: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,

@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -8,7 +9,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 
-/** A form's single choice, as chips. They are equally wide in a grid, and sized by their labels in one row. */
+/** A form's single choice, as chips. With large text, each has a row of its own. */
 export function ChoiceChips<Value extends string>({
   options,
   selectedValue,
@@ -16,6 +17,7 @@ export function ChoiceChips<Value extends string>({
   columnCount = options.length,
 }: ChoiceProps<Value> & { columnCount?: number }): ReactNode {
   const styles = useStyles();
+  const chipsPerRow = useHasLargeText() ? 1 : columnCount;
 
   function renderChip({ value, label }: (typeof options)[number]): ReactNode {
     const isSelected = value === selectedValue;
@@ -28,7 +30,8 @@ export function ChoiceChips<Value extends string>({
         onPress={() => onSelect(value)}
         style={[
           styles.chip,
-          columnCount < options.length && styles.gridChip,
+          // Three chips of equal width would cut a label on a narrow phone.
+          chipsPerRow < 3 && styles.equalChip,
           isSelected && styles.selectedChip,
         ]}
       >
@@ -50,7 +53,7 @@ export function ChoiceChips<Value extends string>({
 
   return (
     <Column gap="sm" role="radiogroup">
-      {chunk(options, columnCount).map((rowOptions, rowIndex) => (
+      {chunk(options, chipsPerRow).map((rowOptions, rowIndex) => (
         <Row key={rowIndex} gap="sm">
           {rowOptions.map(renderChip)}
         </Row>
@@ -74,7 +77,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.surfaceVariant,
   },
-  gridChip: { flexBasis: 0 },
+  equalChip: { flexBasis: 0 },
   selectedChip: {
     borderColor: tones.primary.accent,
     backgroundColor: tones.primary.tint,

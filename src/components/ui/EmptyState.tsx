@@ -69,7 +69,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: SPACING.xl,
   },
   iconCircle: {
-    padding: SPACING.xl,
+    width: 96,
+    height: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.full,

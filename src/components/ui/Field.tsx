@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 import { Column, Row } from './Stack';
 
@@ -43,9 +44,9 @@ export function Field({
       </Row>
       {children}
       {error ? (
-        <AppText role="alert" variant="caption" color="error">
+        <AlertText variant="caption" color="error">
           {error}
-        </AppText>
+        </AlertText>
       ) : null}
       {hint && !error ? (
         <AppText variant="caption" color="textMuted">

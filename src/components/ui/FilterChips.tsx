@@ -59,8 +59,10 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   },
   chip: {
     minHeight: SIZE.chip,
+    minWidth: SIZE.input,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md + SPACING.xxs,
     borderRadius: RADIUS.full,
     backgroundColor: colors.surfaceVariant,
   },

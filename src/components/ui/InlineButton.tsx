@@ -32,7 +32,7 @@ export function InlineButton({
       style={styles.button}
     >
       {icon && <Icon name={icon} size={16} color="primary" />}
-      <AppText variant="detailStrong" color="primary">
+      <AppText variant="detailStrong" color="primary" style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -41,12 +41,15 @@ export function InlineButton({
 
 const useStyles = createThemedStyles(({ tones }) => ({
   button: {
+    flexShrink: 1,
     minHeight: SIZE.inlineButton,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sm,
     backgroundColor: tones.primary.tint,
   },
+  label: { flexShrink: 1 },
 }));

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACING, type ContentColor } from '../../theme/tokens';
 import type { IconName } from '../../types/IconName';
+import { AdaptiveRow } from './AdaptiveRow';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Column } from './Stack';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -17,6 +17,8 @@ export interface ListRowProps {
   value?: string;
   valueColor?: ContentColor;
   color?: ContentColor;
+  /** A labelled button in place of `value`. */
+  action?: ReactNode;
   /** Replaces the chevron that a pressable row has by default. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -30,9 +32,19 @@ export function ListRow({
   value,
   valueColor = 'textMuted',
   color,
+  action,
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
+  const valueText = value ? (
+    <AppText
+      variant={valueColor === 'textMuted' ? 'label' : 'labelStrong'}
+      color={valueColor}
+      style={styles.value}
+    >
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
       <Icon
@@ -40,7 +52,7 @@ export function ListRow({
         size={20}
         color={color ?? (label ? 'textMuted' : 'textSecondary')}
       />
-      <Column isFlexible>
+      <AdaptiveRow trailing={action ?? valueText} style={styles.texts}>
         {label ? (
           <AppText variant="caption" color="textMuted">
             {label}
@@ -54,17 +66,7 @@ export function ListRow({
             {description}
           </AppText>
         ) : null}
-      </Column>
-      {value ? (
-        <AppText
-          variant={valueColor === 'textMuted' ? 'label' : 'labelStrong'}
-          color={valueColor}
-          textAlign="right"
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      ) : null}
+      </AdaptiveRow>
       {trailing === undefined && onPress ? (
         <Icon name="chevron-forward" size={16} color={valueColor} />
       ) : (
@@ -90,5 +92,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  value: { maxWidth: '45%' },
+  texts: { flex: 1 },
+  value: { flexShrink: 1 },
 });

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Logo } from './Logo';
 import { Column } from './Stack';
+
+// In a shorter window the logo would push the first field under the keyboard.
+const MIN_HEIGHT_FOR_LOGO = 720;
 
 /** The centered logo above a title and one sentence, for screens without a title bar. */
 export function LogoHeading({
@@ -13,9 +16,14 @@ export function LogoHeading({
   title: string;
   children: ReactNode;
 }): ReactNode {
+  const { height } = useWindowDimensions();
   return (
     <Column gap="sm" style={styles.heading}>
-      <Logo size={64} />
+      {height >= MIN_HEIGHT_FOR_LOGO && (
+        <Column style={styles.logo}>
+          <Logo size={64} />
+        </Column>
+      )}
       <AppText
         role="heading"
         variant="title"
@@ -32,10 +40,7 @@ export function LogoHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    alignItems: 'center',
-    paddingTop: SPACING.xl,
-    paddingBottom: SPACING.md,
-  },
+  heading: { paddingBottom: SPACING.md },
+  logo: { alignItems: 'center', paddingTop: SPACING.xl },
   title: { marginTop: SPACING.md },
 });

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SIZE, SPACING, type ToneName } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import type { IconName } from '../../types/IconName';
-import { AppText } from './AppText';
+import { AdaptiveRow } from './AdaptiveRow';
+import { AlertText } from './AlertText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { TextButton } from './TextButton';
@@ -35,15 +36,14 @@ export function Notice({
         size={18}
         color={tone}
       />
-      <AppText
-        role="alert"
-        variant="detailMedium"
-        color={tone}
-        style={styles.text}
+      <AdaptiveRow
+        trailing={action && <TextButton {...action} color={tone} />}
+        style={styles.content}
       >
-        {text}
-      </AppText>
-      {action && <TextButton {...action} color={tone} />}
+        <AlertText variant="detailMedium" color={tone} style={styles.text}>
+          {text}
+        </AlertText>
+      </AdaptiveRow>
     </Row>
   );
 }
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.sm,
   },
-  text: { flex: 1, paddingVertical: SPACING.sm },
+  content: { flex: 1 },
+  text: { paddingVertical: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -15,9 +15,12 @@ export interface ScreenLayoutProps {
   header?: ReactNode;
   /** The main action. It stays above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** Defaults to whether there is a header. */
+  hasFooterBorder?: boolean;
   /** Set when `children` scrolls by itself or fills the screen, like a list or a map. */
   hasOwnLayout?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollViewRef?: Ref<ScrollView>;
 }
 
 /** The layout of every screen: safe areas, keyboard avoidance, and padded content that scrolls. */
@@ -25,8 +28,10 @@ export function Screen({
   children,
   header,
   footer,
+  hasFooterBorder = header !== undefined,
   hasOwnLayout,
   contentStyle,
+  scrollViewRef,
 }: ScreenLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -45,6 +50,7 @@ export function Screen({
         <View style={styles.screen}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
@@ -59,7 +65,7 @@ export function Screen({
         <View
           style={[
             styles.footer,
-            hasHeader && styles.borderedFooter,
+            hasFooterBorder && styles.borderedFooter,
             { paddingBottom: insets.bottom + SPACING.md },
           ]}
         >

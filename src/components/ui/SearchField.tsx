@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { TextInput } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../../theme/tokens';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
+import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -21,15 +20,14 @@ export function SearchField({
   onChangeQuery,
 }: SearchFieldProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useAppTheme();
   return (
-    <Row gap="sm" style={styles.field}>
+    <Row style={styles.field}>
       <Icon name="search-outline" size={20} color="textMuted" />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        placeholderTextColor={colors.textMuted}
+
         value={query}
         onChangeText={onChangeQuery}
         maxLength={MAX_QUERY_LENGTH}
@@ -58,12 +56,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.background,
   },
-  input: {
-    ...TYPOGRAPHY.body,
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZE.target,
-    padding: 0,
-    color: colors.text,
-  },
+  input: { flex: 1, minHeight: SIZE.target, padding: SPACING.sm },
 }));

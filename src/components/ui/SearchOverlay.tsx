@@ -47,9 +47,8 @@ export function SearchOverlay(props: SearchOverlayProps): ReactNode {
   return (
     <Overlay
       label={props.title}
-      position="center"
+      position="fullScreen"
       onDismiss={props.onClose}
-      style={styles.overlay}
     >
       <SearchOverlayContent {...props} />
     </Overlay>
@@ -57,6 +56,5 @@ export function SearchOverlay(props: SearchOverlayProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  overlay: { flex: 1 },
   search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

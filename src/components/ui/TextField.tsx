@@ -1,8 +1,8 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../../theme/tokens';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { RADIUS, SIZE } from '../../theme/tokens';
+import { AppTextInput } from './AppTextInput';
 import { Field, type FieldProps } from './Field';
 
 export interface TextFieldProps
@@ -20,14 +20,14 @@ export function TextField({
   error,
   hint,
   counter,
-  minHeight,
+  minHeight = SIZE.target,
   footer,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useAppTheme();
+  const isDisabled = inputProps.editable === false;
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field
@@ -37,10 +37,14 @@ export function TextField({
       hint={hint}
       counter={counter}
     >
-      <InputFrame isFocused={isFocused} hasError={Boolean(error)}>
-        <TextInput
+      <InputFrame
+        isFocused={isFocused}
+        hasError={Boolean(error)}
+        isDisabled={isDisabled}
+      >
+        <AppTextInput
           aria-label={label}
-          placeholderTextColor={colors.textMuted}
+          accessibilityHint={error ?? hint}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
@@ -50,12 +54,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[
-            styles.input,
-            inputProps.multiline && styles.multilineInput,
-            inputProps.editable === false && styles.readOnlyInput,
-            { minHeight },
-          ]}
+          style={[{ minHeight }, isDisabled && styles.disabledInput]}
         />
         {footer}
       </InputFrame>
@@ -67,6 +66,7 @@ interface InputFrameProps {
   children: ReactNode;
   isFocused?: boolean;
   hasError?: boolean;
+  isDisabled?: boolean;
 }
 
 /** The border of a text field, for controls that should look like one. */
@@ -74,6 +74,7 @@ export function InputFrame({
   children,
   isFocused,
   hasError,
+  isDisabled,
 }: InputFrameProps): ReactNode {
   const styles = useStyles();
   return (
@@ -82,6 +83,7 @@ export function InputFrame({
         styles.frame,
         isFocused && styles.focusedFrame,
         hasError && styles.invalidFrame,
+        isDisabled && styles.disabledFrame,
       ]}
     >
       {children}
@@ -106,7 +108,9 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: tones.error.text,
     boxShadow: `0 0 0 1px ${tones.error.text}`,
   },
-  input: { ...TYPOGRAPHY.body, padding: SPACING.md, color: colors.text },
-  multilineInput: { textAlignVertical: 'top' },
-  readOnlyInput: { color: colors.textMuted },
+  disabledFrame: {
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceVariant,
+  },
+  disabledInput: { color: colors.textMuted },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -30,7 +30,8 @@ export function TitleBar({
         role="heading"
         variant="header"
         numberOfLines={1}
-        style={styles.title}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={[styles.title, !action && styles.shrinkable]}
       >
         {title}
       </AppText>
@@ -45,5 +46,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.lg,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1 },
+  shrinkable: { flexShrink: 1 },
 });

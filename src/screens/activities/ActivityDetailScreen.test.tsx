@@ -76,3 +76,15 @@ it('retries a failed activity that is opened from Sync status', async () => {
 
   expect(await screen.findByText('Logged to Salesforce')).toBeOnTheScreen();
 });
+
+it('lists a queued activity behind the offline banner', async () => {
+  await renderTestApp(testApp);
+  await act(async () => {
+    testApp.network.setOnline(false);
+    await logCall(testApp.dependencies, call);
+  });
+
+  await pressText('Offline — 1 pending');
+
+  expect(await screen.findByText('Not sent (1)')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityActions } from '../../components/activities/ActivityActions';
-import { KIND_APPEARANCE } from '../../components/activities/activityAppearance';
+import { getKindTitle } from '../../components/activities/activityAppearance';
 import { ActivityFacts } from '../../components/activities/ActivityFacts';
 import { DeliveryCard } from '../../components/activities/DeliveryCard';
 import { ContactRow } from '../../components/contacts/ContactRow';
@@ -65,7 +65,7 @@ export function ActivityDetailScreen({
   }
   return (
     <PushedScreen
-      title={KIND_APPEARANCE[activity.kind].label}
+      title={getKindTitle(activity)}
       action={
         activity.crmId === null && (
           <TextButton label="Delete" color="error" onPress={remove.run} />

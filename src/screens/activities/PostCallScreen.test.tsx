@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Keyboard } from 'react-native';
 import { buildContact } from '../../../dev/testing/builders';
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
 import { createTestApp } from '../../../dev/testing/createTestApp';
+import { pressText } from '../../../dev/testing/pressText';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
+import { UserError } from '../../domain/UserError';
 import { recordCalls } from '../../usecases/calls/recordCalls';
 
 const OWN_NUMBER = '+12025550142';
@@ -18,13 +21,17 @@ const contacts = [
   buildContact({ firstName: 'Wesley', lastName: 'Tran', phone: SHARED_NUMBER }),
 ];
 
+afterEach(() => act(() => DeviceEventEmitter.emit('keyboardDidHide', {})));
+
+function pressCallNotification({ notifications }) {
+  notifications.pressNotification(notifications.store.getState().shown[0]);
+}
+
 /** Opens the prompt as a press on its notification does when the app is not running. */
 async function openPrompt(phone) {
   const testApp = await createTestApp({ contacts });
   await captureTestCall(testApp, { phone });
-  testApp.notifications.pressNotification(
-    testApp.notifications.store.getState().shown[0],
-  );
+  pressCallNotification(testApp);
   await renderTestApp(testApp);
   await screen.findByRole('button', { name: 'Change' });
   return testApp;
@@ -118,4 +125,54 @@ it('asks before closing with an unsaved note', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('announces a validation error to screen readers', async () => {
+  await openPrompt(SHARED_NUMBER);
+
+  await pressText('Save');
+
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenLastCalledWith('Choose who this call was with.', { queue: true });
+});
+
+it('hides "Don’t log" while the keyboard is open', async () => {
+  await openPrompt(OWN_NUMBER);
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+  expect(screen.queryByText('Don’t log')).toBeNull();
+});
+
+it('hides the form from screen readers while the contact picker is open', async () => {
+  await openPrompt(OWN_NUMBER);
+
+  await pressText('Change');
+
+  expect(screen.queryByText('Log this call')).toBeNull();
+});
+
+it('removes an open sheet when a notification opens the prompt', async () => {
+  const testApp = await createTestApp({ contacts });
+  await captureTestCall(testApp, { phone: OWN_NUMBER });
+  await renderTestApp(testApp);
+  fireEvent.press(screen.getByRole('button', { name: 'Add' }));
+  await screen.findByText('Scan card');
+
+  await act(async () => pressCallNotification(testApp));
+
+  expect(screen.queryByText('Scan card')).toBeNull();
+});
+
+it('closes the keyboard so that it does not cover the message of a failed save', async () => {
+  const { dependencies } = await openPrompt(OWN_NUMBER);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  dependencies.notifications.cancelNotification = () =>
+    Promise.reject(new UserError('Try again.'));
+
+  await pressText('Save');
+
+  await screen.findByText('Try again.');
+  expect(dismissKeyboard).toHaveBeenCalled();
 });

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 let testApp;
 
 const pressButton = name =>
@@ -55,3 +57,15 @@ it.each([
     });
   },
 );
+
+it('returns from the code to the email address on Android’s back button', async () => {
+  await appendText('Work email', 'rep@example.com');
+  await pressButton('Send code');
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByLabelText('Work email')).toHaveDisplayValue(
+    'rep@example.com',
+  );
+});

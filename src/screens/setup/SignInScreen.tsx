@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { CodeStep } from '../../components/setup/CodeStep';
 import { EmailStep } from '../../components/setup/EmailStep';
@@ -7,11 +8,11 @@ export function SignInScreen(): ReactNode {
     email: '',
     isCodeSent: false,
   });
+  const showEmailStep = (): void => setProgress({ email, isCodeSent: false });
+  usePreventRemove(isCodeSent, showEmailStep);
+
   return isCodeSent ? (
-    <CodeStep
-      email={email}
-      onChangeEmail={() => setProgress({ email, isCodeSent: false })}
-    />
+    <CodeStep email={email} onChangeEmail={showEmailStep} />
   ) : (
     <EmailStep
       initialEmail={email}

@@ -7,6 +7,7 @@ import { IconTile } from '../../components/ui/IconTile';
 import { Logo } from '../../components/ui/Logo';
 import { Screen } from '../../components/ui/Screen';
 import { Column, Row } from '../../components/ui/Stack';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -31,26 +32,19 @@ const BENEFITS = [
 export function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Screen
       contentStyle={styles.content}
       footer={
-        <Column gap="md">
-          <AppText variant="detail" color="textMuted" textAlign="center">
-            Free for 30 days. Setup takes about two minutes.
-          </AppText>
-          <Button
-            label="Sign in"
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        </Column>
+        <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
       }
     >
       <Row gap="md">
         <Logo size={36} />
         <AppText variant="title">Afterdial</AppText>
       </Row>
-      <WelcomeIllustration />
+      {!hasLargeText && <WelcomeIllustration />}
       <AppText role="heading" variant="display">
         Your calls log themselves.
       </AppText>
@@ -67,10 +61,19 @@ export function WelcomeScreen({
           </Row>
         ))}
       </Column>
+      <AppText
+        variant="detail"
+        color="textMuted"
+        textAlign="center"
+        style={styles.footnote}
+      >
+        Free for 30 days. Setup takes about two minutes.
+      </AppText>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xl },
+  content: { gap: SPACING.xl, paddingBottom: 0 },
+  footnote: { marginTop: 'auto' },
 });

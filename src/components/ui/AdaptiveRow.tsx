@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { Column, Row } from './Stack';
+
+interface AdaptiveRowProps {
+  children: ReactNode;
+  trailing: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Puts `trailing` beside `children`, or below them with large text. */
+export function AdaptiveRow({
+  children,
+  trailing,
+  style,
+}: AdaptiveRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  return (
+    <Row gap="sm" style={style}>
+      <Column gap="xs" style={styles.content}>
+        <Column>{children}</Column>
+        {hasLargeText && trailing ? <Row>{trailing}</Row> : null}
+      </Column>
+      {!hasLargeText && trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, minWidth: '50%' },
+});
