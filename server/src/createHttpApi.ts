@@ -17,6 +17,8 @@ import type { ServerContext } from './ServerContext.ts';
 import { registerSyncRoutes } from './sync/registerSyncRoutes.ts';
 
 const MAX_BODY_BYTES = 128 * 1024;
+/** A smaller response fits TCP's initial window, so compressing it would save no round trip. */
+const MIN_COMPRESSED_BYTES = 8 * 1024;
 
 export async function createHttpApi(
   context: ServerContext,
@@ -41,7 +43,10 @@ export async function createHttpApi(
   api.addHook('onRequest', async (_request, reply) => {
     reply.header('Cache-Control', 'no-store');
   });
-  await api.register(compress, { encodings: ['gzip'] });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+  });
   await api.register(rateLimit, { global: false });
 
   api.get('/health', { logLevel: 'warn' }, async () => {

@@ -3,9 +3,8 @@ import {
   settingsChangesSchema,
 } from '@afterdial/contracts';
 import { buildAccount } from '../auth/buildAccount.ts';
-import { deleteSession } from '../auth/sessions.ts';
+import { authenticateRequest, deleteSession } from '../auth/sessions.ts';
 import { redeemPurchase } from '../billing/redeemPurchase.ts';
-import { findCurrentSubscription } from '../billing/subscriptionQueries.ts';
 import type { HttpApi } from '../http/HttpApi.ts';
 import type { ServerContext } from '../ServerContext.ts';
 import { deleteUser } from './deleteUser.ts';
@@ -44,13 +43,12 @@ export function registerAccountRoutes(
       config: { rateLimit: { max: 60, timeWindow: '1 minute' } },
       schema: { body: purchaseRequestSchema },
     },
-    async ({ session, body }) => {
+    async ({ session, body, headers }) => {
       await redeemPurchase(context, session.user.id, body);
-      const subscription = await findCurrentSubscription(
-        context.database,
-        session.user.id,
+      return buildAccount(
+        await authenticateRequest(context, headers.authorization),
+        context.getNow(),
       );
-      return buildAccount({ ...session, subscription }, context.getNow());
     },
   );
 

@@ -1,7 +1,7 @@
 import { DEFAULT_USER_SETTINGS, type Account } from '@afterdial/contracts';
 import { pick } from 'es-toolkit';
 import { getEntitlement } from '../billing/entitlement.ts';
-import type { Session } from './sessions.ts';
+import type { Session } from './findSession.ts';
 
 /** Returns what the app may know of a session. Credentials never leave the server. */
 export function buildAccount(

@@ -1,17 +1,14 @@
 import { addDays, differenceInDays } from 'date-fns';
-import type { Subscriber } from '../billing/entitlement.ts';
-import { findCurrentSubscription } from '../billing/subscriptionQueries.ts';
-import type { StoredConnection } from '../database/schema.ts';
 import { HttpError } from '../http/HttpError.ts';
 import { generateToken, hashToken } from '../secrets/hashing.ts';
 import type { ServerContext } from '../ServerContext.ts';
+import {
+  findSession,
+  type Session,
+  type SessionConnection,
+} from './findSession.ts';
 
 const IDLE_LIFETIME_DAYS = 90;
-
-export interface Session extends Subscriber {
-  tokenHash: string;
-  connection: StoredConnection | undefined;
-}
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -54,15 +51,8 @@ export async function authenticateRequest(
   const { database } = context;
   const now = context.getNow();
   const tokenHash = hashToken(authorizationHeader.replace(/^Bearer /i, ''));
-  const sessionRow = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .select('sessions.expiresAt')
-    .where('tokenHash', '=', tokenHash)
-    .where('sessions.expiresAt', '>', now)
-    .executeTakeFirst();
-  if (!sessionRow) {
+  const session = await findSession(database, tokenHash);
+  if (!session || session.expiresAt <= now) {
     throw new HttpError(
       401,
       'unauthorized',
@@ -70,25 +60,18 @@ export async function authenticateRequest(
     );
   }
 
-  const { expiresAt, ...user } = sessionRow;
   const extendedExpiresAt = addDays(now, IDLE_LIFETIME_DAYS);
-  if (differenceInDays(extendedExpiresAt, expiresAt) >= 1) {
+  if (differenceInDays(extendedExpiresAt, session.expiresAt) >= 1) {
     await database
       .updateTable('sessions')
       .set({ expiresAt: extendedExpiresAt })
       .where('tokenHash', '=', tokenHash)
       .execute();
   }
-  const connection = await database
-    .selectFrom('connections')
-    .selectAll()
-    .where('userId', '=', user.id)
-    .executeTakeFirst();
-  const subscription = await findCurrentSubscription(database, user.id);
-  return { tokenHash, user, connection, subscription };
+  return session;
 }
 
-export function requireConnection({ connection }: Session): StoredConnection {
+export function requireConnection({ connection }: Session): SessionConnection {
   if (!connection) {
     throw new HttpError(
       409,

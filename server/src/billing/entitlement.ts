@@ -7,7 +7,12 @@ const TRIAL_HOURS = 30 * 24;
 
 export interface Subscriber {
   user: StoredUser;
-  subscription: StoredSubscription | undefined;
+  subscription:
+    | Pick<
+        StoredSubscription,
+        'planId' | 'isActive' | 'willRenew' | 'expiresAt'
+      >
+    | undefined;
 }
 
 export function getTrialEndsAt(firstSignInAt: Date): Date {

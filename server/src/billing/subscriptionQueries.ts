@@ -17,21 +17,6 @@ const MAX_REFRESH_INTERVAL_HOURS = 24;
 /** How long both stores can still collect a failed renewal. */
 const PAYMENT_RECOVERY_DAYS = 60;
 
-/** Returns the user's active subscription, or else the one that ended last. */
-export function findCurrentSubscription(
-  database: Database,
-  userId: string,
-): Promise<StoredSubscription | undefined> {
-  return database
-    .selectFrom('subscriptions')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('isActive', 'desc')
-    .orderBy('expiresAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-}
-
 async function findExistingUserId(
   database: Database,
   buyerId: string | null,

@@ -1,14 +1,13 @@
 import type { ConnectResponse } from '@afterdial/contracts';
 import { buildAccount } from '../auth/buildAccount.ts';
-import type { Session } from '../auth/sessions.ts';
-import type { StoredConnection } from '../database/schema.ts';
+import type { Session, SessionConnection } from '../auth/findSession.ts';
 import type { ServerContext } from '../ServerContext.ts';
 
 /** `connection` is the result of `saveConnection`. */
 export function buildConnectResponse(
   context: ServerContext,
   session: Session,
-  connection: StoredConnection | null,
+  connection: SessionConnection | null,
 ): ConnectResponse {
   if (!connection) {
     return { status: 'needsConfirmation' };

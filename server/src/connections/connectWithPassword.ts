@@ -1,5 +1,5 @@
 import type { ConnectRequest, ConnectResponse } from '@afterdial/contracts';
-import type { Session } from '../auth/sessions.ts';
+import type { Session } from '../auth/findSession.ts';
 import type { ServerContext } from '../ServerContext.ts';
 import { buildConnectResponse } from './buildConnectResponse.ts';
 import { limitRejectedLogons } from './limitRejectedLogons.ts';

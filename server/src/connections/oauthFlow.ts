@@ -7,7 +7,8 @@ import {
 } from '@afterdial/contracts';
 import { addMinutes } from 'date-fns';
 import { z } from 'zod';
-import { requireConnection, type Session } from '../auth/sessions.ts';
+import type { Session } from '../auth/findSession.ts';
+import { requireConnection } from '../auth/sessions.ts';
 import { CrmError } from '../connectors/CrmError.ts';
 import {
   discoverySchema,

@@ -1,13 +1,14 @@
 import type { RecordType } from '@afterdial/contracts';
-import { requireConnection, type Session } from '../auth/sessions.ts';
-import type { Database, StoredConnection } from '../database/schema.ts';
+import type { Session, SessionConnection } from '../auth/findSession.ts';
+import { requireConnection } from '../auth/sessions.ts';
+import type { Database } from '../database/schema.ts';
 import { HttpError } from '../http/HttpError.ts';
 import { lockRecords } from './recordQueries.ts';
 import type { RuleViolation } from './recordRules.ts';
 
 /** The record that a write request names. */
 export interface WriteTarget {
-  connection: StoredConnection;
+  connection: SessionConnection;
   type: RecordType;
   id: string;
 }
@@ -22,7 +23,7 @@ export async function runWrite(
   crmConnectionId: string,
   acceptWrite: (
     transaction: Database,
-    connection: StoredConnection,
+    connection: SessionConnection,
   ) => Promise<RuleViolation | null>,
 ): Promise<void> {
   const connection = requireConnection(session);

@@ -1,8 +1,8 @@
 import type { SyncedRecordMetadata, SyncPage } from '@afterdial/contracts';
 import { sql } from 'kysely';
+import type { SessionConnection } from '../auth/findSession.ts';
 import type {
   Database,
-  StoredConnection,
   StoredRecord,
   TypedStoredRecord,
 } from '../database/schema.ts';
@@ -71,7 +71,7 @@ async function hasDueWrite(
 /** Returns the records whose version is above `since`, oldest change first. */
 export async function readSyncPage(
   database: Database,
-  connection: StoredConnection,
+  connection: SessionConnection,
   since: number,
   now: Date,
 ): Promise<RecordPage> {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   buildCallFields,
   buildTaskFields,
@@ -33,10 +34,20 @@ function pullFromCrm() {
   return user.pullFromCrm();
 }
 
+/** `advanceClock` moves only the jobs that already exist. */
+function waitUntilPullIsPostponed() {
+  const query = sql`select from graphile_worker.jobs where task_identifier = 'pullPage' and run_at > now()`;
+  return waitUntil(
+    async () =>
+      (await query.execute(backend.server.context.database)).rows.length > 0,
+  );
+}
+
 describe('when a rate limit ends', () => {
   it('the pull that met it resumes', async () => {
     crm.failNext('pullPage', 'rateLimited');
     await pullFromCrm();
+    await waitUntilPullIsPostponed();
 
     await backend.advanceClock(MINUTE_MS);
 
@@ -47,6 +58,7 @@ describe('when a rate limit ends', () => {
     crm.failNext('activities.create', 'rateLimited');
     await logCall();
     await pullFromCrm();
+    await waitUntilPullIsPostponed();
 
     await backend.advanceClock(MINUTE_MS);
 

@@ -2,6 +2,7 @@ import { difference } from 'es-toolkit';
 import { z } from 'zod';
 import type { CrmIdPage, CrmRecord, CrmRemoval } from '../CrmConnector.ts';
 import type { CrmConnectorContext } from '../CrmProvider.ts';
+import { iterateWithoutBlocking } from '../iterateWithoutBlocking.ts';
 import { MAX_PAGE_SIZE } from './createODataClient.ts';
 import type { DynamicsSession } from './DynamicsSession.ts';
 import { pulledTableNameSchema, type Metadata } from './metadata.ts';
@@ -74,7 +75,7 @@ export async function parseRows<Fields>(
   }
 
   const parsedRows: ParsedRows<Fields> = { records: [], removals: [] };
-  for (const { id: crmId, values } of rows) {
+  for await (const { id: crmId, values } of iterateWithoutBlocking(rows)) {
     try {
       const { modifiedon: updatedAt, '@odata.etag': revision } =
         systemColumnsSchema.parse(values);

@@ -130,10 +130,10 @@ async function fetchPage(
       rows.filter(row => row.Id.startsWith(mapping.idPrefix)),
       context,
     );
-  const contacts = parseObject(contactReadMapping);
-  const leads = parseObject(leadReadMapping);
-  const tasks = parseObject(taskReadMapping);
-  const events = parseObject(eventReadMapping);
+  const contacts = await parseObject(contactReadMapping);
+  const leads = await parseObject(leadReadMapping);
+  const tasks = await parseObject(taskReadMapping);
+  const events = await parseObject(eventReadMapping);
 
   const paths = Object.fromEntries(
     results.flatMap(({ queryName, nextRecordsUrl }) =>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { CrmIdPage, CrmRecord, CrmRemoval } from '../CrmConnector.ts';
 import type { CrmConnectorContext } from '../CrmProvider.ts';
+import { iterateWithoutBlocking } from '../iterateWithoutBlocking.ts';
 import { isFieldReadable, type Metadata } from './metadata.ts';
 import type { ReadMapping } from './RecordMapping.ts';
 import type { SalesforceSession } from './SalesforceSession.ts';
@@ -50,14 +51,14 @@ export function getFullReadConditions(
 }
 
 /** Skips a row that cannot be parsed, so that one record never stops a pull. */
-export function parseRows<Fields>(
+export async function parseRows<Fields>(
   mapping: ReadMapping<Fields>,
   rows: QueryRow[],
   context: CrmConnectorContext,
-): { records: CrmRecord<Fields>[]; removals: CrmRemoval[] } {
+): Promise<{ records: CrmRecord<Fields>[]; removals: CrmRemoval[] }> {
   const records: CrmRecord<Fields>[] = [];
   const removals: CrmRemoval[] = [];
-  for (const row of rows) {
+  for await (const row of iterateWithoutBlocking(rows)) {
     try {
       const {
         IsDeleted,
@@ -110,7 +111,8 @@ export async function readRecords<Fields>(
         rest,
         buildQueryPath('queryAll', soql),
       );
-      records.push(...parseRows(mapping, result.records, context).records);
+      const parsedRows = await parseRows(mapping, result.records, context);
+      records.push(...parsedRows.records);
     }
   }
   return records;
