@@ -53,6 +53,9 @@ export const RECORDS_MIGRATION = `
     accepted_edit jsonb,
     primary key (connection_id, id)
   );
+  -- With statistics, the planner expects no rows for a connection that is newer than the last
+  -- ANALYZE, and then finds one record by scanning all of that connection's records.
+  alter table records alter column connection_id set statistics 0;
   create index on records (connection_id, version);
   create unique index on records (connection_id, crm_id);
   create index on records (connection_id, log_state) where log_state <> 'logged';
