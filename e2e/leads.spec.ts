@@ -74,6 +74,26 @@ test('a card and a dictated note from airplane mode become one lead with one not
   ]);
 });
 
+test('the return key moves through the fields of a new lead', async ({
+  preview,
+}) => {
+  await preview.pressButton('New lead');
+  await preview.getField('First name').focus();
+
+  for (const label of [
+    'Last name',
+    'Company',
+    'Title',
+    'Mobile phone',
+    'Work phone',
+    'Email',
+  ]) {
+    await preview.page.keyboard.press('Enter');
+
+    await expect(preview.getField(label)).toBeFocused();
+  }
+});
+
 test.describe('a lead that Salesforce refuses', () => {
   test.beforeEach(async ({ preview, backend }) => {
     backend.crms.sfCloud.state.validationRules.push({

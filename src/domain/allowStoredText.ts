@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Applies `schema` only to text that differs from `storedText`, which a CRM may have stored beyond the app's limits. */
+/** Parses changed text as one line. `storedText` passes as it is, because a CRM may store text beyond the app's limits. */
 export function allowStoredText(
   schema: z.ZodString,
   storedText: string | null | undefined,
@@ -9,7 +9,7 @@ export function allowStoredText(
     if (text === storedText) {
       return text;
     }
-    const result = schema.safeParse(text.trim());
+    const result = schema.safeParse(text.replace(/\s+/g, ' ').trim());
     result.error?.issues.forEach(({ message }) => context.addIssue(message));
     return result.data ?? z.NEVER;
   });

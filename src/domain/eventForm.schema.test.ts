@@ -51,6 +51,13 @@ it('accepts unchanged values that exceed the limits', () => {
   });
 });
 
+it('joins the lines of a pasted title', () => {
+  expect(
+    parseEdit(buildEventFields(), { title: 'Plant tour \r\nDock 4\n' }).data
+      .title,
+  ).toBe('Plant tour Dock 4');
+});
+
 it('stores a blank location as null', () => {
   expect(
     parseEdit(buildEventFields({ location: 'Dock 4' }), { location: ' ' }).data

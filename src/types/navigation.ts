@@ -1,11 +1,16 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Activity: undefined;
   Contacts: undefined;
   Tasks: undefined;
-  Calendar: undefined;
+  /** Without a `day`, the tab follows today, also past midnight. */
+  Calendar: { day: string | null } | undefined;
   More: undefined;
 };
 
@@ -45,3 +50,8 @@ export type StackRoutes = {
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  ScreenProps<'Home'>
+>;

@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { parseSearchTerms } from '../../domain/contactSearch';
 import { joinDetails } from '../../domain/createFormatter';
 import { SPACING } from '../../theme/tokens';
 import type { AddressBookEntry } from '../../types/AddressBookEntry';
 import { getEntryName } from '../../usecases/addressBook/listPersonalEntries';
 import { CONTACT_SEARCH_PLACEHOLDER } from '../contacts/ContactList';
-import { AppText } from '../ui/AppText';
-import { Avatar } from '../ui/Avatar';
+import { PersonDivider, PersonRow } from '../contacts/PersonRow';
 import { EmptyState } from '../ui/EmptyState';
 import { SearchOverlay } from '../ui/SearchOverlay';
-import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
 interface AddressBookPickerProps {
@@ -27,25 +24,6 @@ function buildSearchText(entry: AddressBookEntry): string {
   );
   // The search term for an initial begins with a space.
   return ` ${words.join(' ')}`;
-}
-
-function EntryRow({ entry }: { entry: AddressBookEntry }): ReactNode {
-  return (
-    <Row gap="md" style={styles.row}>
-      <Avatar name={getEntryName(entry)} />
-      <Column isFlexible>
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {getEntryName(entry)}
-        </AppText>
-        <AppText variant="detail" color="textMuted" numberOfLines={1}>
-          {joinDetails([
-            entry.phones[0]?.number ?? entry.emails[0],
-            entry.company,
-          ])}
-        </AppText>
-      </Column>
-    </Row>
-  );
 }
 
 export function AddressBookPicker({
@@ -64,17 +42,25 @@ export function AddressBookPicker({
         )}
         renderItem={({ item }) => (
           <Touchable onPress={() => onSelect(item)}>
-            <EntryRow entry={item} />
+            <PersonRow
+              name={getEntryName(item)}
+              details={joinDetails([
+                item.phones[0]?.number ?? item.emails[0],
+                item.company,
+              ])}
+            />
           </Touchable>
         )}
-        ItemSeparatorComponent={Divider}
+        ItemSeparatorComponent={PersonDivider}
         ListEmptyComponent={
           <EmptyState
             icon="people-outline"
-            message="Nobody found in your phone’s contacts. Close this to type the details."
+            message="Nobody found in your phone’s contacts."
+            action={{ label: 'Type details', onPress: onClose }}
           />
         }
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={styles.list}
       />
     );
@@ -96,5 +82,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.xxxl,
   },
-  row: { paddingVertical: SPACING.md },
 });

@@ -21,6 +21,14 @@ import { Button } from '../ui/Button';
 import { PushedScreen } from '../ui/PushedScreen';
 import { TextButton } from '../ui/TextButton';
 
+/** Wraps, because lists shorten a long subject or title and only the form shows all of it. */
+export const TITLE_INPUT = {
+  isRequired: true,
+  multiline: true,
+  enterKeyHint: 'done',
+  submitBehavior: 'blurAndSubmit',
+} as const;
+
 interface AgendaItemFormProps<
   Type extends AgendaItemType,
   Values extends FieldValues,
@@ -29,6 +37,8 @@ interface AgendaItemFormProps<
   /** The record that gave `form` its default values, or null for a new one. */
   initialItem: RecordOf<Type> | null;
   form: UseFormReturn<Values, unknown, FieldsByRecordType[Type]>;
+  /** Leaves the form after a save. The default is to go back. */
+  onSaved?: (fields: FieldsByRecordType[Type]) => void;
   children: ReactNode;
 }
 
@@ -40,6 +50,7 @@ export function AgendaItemForm<
   type,
   initialItem,
   form,
+  onSaved,
   children,
 }: AgendaItemFormProps<Type, Values>): ReactNode {
   const dependencies = useDependencies();
@@ -50,11 +61,6 @@ export function AgendaItemForm<
     useFormState({ control: form.control }).isDirty,
   );
 
-  function closeForm(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
-
   const save = useAction(
     form.handleSubmit(async fields => {
       if (initialItem) {
@@ -63,7 +69,12 @@ export function AgendaItemForm<
         await createAgendaItem(dependencies, type, fields);
         showMessage(`Your ${type} was added.`);
       }
-      closeForm();
+      allowLeaving();
+      if (onSaved) {
+        onSaved(fields);
+      } else {
+        navigation.goBack();
+      }
     }),
   );
   const remove = useAction(async (id: string) => {
@@ -76,7 +87,8 @@ export function AgendaItemForm<
     });
     if (isConfirmed) {
       await deleteAgendaItem(dependencies, type, id);
-      closeForm();
+      allowLeaving();
+      navigation.goBack();
     }
   });
 

@@ -27,7 +27,7 @@ export function UnsentNotice({
   return (
     record.logState === 'queued' && (
       <Notice
-        tone="neutral"
+        tone="info"
         icon="cloud-upload-outline"
         text={`Queued for ${crmName}`}
       />

@@ -38,7 +38,7 @@ export function CurrentTimeLine({
 const useStyles = createThemedStyles(({ tones }) => ({
   row: {
     position: 'absolute',
-    left: SPACING.lg,
+    left: SPACING.sm,
     right: SPACING.lg,
     height: ROW_HEIGHT,
     pointerEvents: 'none',

@@ -1,5 +1,6 @@
-import type { CalendarEvent, CrmType } from '@afterdial/contracts';
+import type { CalendarEvent, CrmType, EventFields } from '@afterdial/contracts';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import {
@@ -7,10 +8,13 @@ import {
   buildNewEventValues,
   createEventFormSchema,
 } from '../../domain/eventForm.schema';
-import { AgendaItemForm } from '../agenda/AgendaItemForm';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDependencies } from '../../hooks/useDependencies';
+import { AgendaItemForm, TITLE_INPUT } from '../agenda/AgendaItemForm';
 import { UnsentNotice } from '../agenda/UnsentNotice';
 import { ContactField } from '../contacts/ContactField';
 import { FormTextField } from '../ui/FormTextField';
+import { buildCalendarParams } from './buildCalendarParams';
 import { EventPeriodFields } from './EventPeriodFields';
 
 interface EventEditorProps {
@@ -25,6 +29,8 @@ export function EventEditor({
   defaultStart,
   crmType,
 }: EventEditorProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { clock } = useDependencies();
   const [initialEvent] = useState(event);
   const form = useForm({
     resolver: zodResolver(createEventFormSchema(crmType, initialEvent)),
@@ -36,17 +42,32 @@ export function EventEditor({
   const period = useController({ control, name: 'period' });
   const contactId = useController({ control, name: 'contactId' }).field;
 
+  function showSavedEvent({ start }: EventFields): void {
+    if (start === initialEvent?.start) {
+      navigation.goBack();
+    } else {
+      navigation.popTo('Home', {
+        screen: 'Calendar',
+        params: buildCalendarParams(parseISO(start), clock.getNow()),
+      });
+    }
+  }
+
   return (
-    <AgendaItemForm type="event" initialItem={initialEvent} form={form}>
+    <AgendaItemForm
+      type="event"
+      initialItem={initialEvent}
+      form={form}
+      onSaved={showSavedEvent}
+    >
       {event && <UnsentNotice record={event} />}
       <FormTextField
+        {...TITLE_INPUT}
         control={control}
         name="title"
         label="Title"
         placeholder="What is it about?"
-        isRequired
         autoFocus={!event}
-        returnKeyType="done"
       />
       <EventPeriodFields
         period={period.field.value}
@@ -59,7 +80,7 @@ export function EventEditor({
         label="Location"
         placeholder="Address or room"
         textContentType="location"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <ContactField contactId={contactId.value} onChange={contactId.onChange} />
     </AgendaItemForm>

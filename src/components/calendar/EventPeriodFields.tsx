@@ -1,5 +1,5 @@
+import { isSameDay } from 'date-fns';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   movePeriod,
   switchAllDay,
@@ -7,8 +7,7 @@ import {
 } from '../../domain/eventForm.schema';
 import { Card } from '../ui/Card';
 import { DateTimeField } from '../ui/DateTimeField';
-import { Notice } from '../ui/Notice';
-import { Column, Row } from '../ui/Stack';
+import { FieldRow } from '../ui/FieldRow';
 import { SwitchRow } from '../ui/SwitchRow';
 
 interface EventPeriodFieldsProps {
@@ -22,34 +21,10 @@ export function EventPeriodFields({
   onChange,
   error,
 }: EventPeriodFieldsProps): ReactNode {
-  function renderBoundary(
-    label: string,
-    value: Date,
-    onPick: (value: Date) => void,
-  ): ReactNode {
-    return (
-      <Row gap="sm" style={styles.boundary}>
-        <Column style={styles.date}>
-          <DateTimeField
-            label={`${label} date`}
-            mode="date"
-            value={value}
-            onChange={onPick}
-          />
-        </Column>
-        {!period.isAllDay && (
-          <Column isFlexible>
-            <DateTimeField
-              label={`${label} time`}
-              mode="time"
-              value={value}
-              onChange={onPick}
-            />
-          </Column>
-        )}
-      </Row>
-    );
-  }
+  const { isAllDay, start, end } = period;
+  const isTimeError = !isAllDay && isSameDay(start, end);
+  const changeStart = (date: Date): void => onChange(movePeriod(period, date));
+  const changeEnd = (date: Date): void => onChange({ ...period, end: date });
 
   return (
     <>
@@ -57,20 +32,44 @@ export function EventPeriodFields({
         <SwitchRow
           icon="sunny-outline"
           title="All day"
-          isOn={period.isAllDay}
-          onChange={isAllDay => onChange(switchAllDay(period, isAllDay))}
+          isOn={isAllDay}
+          onChange={isOn => onChange(switchAllDay(period, isOn))}
         />
       </Card>
-      {renderBoundary('Start', period.start, start =>
-        onChange(movePeriod(period, start)),
-      )}
-      {renderBoundary('End', period.end, end => onChange({ ...period, end }))}
-      {error ? <Notice tone="error" text={error} /> : null}
+      <FieldRow>
+        <DateTimeField
+          label="Start date"
+          mode="date"
+          value={start}
+          onChange={changeStart}
+        />
+        {!isAllDay && (
+          <DateTimeField
+            label="Start time"
+            mode="time"
+            value={start}
+            onChange={changeStart}
+          />
+        )}
+      </FieldRow>
+      <FieldRow>
+        <DateTimeField
+          label="End date"
+          mode="date"
+          value={end}
+          onChange={changeEnd}
+          error={isTimeError ? undefined : error}
+        />
+        {!isAllDay && (
+          <DateTimeField
+            label="End time"
+            mode="time"
+            value={end}
+            onChange={changeEnd}
+            error={isTimeError ? error : undefined}
+          />
+        )}
+      </FieldRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  boundary: { alignItems: 'flex-start' },
-  date: { flex: 1.2 },
-});

@@ -26,6 +26,8 @@ const UNSENT_MARKS: Partial<
   failed: { icon: 'alert-circle-outline', label: 'Not sent' },
 };
 
+const SHORT_TILE_HIT_SLOP = { top: SPACING.sm, bottom: SPACING.sm };
+
 interface EventTileProps {
   event: CalendarEvent;
   now: Date;
@@ -71,7 +73,7 @@ export function EventTile({
         event.location,
         unsentMark?.label,
       ])}
-      hitSlop={{ top: SPACING.sm, bottom: SPACING.sm }}
+      hitSlop={detailLineCount === 0 ? SHORT_TILE_HIT_SLOP : undefined}
       onPress={() => navigation.navigate('EventForm', { eventId: event.id })}
       style={[styles.tile, style]}
     >

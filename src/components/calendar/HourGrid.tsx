@@ -1,7 +1,7 @@
 import type { CalendarEvent } from '@afterdial/contracts';
 import { differenceInMinutes, isSameDay } from 'date-fns';
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { DayLayout, EventBlock } from '../../domain/layOutDay';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -12,15 +12,18 @@ import { Touchable } from '../ui/Touchable';
 import { useSyncRefreshControl } from '../ui/useSyncRefreshControl';
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { EventTile } from './EventTile';
-import { GUTTER_WIDTH, HOUR_HEIGHT, MINUTE_HEIGHT } from './gridMetrics';
+import {
+  countDetailLines,
+  GUTTER_WIDTH,
+  HOUR_HEIGHT,
+  MINUTE_HEIGHT,
+} from './gridMetrics';
 import { GutterLabel } from './GutterLabel';
 
 const MORNING_MINUTE = 8 * 60;
 const HOURS_SHOWN_BEFORE_NOW = 2;
 /** The current time covers an hour label that is closer than this. */
 const LABEL_CLEARANCE_MINUTES = 15;
-const TILE_TITLE_HEIGHT = 28;
-const TILE_DETAIL_LINE_HEIGHT = 16;
 
 interface HourGridProps {
   layout: DayLayout<CalendarEvent>;
@@ -37,6 +40,7 @@ export function HourGrid({
   const { dayStart, minuteCount, hourStarts, blocks } = layout;
   const styles = useStyles();
   const { formatHour } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const refreshControl = useSyncRefreshControl();
   const scrollView = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
@@ -101,9 +105,7 @@ export function HourGrid({
         <EventTile
           event={event}
           now={now}
-          detailLineCount={Math.floor(
-            (height - TILE_TITLE_HEIGHT) / TILE_DETAIL_LINE_HEIGHT,
-          )}
+          detailLineCount={countDetailLines(height, fontScale)}
           style={styles.tile}
         />
       </View>
@@ -119,8 +121,9 @@ export function HourGrid({
     >
       <View style={{ height: minuteCount * MINUTE_HEIGHT }}>
         {hourStarts.map(renderHour)}
-        <View style={styles.blocks}>{blocks.map(renderBlock)}</View>
+        {/* Under the events, because a title with a line through it reads as cancelled. */}
         {isToday && <CurrentTimeLine now={now} minute={currentMinute} />}
+        <View style={styles.blocks}>{blocks.map(renderBlock)}</View>
       </View>
     </ScrollView>
   );

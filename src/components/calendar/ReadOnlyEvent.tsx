@@ -23,22 +23,9 @@ export function ReadOnlyEvent({ event }: { event: CalendarEvent }): ReactNode {
 
   return (
     <PushedScreen title="Event" isModal>
-      <AppText variant="title" selectable>
+      <AppText role="heading" variant="title" selectable>
         {event.title}
       </AppText>
-      {event.readOnlyReason === 'recurring' ? (
-        <Notice
-          tone="info"
-          icon="repeat"
-          text={`This event repeats. Change or delete it in ${crmName}.`}
-        />
-      ) : (
-        <Notice
-          tone="info"
-          icon="mail-open-outline"
-          text="You were invited to this event. Only its organizer can change it."
-        />
-      )}
       <RowGroup>
         <ListRow
           icon="time-outline"
@@ -63,6 +50,19 @@ export function ReadOnlyEvent({ event }: { event: CalendarEvent }): ReactNode {
           />
         )}
       </RowGroup>
+      {event.readOnlyReason === 'recurring' ? (
+        <Notice
+          tone="info"
+          icon="repeat"
+          text={`This event repeats. Change or delete it in ${crmName}.`}
+        />
+      ) : (
+        <Notice
+          tone="info"
+          icon="mail-open-outline"
+          text="You were invited to this event. Only its organizer can change it."
+        />
+      )}
     </PushedScreen>
   );
 }

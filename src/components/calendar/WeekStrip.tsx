@@ -13,6 +13,7 @@ import { IconButton } from '../ui/IconButton';
 import { InlineButton } from '../ui/InlineButton';
 import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
+import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 import { WeekStripDay } from './WeekStripDay';
 
 interface WeekStripProps {
@@ -41,7 +42,11 @@ export function WeekStrip({
           onPress={() => setPickerValue(selectedDate)}
           style={styles.month}
         >
-          <AppText variant="labelStrong" style={styles.monthName}>
+          <AppText
+            variant="labelStrong"
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={styles.monthName}
+          >
             {formatMonth(selectedDate)}
           </AppText>
           <Icon name="chevron-down" size={14} color="textMuted" />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { CARD_ASPECT_RATIO } from './CardImage';
 
@@ -44,6 +44,7 @@ export function EdgeGuide({ hint }: { hint: string }): ReactNode {
             variant="labelMedium"
             color="onCamera"
             textAlign="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {hint}
           </AppText>

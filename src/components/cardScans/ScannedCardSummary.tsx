@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { CardScan } from '../../repositories/cardScanRepository';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -9,8 +8,13 @@ import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { CardImage } from './CardImage';
 
-export function ScannedCardSummary({ scan }: { scan: CardScan }): ReactNode {
-  const navigation = useAppNavigation();
+export function ScannedCardSummary({
+  scan,
+  onRetake,
+}: {
+  scan: CardScan;
+  onRetake: () => void;
+}): ReactNode {
   const hasValues = Object.values(scan.formValues).some(Boolean);
   return (
     <Card style={styles.card}>
@@ -28,7 +32,7 @@ export function ScannedCardSummary({ scan }: { scan: CardScan }): ReactNode {
           icon="camera-outline"
           color="primary"
           accessibilityLabel="Retake"
-          onPress={() => navigation.replace('ScanCard')}
+          onPress={onRetake}
         />
       </Row>
     </Card>

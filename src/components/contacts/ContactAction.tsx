@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import type { IconName } from '../../types/IconName';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -36,6 +36,9 @@ export function ContactAction({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        textAlign="center"
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -45,12 +48,15 @@ export function ContactAction({
 
 const useStyles = createThemedStyles(({ tones }) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.md,
     backgroundColor: tones.primary.tint,
   },
   primaryTile: { backgroundColor: tones.primary.accent },
+  label: { minWidth: SIZE.target },
 }));

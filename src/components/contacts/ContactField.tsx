@@ -1,14 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { findCurrentContact } from '../../repositories/contactRepository';
 import { SPACING } from '../../theme/tokens';
+import { AdaptiveRow } from '../ui/AdaptiveRow';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
-import { Row } from '../ui/Stack';
 import { TextButton } from '../ui/TextButton';
+import { Touchable } from '../ui/Touchable';
 import { ContactPicker } from './ContactPicker';
 import { ContactRow } from './ContactRow';
 
@@ -20,40 +22,50 @@ interface ContactFieldProps {
   error?: string;
 }
 
-/** A form's linked person, chosen with the contact picker. */
+/** A form's linked person, chosen with the contact picker. Pressing the person opens their page. */
 export function ContactField({
   contactId,
   onChange,
   isRequired,
   error,
 }: ContactFieldProps): ReactNode {
-  const contact = useDatabaseQuery(findCurrentContact, contactId).data;
+  const navigation = useAppNavigation();
+  const query = useDatabaseQuery(findCurrentContact, contactId);
+  // Undefined only while a linked person is loading.
+  const contact = contactId === null || query.hasFailed ? null : query.data;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Field label="Contact" isRequired={isRequired} error={error}>
-      {contact ? (
+      {contact && (
         <Card style={[styles.card, !isRequired && styles.removableCard]}>
-          <ContactRow
-            contact={contact}
+          <AdaptiveRow
             trailing={
-              <Row>
-                <TextButton
-                  label="Change"
-                  onPress={() => setIsPickerOpen(true)}
-                />
-                {!isRequired && (
-                  <IconButton
-                    icon="close"
-                    color="textMuted"
-                    accessibilityLabel="Remove contact"
-                    onPress={() => onChange(null)}
-                  />
-                )}
-              </Row>
+              <TextButton
+                label="Change"
+                onPress={() => setIsPickerOpen(true)}
+              />
             }
-          />
+            style={styles.person}
+          >
+            <Touchable
+              onPress={() =>
+                navigation.push('ContactDetail', { contactId: contact.id })
+              }
+            >
+              <ContactRow contact={contact} details={contact.company} />
+            </Touchable>
+          </AdaptiveRow>
+          {!isRequired && (
+            <IconButton
+              icon="close-circle"
+              color="textMuted"
+              accessibilityLabel="Remove contact"
+              onPress={() => onChange(null)}
+            />
+          )}
         </Card>
-      ) : (
+      )}
+      {contact === null && (
         <Card>
           <ListRow
             icon="person-outline"
@@ -73,6 +85,11 @@ export function ContactField({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.lg },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
   removableCard: { paddingRight: 0 },
+  person: { flex: 1 },
 });

@@ -1,5 +1,7 @@
 import { getFullName, type Contact } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { IconText } from '../ui/IconText';
@@ -7,10 +9,11 @@ import { Column, Row } from '../ui/Stack';
 
 export function ContactHeading({ contact }: { contact: Contact }): ReactNode {
   const name = getFullName(contact);
+  const hasLargeText = useHasLargeText();
   return (
-    <Row gap="lg">
-      <Avatar name={name} size="extraLarge" />
-      <Column gap="xxs" isFlexible>
+    <Row gap="lg" style={styles.heading}>
+      {!hasLargeText && <Avatar name={name} size="extraLarge" />}
+      <Column gap="xxs" isFlexible style={styles.texts}>
         <AppText role="heading" variant="title">
           {name}
         </AppText>
@@ -30,3 +33,8 @@ export function ContactHeading({ contact }: { contact: Contact }): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'flex-start' },
+  texts: { alignSelf: 'center' },
+});

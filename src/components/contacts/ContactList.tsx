@@ -9,18 +9,26 @@ import {
   listContacts,
   type ContactFilter,
 } from '../../repositories/contactRepository';
-import { SIZE } from '../../theme/tokens';
+import type { EmptyStateProps } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { SectionTitle } from '../ui/Section';
 import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { ContactRow } from './ContactRow';
+import { PersonDivider } from './PersonRow';
 
-export const CONTACT_SEARCH_PLACEHOLDER = 'Search name, company or phone';
+export const CONTACT_SEARCH_PLACEHOLDER = 'Search name, company, phone';
+
+const KIND_NAMES = {
+  all: 'contacts or leads',
+  contact: 'contacts',
+  lead: 'leads',
+};
 
 interface ContactListProps {
   filter: ContactFilter;
   header?: ReactElement;
+  emptyAction?: EmptyStateProps['action'];
   onSelect: (contact: Contact) => void;
   renderAction?: (contact: Contact) => ReactNode;
 }
@@ -28,14 +36,18 @@ interface ContactListProps {
 export function ContactList({
   filter,
   header,
+  emptyAction,
   onSelect,
   renderAction,
 }: ContactListProps): ReactNode {
   const contacts = usePagedQuery(listContacts, filter);
   const crmName = useCrmName();
   const searchQuery = filter.searchQuery.trim();
+  const kindName = KIND_NAMES[filter.crmKind];
   return (
     <PagedList
+      // A new search starts at its first result.
+      key={searchQuery}
       query={contacts}
       header={header}
       getRowKey={contact => contact.id}
@@ -48,7 +60,7 @@ export function ContactList({
               <Divider bold style={styles.flexible} />
             </Row>
           ) : (
-            <Divider bold style={styles.rowDivider} />
+            <PersonDivider />
           )}
           <Row gap="md">
             <Touchable
@@ -61,22 +73,17 @@ export function ContactList({
           </Row>
         </>
       )}
-      emptyState={
-        searchQuery
-          ? {
-              icon: 'search-outline',
-              message: `Nobody matches “${searchQuery}”. Try part of a name, company or number.`,
-            }
-          : {
-              icon: 'people-outline',
-              message: `No ${filter.crmKind === 'lead' ? 'leads' : 'contacts'} from ${crmName} yet. Pull down to sync.`,
-            }
-      }
+      emptyState={{
+        icon: searchQuery ? 'search-outline' : 'people-outline',
+        message: searchQuery
+          ? `No ${kindName} match “${searchQuery}”.`
+          : `No ${kindName} from ${crmName} yet. Pull down to sync.`,
+        action: emptyAction,
+      }}
     />
   );
 }
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
-  rowDivider: { marginLeft: SIZE.button },
 });

@@ -1,48 +1,31 @@
 import { getFullName, type Contact } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { joinDetails } from '../../domain/createFormatter';
-import { SPACING } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
-import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
-import { Column, Row } from '../ui/Stack';
+import { PersonRow, type PersonRowProps } from './PersonRow';
 
-/** A person's avatar, name, title and company. */
+interface ContactRowProps extends Pick<PersonRowProps, 'details' | 'trailing'> {
+  contact: Contact;
+}
+
 export function ContactRow({
   contact,
+  details = joinDetails([contact.title, contact.company]),
   trailing,
-}: {
-  contact: Contact;
-  trailing?: ReactNode;
-}): ReactNode {
-  const name = getFullName(contact);
-  const details = joinDetails([contact.title, contact.company]);
+}: ContactRowProps): ReactNode {
   return (
-    <Row gap="md" style={styles.row}>
-      <Avatar name={name} />
-      <Column isFlexible>
-        <Row gap="sm">
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
-            {name}
-          </AppText>
+    <PersonRow
+      name={getFullName(contact)}
+      details={details}
+      badges={
+        <>
           {contact.crmKind === 'lead' && <Badge label="Lead" tone="primary" />}
           {contact.logState === 'failed' && (
             <Badge label="Failed" tone="error" />
           )}
-        </Row>
-        {details !== '' && (
-          <AppText variant="detail" color="textMuted" numberOfLines={1}>
-            {details}
-          </AppText>
-        )}
-      </Column>
-      {trailing}
-    </Row>
+        </>
+      }
+      trailing={trailing}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.md },
-  name: { flexShrink: 1 },
-});

@@ -7,7 +7,7 @@ import { listContactActivities } from '../../repositories/activityRepository';
 import type { LocalActivity } from '../../types/LocalActivity';
 import {
   describeActivity,
-  DIRECTION_LABELS,
+  getKindTitle,
 } from '../activities/activityAppearance';
 import { ActivityCard } from '../activities/ActivityCard';
 import { AppText } from '../ui/AppText';
@@ -16,17 +16,21 @@ import { Column } from '../ui/Stack';
 
 const RECENT_ACTIVITY_COUNT = 10;
 
+/** The subject of a call, note or visit only repeats the person's name, so it is not the title. */
 function getCardTexts(activity: LocalActivity): {
   title: string;
   detail: string | null;
 } {
-  const { kind, direction, durationSec, subject } = activity;
-  if (kind !== 'call') {
-    return { title: subject, detail: describeActivity(activity) };
+  const { kind, durationSec, subject, body } = activity;
+  if (kind === 'call' || kind === 'visit') {
+    return {
+      title: getKindTitle(activity),
+      detail: durationSec === null ? null : formatDuration(durationSec),
+    };
   }
   return {
-    title: direction ? `${DIRECTION_LABELS[direction]} call` : 'Call',
-    detail: durationSec === null ? null : formatDuration(durationSec),
+    title: kind === 'note' && body ? body : subject,
+    detail: describeActivity(activity),
   };
 }
 

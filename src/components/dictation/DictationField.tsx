@@ -34,18 +34,22 @@ const FAILURE_MESSAGES: Record<DictationFailure, string> = {
   full: 'This note is full, so dictation stopped.',
 };
 
-const LAYOUTS = {
-  inline: { minHeight: 96, bottomInset: SIZE.target + SPACING.md },
-  large: { minHeight: 208, bottomInset: 0 },
-};
+const INLINE_BUTTON_HEIGHT = SIZE.target + SPACING.md;
 
-interface DictationFieldProps<Values extends FieldValues, Output> {
+export interface DictationLayout {
+  /** "inline" has a small talk button inside the field, and "large" a round one below it. */
+  layout?: 'inline' | 'large';
+  minHeight?: number;
+}
+
+interface DictationFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends DictationLayout {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
   label?: string;
   placeholder?: string;
-  /** "inline" has a small talk button inside the field, and "large" a round one below it. */
-  layout?: keyof typeof LAYOUTS;
   onRecordingChange?: (isRecording: boolean) => void;
 }
 
@@ -56,6 +60,7 @@ export function DictationField<Values extends FieldValues, Output>({
   label = 'Note',
   placeholder = 'Add a note',
   layout = 'inline',
+  minHeight = 96,
   onRecordingChange,
 }: DictationFieldProps<Values, Output>): ReactNode {
   const dependencies = useDependencies();
@@ -86,7 +91,6 @@ export function DictationField<Values extends FieldValues, Output>({
   );
 
   const excessLength = text.length - MAX_NOTE_LENGTH;
-  const { minHeight, bottomInset } = LAYOUTS[layout];
   return (
     <Column gap="sm" style={layout === 'large' && styles.expanded}>
       <TextField
@@ -119,7 +123,7 @@ export function DictationField<Values extends FieldValues, Output>({
             {isActive && (
               <LiveTranscript
                 transcript={transcript}
-                bottomInset={bottomInset}
+                bottomInset={layout === 'inline' ? INLINE_BUTTON_HEIGHT : 0}
               />
             )}
             {layout === 'inline' && <InlineTalkButton {...gesture} />}

@@ -8,12 +8,14 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFormatter } from '../../hooks/useFormatter';
 import { listMatchingContacts } from '../../repositories/contactRepository';
+import { SPACING } from '../../theme/tokens';
 import { retryWrite } from '../../usecases/sync/retryWrites';
+import { UnsentNotice } from '../agenda/UnsentNotice';
 import { ContactRow } from '../contacts/ContactRow';
+import { AlertText } from '../ui/AlertText';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { InlineButton } from '../ui/InlineButton';
-import { Notice } from '../ui/Notice';
 import { SectionTitle } from '../ui/Section';
 import { Column, Row } from '../ui/Stack';
 import { useLeadDiscard } from './useLeadDiscard';
@@ -36,7 +38,7 @@ function ExistingContacts({
     return null;
   }
   return (
-    <Column>
+    <Column style={styles.existingContacts}>
       <SectionTitle title={`Already in ${crmName}`} />
       {matches.slice(0, MAX_SUGGESTION_COUNT).map(match => (
         <ContactRow
@@ -68,9 +70,7 @@ function FailureCard({ contact }: { contact: Contact }): ReactNode {
   return (
     <Card tone="error" isPadded>
       <Column gap="xxs">
-        <AppText role="alert" variant="bodyStrong">
-          {isNewLead ? 'This lead' : 'Your change'} isn’t in {crmName}
-        </AppText>
+        <AlertText variant="bodyStrong">{`${isNewLead ? 'This lead' : 'Your change'} isn’t in ${crmName}`}</AlertText>
         <AppText variant="detail" color="textSecondary" selectable>
           {contact.error}
         </AppText>
@@ -83,24 +83,16 @@ function FailureCard({ contact }: { contact: Contact }): ReactNode {
       <Row gap="sm" style={styles.actions}>
         <InlineButton
           label="Correct"
-          icon="create-outline"
           onPress={() =>
             navigation.navigate('EditContact', { contactId: contact.id })
           }
         />
         <InlineButton
           label="Retry"
-          icon="refresh"
           onPress={retry.run}
           isDisabled={retry.isRunning}
         />
-        {isNewLead && (
-          <InlineButton
-            label="Discard"
-            icon="trash-outline"
-            onPress={startDiscard}
-          />
-        )}
+        {isNewLead && <InlineButton label="Discard" onPress={startDiscard} />}
       </Row>
       {isNewLead && <ExistingContacts lead={contact} onSelect={replaceLead} />}
       {replacementPicker}
@@ -114,23 +106,14 @@ export function ContactDeliveryCard({
 }: {
   contact: Contact;
 }): ReactNode {
-  const crmName = useCrmName();
-  switch (contact.logState) {
-    case 'failed':
-      return <FailureCard contact={contact} />;
-    case 'queued':
-      return (
-        <Notice
-          tone="info"
-          icon="cloud-upload-outline"
-          text={`Saved and queued for ${crmName}.`}
-        />
-      );
-    default:
-      return null;
-  }
+  return contact.logState === 'failed' ? (
+    <FailureCard contact={contact} />
+  ) : (
+    <UnsentNotice record={contact} />
+  );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexWrap: 'wrap' },
+  actions: { flexWrap: 'wrap', rowGap: SPACING.md },
+  existingContacts: { marginTop: SPACING.sm, marginBottom: -SPACING.md },
 });

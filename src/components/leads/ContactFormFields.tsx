@@ -2,16 +2,18 @@ import {
   LEAD_PHONE_LABELS,
   parsePhoneNumbers,
   PHONE_LABELS,
+  type ContactFormValues,
   type ContactPhone,
 } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import type { TextInputProps } from 'react-native';
 import { useCrmName } from '../../hooks/useAccount';
 import { useDependencies } from '../../hooks/useDependencies';
 import { PHONE_APPEARANCE } from '../contacts/phoneAppearance';
+import { FieldRow } from '../ui/FieldRow';
 import { FormTextField } from '../ui/FormTextField';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { KnownContactNotice } from './KnownContactNotice';
 import type { ContactForm } from './useContactForm';
 
@@ -24,12 +26,26 @@ interface ContactFormFieldsProps {
   emailHint?: string;
 }
 
+/** Makes the keyboard's return key move to the field `nextName`. */
+function buildNextKeyProps(
+  form: ContactForm['form'],
+  nextName: keyof ContactFormValues,
+): TextInputProps {
+  return {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(nextName),
+  };
+}
+
 function PhoneField({
   contactForm: { form, contactId },
   label,
+  nextName,
 }: {
   contactForm: ContactForm;
   label: ContactPhone['label'];
+  nextName: keyof ContactFormValues;
 }): ReactNode {
   const { locale } = useDependencies();
   const phoneText = useWatch({ control: form.control, name: label });
@@ -37,6 +53,7 @@ function PhoneField({
     <Column gap="sm">
       <FormTextField
         {...VERBATIM_INPUT}
+        {...buildNextKeyProps(form, nextName)}
         control={form.control}
         name={label}
         label={`${PHONE_APPEARANCE[label].label} phone`}
@@ -76,31 +93,32 @@ export function ContactFormFields({
   emailHint,
 }: ContactFormFieldsProps): ReactNode {
   const crmName = useCrmName();
-  const { control } = contactForm.form;
+  const { form } = contactForm;
+  const { control } = form;
   const isLead = contactForm.crmKind === 'lead';
+  const phoneLabels = isLead ? LEAD_PHONE_LABELS : PHONE_LABELS;
   return (
     <>
-      <Row gap="md" style={styles.nameRow}>
-        <Column isFlexible>
-          <FormTextField
-            {...NAME_INPUT}
-            control={control}
-            name="firstName"
-            label="First name"
-          />
-        </Column>
-        <Column isFlexible>
-          <FormTextField
-            {...NAME_INPUT}
-            control={control}
-            name="lastName"
-            label="Last name"
-            isRequired
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <FormTextField
+          {...NAME_INPUT}
+          {...buildNextKeyProps(form, 'lastName')}
+          control={control}
+          name="firstName"
+          label="First name"
+        />
+        <FormTextField
+          {...NAME_INPUT}
+          {...buildNextKeyProps(form, isLead ? 'company' : 'title')}
+          control={control}
+          name="lastName"
+          label="Last name"
+          isRequired
+        />
+      </FieldRow>
       <FormTextField
         {...NAME_INPUT}
+        {...buildNextKeyProps(form, 'title')}
         control={control}
         name="company"
         label="Company"
@@ -114,12 +132,18 @@ export function ContactFormFields({
       />
       <FormTextField
         {...NAME_INPUT}
+        {...buildNextKeyProps(form, phoneLabels[0])}
         control={control}
         name="title"
         label="Title"
       />
-      {(isLead ? LEAD_PHONE_LABELS : PHONE_LABELS).map(label => (
-        <PhoneField key={label} contactForm={contactForm} label={label} />
+      {phoneLabels.map((label, index) => (
+        <PhoneField
+          key={label}
+          contactForm={contactForm}
+          label={label}
+          nextName={phoneLabels[index + 1] ?? 'email'}
+        />
       ))}
       <EmailField contactForm={contactForm} emailHint={emailHint} />
       {isLead && (
@@ -135,7 +159,3 @@ export function ContactFormFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  nameRow: { alignItems: 'flex-start' },
-});

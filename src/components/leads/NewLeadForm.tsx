@@ -64,6 +64,13 @@ export function NewLeadForm({ scan, call }: NewLeadFormProps): ReactNode {
     form.reset({ ...currentValues, ...newValues }, { keepDefaultValues: true });
   }
 
+  function retakePhoto(): void {
+    if (!form.formState.isDirty) {
+      allowLeaving();
+    }
+    navigation.replace('ScanCard');
+  }
+
   const save = useAction(
     form.handleSubmit(async values => {
       const contactId = await createLead(dependencies, values, {
@@ -93,7 +100,7 @@ export function NewLeadForm({ scan, call }: NewLeadFormProps): ReactNode {
         />
       }
     >
-      {scan && <ScannedCardSummary scan={scan} />}
+      {scan && <ScannedCardSummary scan={scan} onRetake={retakePhoto} />}
       {call && (
         <Notice
           tone="primary"

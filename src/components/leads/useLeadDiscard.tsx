@@ -1,5 +1,6 @@
 import { getFullName, type Contact } from '@afterdial/contracts';
 import { useState, type ReactNode } from 'react';
+import { useCrmName } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
@@ -19,6 +20,7 @@ interface LeadDiscard {
 export function useLeadDiscard(leadId: string): LeadDiscard {
   const dependencies = useDependencies();
   const navigation = useAppNavigation();
+  const crmName = useCrmName();
   const { askConfirmation } = useFeedback();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -47,7 +49,7 @@ export function useLeadDiscard(leadId: string): LeadDiscard {
     }
     const isConfirmed = await askConfirmation({
       title: 'Discard this lead?',
-      message: 'It isn’t in your CRM, so its details will be lost.',
+      message: `It isn’t in ${crmName}, so its details will be lost.`,
       confirmLabel: 'Discard',
       isDestructive: true,
     });

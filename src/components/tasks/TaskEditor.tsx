@@ -4,20 +4,18 @@ import {
   type TaskFields,
 } from '@afterdial/contracts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { allowStoredText } from '../../domain/allowStoredText';
-import { formatCalendarDate } from '../../domain/formatCalendarDate';
-import { AgendaItemForm } from '../agenda/AgendaItemForm';
+import { AgendaItemForm, TITLE_INPUT } from '../agenda/AgendaItemForm';
 import { UnsentNotice } from '../agenda/UnsentNotice';
 import { ContactField } from '../contacts/ContactField';
 import { Card } from '../ui/Card';
 import { ChoiceChips } from '../ui/ChoiceChips';
-import { DateTimeField } from '../ui/DateTimeField';
 import { Field } from '../ui/Field';
 import { FormTextField } from '../ui/FormTextField';
 import { SwitchRow } from '../ui/SwitchRow';
+import { DueDateField } from './DueDateField';
 import { PRIORITY_BADGES } from './priorityAppearance';
 
 const PRIORITY_OPTIONS = taskFieldsSchema.shape.priority.options.map(value => ({
@@ -65,21 +63,14 @@ export function TaskEditor({
     <AgendaItemForm type="task" initialItem={initialTask} form={form}>
       {task && <UnsentNotice record={task} />}
       <FormTextField
+        {...TITLE_INPUT}
         control={control}
         name="subject"
         label="Subject"
         placeholder="What needs doing?"
-        isRequired
         autoFocus={!task}
-        returnKeyType="done"
       />
-      <DateTimeField
-        label="Due date"
-        mode="date"
-        value={dueDate.value ? parseISO(dueDate.value) : null}
-        onChange={day => dueDate.onChange(formatCalendarDate(day))}
-        onClear={() => dueDate.onChange(null)}
-      />
+      <DueDateField dueDate={dueDate.value} onChange={dueDate.onChange} />
       <Field label="Priority">
         <ChoiceChips
           options={PRIORITY_OPTIONS}

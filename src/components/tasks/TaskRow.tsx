@@ -5,6 +5,7 @@ import { useCrmName } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ListedTask } from '../../repositories/crmTaskRepository';
 import { SIZE, SPACING } from '../../theme/tokens';
 import { RetryFooter } from '../sync/RetryFooter';
@@ -33,6 +34,7 @@ export function TaskRow({
   const navigation = useAppNavigation();
   const crmName = useCrmName();
   const { formatDay } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const toggleStatus = useAction(onToggleStatus);
   const { id, subject, contactName, dueDate, logState } = task;
   const isDone = task.status === 'done';
@@ -54,19 +56,25 @@ export function TaskRow({
             <AppText
               variant={isDone ? 'bodyMedium' : 'bodyStrong'}
               color={isDone ? 'textMuted' : 'text'}
-              numberOfLines={2}
+              numberOfLines={hasLargeText ? 4 : 2}
               style={isDone && styles.doneSubject}
             >
               {subject}
             </AppText>
-            <Row style={styles.details}>
+            <Column style={!hasLargeText && styles.detailLine}>
               {contactName ? (
                 <AppText
                   variant="detail"
                   color="textMuted"
+                  numberOfLines={1}
                   style={styles.contactName}
                 >
-                  {dueDate ? `${contactName} ·` : contactName}
+                  {contactName}
+                </AppText>
+              ) : null}
+              {contactName && dueDate && !hasLargeText ? (
+                <AppText variant="detail" color="textMuted">
+                  ·
                 </AppText>
               ) : null}
               {dueDate ? (
@@ -77,11 +85,12 @@ export function TaskRow({
                   {formatDay(dueDate, now)}
                 </AppText>
               ) : null}
-            </Row>
+            </Column>
             {logState === 'queued' && !canUndo && (
               <IconText
                 icon="cloud-upload-outline"
                 variant="caption"
+                color="info"
                 text={`Queued for ${crmName}`}
               />
             )}
@@ -120,7 +129,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  details: { flexWrap: 'wrap', columnGap: SPACING.xs },
+  detailLine: { flexDirection: 'row', gap: SPACING.xs },
   contactName: { flexShrink: 1 },
   doneSubject: { textDecorationLine: 'line-through' },
   undo: {

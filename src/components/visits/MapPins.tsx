@@ -55,7 +55,11 @@ export function SelectedPin({
   return (
     <CaptionedPin caption={caption}>
       <View
-        style={[styles.pin, styles.selectedPin, isVisited && styles.visitPin]}
+        style={[
+          styles.pin,
+          styles.selectedPin,
+          isVisited && styles.visitedSelectedPin,
+        ]}
       >
         <AppText
           variant="labelStrong"
@@ -120,6 +124,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   },
   selectedPin: { width: SIZE.target, backgroundColor: tones.primary.accent },
   visitPin: { backgroundColor: tones.success.accent },
+  visitedSelectedPin: { backgroundColor: tones.success.text },
   userHalo: {
     borderRadius: RADIUS.full,
     backgroundColor: tones.primary.border,

@@ -1,12 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Divider } from 'react-native-paper';
 import { getDistanceM, type Coordinates } from '../../domain/geography';
 import { useCrmName } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDistanceFormatter } from '../../hooks/useDistanceFormatter';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listContactsByDistance } from '../../repositories/contactPositionRepository';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { SPACING } from '../../theme/tokens';
 import { ContactRow } from '../contacts/ContactRow';
+import { PersonDivider } from '../contacts/PersonRow';
 import { AppText } from '../ui/AppText';
 import { PagedList } from '../ui/PagedList';
 import { Touchable } from '../ui/Touchable';
@@ -28,6 +30,7 @@ export function NearbyContactList({
   notice,
   onSelect,
 }: NearbyContactListProps): ReactNode {
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const crmName = useCrmName();
   const formatDistance = useDistanceFormatter();
@@ -46,24 +49,26 @@ export function NearbyContactList({
       header={notice}
       getRowKey={contact => contact.id}
       renderRow={(contact, { isFirst }) => (
-        <Touchable onPress={() => onSelect(contact.id)}>
-          {!isFirst && <Divider bold />}
-          <ContactRow
-            contact={contact}
-            trailing={
-              userPosition && (
-                <AppText
-                  variant="labelStrong"
-                  color={
-                    contact.id === selectedContactId ? 'primary' : 'textMuted'
-                  }
-                >
-                  {formatDistance(getDistanceM(userPosition, contact))}
-                </AppText>
-              )
-            }
-          />
-        </Touchable>
+        <>
+          {!isFirst && <PersonDivider />}
+          <Touchable
+            aria-selected={contact.id === selectedContactId}
+            onPress={() => onSelect(contact.id)}
+            style={contact.id === selectedContactId && styles.selectedRow}
+          >
+            <ContactRow
+              contact={contact}
+              details={contact.company}
+              trailing={
+                userPosition && (
+                  <AppText variant="labelStrong" color="textSecondary">
+                    {formatDistance(getDistanceM(userPosition, contact))}
+                  </AppText>
+                )
+              }
+            />
+          </Touchable>
+        </>
       )}
       emptyState={{
         icon: 'map-outline',
@@ -77,3 +82,11 @@ export function NearbyContactList({
     />
   );
 }
+
+const useStyles = createThemedStyles(({ tones }) => ({
+  selectedRow: {
+    marginHorizontal: -SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: tones.primary.tint,
+  },
+}));

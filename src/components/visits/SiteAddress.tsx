@@ -4,9 +4,9 @@ import { getCoordinates } from '../../domain/geography';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { listContactsAtPosition } from '../../repositories/contactPositionRepository';
 import { ActionSheet } from '../ui/ActionSheet';
+import { AdaptiveRow } from '../ui/AdaptiveRow';
 import { IconText } from '../ui/IconText';
 import { InlineButton } from '../ui/InlineButton';
-import { Column, Row } from '../ui/Stack';
 
 const MAX_LISTED_CONTACT_COUNT = 100;
 
@@ -28,21 +28,22 @@ export function SiteAddress({
   );
   const colleagues = siteContacts.filter(({ id }) => id !== contact.id);
   return (
-    <Row gap="sm">
-      <Column isFlexible>
-        <IconText
-          icon="location-outline"
-          variant="detail"
-          text={contact.address ?? 'No address'}
-          numberOfLines={2}
-        />
-      </Column>
-      {colleagues.length > 0 && (
-        <InlineButton
-          label={`${colleagues.length} more here`}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      )}
+    <AdaptiveRow
+      trailing={
+        colleagues.length > 0 && (
+          <InlineButton
+            label={`${colleagues.length} more here`}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )
+      }
+    >
+      <IconText
+        icon="location-outline"
+        variant="detail"
+        text={contact.address ?? 'No address'}
+        numberOfLines={2}
+      />
       {isSheetOpen && (
         <ActionSheet
           title="Also at this address"
@@ -55,6 +56,6 @@ export function SiteAddress({
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Row>
+    </AdaptiveRow>
   );
 }

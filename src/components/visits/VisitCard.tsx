@@ -2,6 +2,7 @@ import { getFullName, type Contact } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SHADOW, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -28,6 +29,7 @@ export function VisitCard({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const name = contact ? getFullName(contact) : 'Deleted contact';
   return (
     <Card
@@ -45,7 +47,7 @@ export function VisitCard({
         }
       >
         <Row gap="md">
-          <Avatar name={name} size="large" />
+          {!hasLargeText && <Avatar name={name} size="large" />}
           <Column isFlexible>
             <AppText variant="subtitle" numberOfLines={2}>
               {name}
@@ -81,5 +83,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceRaised,
     boxShadow: SHADOW.raised,
   },
-  measurement: { maxWidth: '40%' },
+  measurement: { maxWidth: '50%' },
 }));

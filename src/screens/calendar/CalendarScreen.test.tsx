@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/testing/agendaBuilders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
@@ -9,6 +9,7 @@ async function openCalendar(event) {
   await renderTestApp(testApp);
   fireEvent.press(screen.getByText('Calendar'));
   await screen.findByText('9 AM');
+  return testApp;
 }
 
 it('shows the same weekday of the next week', async () => {
@@ -48,6 +49,22 @@ it.each([
     expect(screen.queryByText(/^(Save|Delete)$/)).toBeNull();
   },
 );
+
+it('shows the day that an event was moved to', async () => {
+  const testApp = await openCalendar(buildEvent());
+  fireEvent.press(screen.getByText('Contract review'));
+  fireEvent.press(await screen.findByLabelText(/^Start date/));
+  fireEvent.changeText(
+    screen.getByLabelText('System date picker'),
+    '2027-02-02',
+  );
+  fireEvent.press(screen.getByText('Done'));
+
+  await act(async () => fireEvent.press(screen.getByText('Save')));
+  await act(() => testApp.waitUntilSynced());
+
+  expect(await screen.findByLabelText('Tue, Feb 2')).toBeSelected();
+});
 
 it('refuses an end before the start', async () => {
   await openCalendar(buildEvent());

@@ -1,8 +1,9 @@
 import type { CalendarEvent } from '@afterdial/contracts';
-import { isSameDay, parseISO } from 'date-fns';
-import { useState, type ReactNode } from 'react';
+import { parseISO } from 'date-fns';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AllDayRow } from '../../components/calendar/AllDayRow';
+import { buildCalendarParams } from '../../components/calendar/buildCalendarParams';
 import { HourGrid } from '../../components/calendar/HourGrid';
 import { WeekStrip } from '../../components/calendar/WeekStrip';
 import { TabScreen } from '../../components/sync/TabScreen';
@@ -15,11 +16,11 @@ import type { SqlReader } from '../../database/Database';
 import { getDefaultEventStart } from '../../domain/eventForm.schema';
 import { formatCalendarDate } from '../../domain/formatCalendarDate';
 import { layOutDay, type DayLayout } from '../../domain/layOutDay';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useNow } from '../../hooks/useNow';
 import { listDayEvents } from '../../repositories/eventRepository';
 import { SPACING } from '../../theme/tokens';
+import type { TabScreenProps } from '../../types/navigation';
 
 /** `dayStart` is an instant, so that the query runs again when the device's time zone changes. */
 async function loadDayLayout(
@@ -30,12 +31,12 @@ async function loadDayLayout(
   return layOutDay(day, await listDayEvents(database, day));
 }
 
-export function CalendarScreen(): ReactNode {
-  const navigation = useAppNavigation();
+export function CalendarScreen({
+  navigation,
+  route,
+}: TabScreenProps<'Calendar'>): ReactNode {
   const now = useNow();
-  // Null follows today, also past midnight.
-  const [chosenDay, setChosenDay] = useState<string | null>(null);
-  const day = chosenDay ?? formatCalendarDate(now);
+  const day = route.params?.day ?? formatCalendarDate(now);
   const {
     data: layout,
     hasFailed,
@@ -97,9 +98,7 @@ export function CalendarScreen(): ReactNode {
       <WeekStrip
         selectedDay={day}
         now={now}
-        onSelect={date =>
-          setChosenDay(isSameDay(date, now) ? null : formatCalendarDate(date))
-        }
+        onSelect={date => navigation.setParams(buildCalendarParams(date, now))}
       />
       {renderDay()}
       <FloatingButton

@@ -12,10 +12,8 @@ import {
   listDialablePhones,
   useContactCall,
 } from '../../components/contacts/useContactCall';
-import { NoteAction } from '../../components/dictation/NoteAction';
 import { ContactDeliveryCard } from '../../components/leads/ContactDeliveryCard';
 import { LeadNotesAndCard } from '../../components/leads/LeadNotesAndCard';
-import { TaskAction } from '../../components/tasks/TaskAction';
 import { ListRow } from '../../components/ui/ListRow';
 import { PushedScreen } from '../../components/ui/PushedScreen';
 import { RecordPlaceholder } from '../../components/ui/RecordPlaceholder';
@@ -34,7 +32,6 @@ export function ContactDetailScreen({
   route,
 }: ScreenProps<'ContactDetail'>): ReactNode {
   const query = useDatabaseQuery(findCurrentContact, route.params.contactId);
-  const contactId = query.data?.id ?? route.params.contactId;
   const crmName = useCrmName();
   const formatter = useFormatter();
   const { callContact, dialPhone, numberSheet } = useContactCall();
@@ -49,6 +46,7 @@ export function ContactDetailScreen({
     );
   }
 
+  const contactId = contact.id;
   const dialablePhones = listDialablePhones(contact);
   return (
     <PushedScreen
@@ -69,8 +67,16 @@ export function ContactDetailScreen({
             label="Email"
             onPress={() => navigation.navigate('ComposeEmail', { contactId })}
           />
-          <NoteAction contactId={contactId} />
-          <TaskAction contactId={contactId} />
+          <ContactAction
+            icon="document-text"
+            label="Note"
+            onPress={() => navigation.navigate('DictateNote', { contactId })}
+          />
+          <ContactAction
+            icon="checkbox"
+            label="Task"
+            onPress={() => navigation.navigate('TaskForm', { contactId })}
+          />
           <CheckInAction contact={contact} />
         </Row>
       }

@@ -26,6 +26,11 @@ export function ContactListScreen(): ReactNode {
   const { callContact, numberSheet } = useContactCall();
   const [searchQuery, setSearchQuery] = useState('');
   const [crmKind, setCrmKind] = useState<ContactFilter['crmKind']>('all');
+  const isSearchFiltered = searchQuery.trim() !== '' && crmKind !== 'all';
+
+  function openNewLead(): void {
+    navigation.navigate('NewLead', {});
+  }
 
   function renderCallButton(contact: Contact): ReactNode {
     return (
@@ -57,7 +62,7 @@ export function ContactListScreen(): ReactNode {
             icon="person-add-outline"
             isOutlined
             accessibilityLabel="New lead"
-            onPress={() => navigation.navigate('NewLead', {})}
+            onPress={openNewLead}
           />
         </>
       }
@@ -77,6 +82,11 @@ export function ContactListScreen(): ReactNode {
             selectedValue={crmKind}
             onSelect={setCrmKind}
           />
+        }
+        emptyAction={
+          isSearchFiltered
+            ? { label: 'Search everyone', onPress: () => setCrmKind('all') }
+            : { label: 'Add a lead', icon: 'add', onPress: openNewLead }
         }
         onSelect={contact =>
           navigation.navigate('ContactDetail', { contactId: contact.id })

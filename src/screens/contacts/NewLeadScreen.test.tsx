@@ -5,7 +5,8 @@ import { createTestApp } from '../../../dev/testing/createTestApp';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 
 async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  const button = (await screen.findAllByRole('button', { name })).at(-1);
+  await act(async () => fireEvent.press(button));
 }
 
 async function openFromContactsTab(buttonName, options) {
@@ -75,6 +76,25 @@ it('deletes the photo when a scanned lead is abandoned', async () => {
   await waitFor(async () =>
     expect(await testApp.cardImages.listImagePaths()).toEqual([]),
   );
+});
+
+it('retakes the photo without a question when nothing was typed', async () => {
+  await openFromContactsTab('Scan card');
+  await pressButton('Take photo');
+
+  await pressButton('Retake');
+
+  expect(await screen.findByLabelText('Take photo')).toBeOnTheScreen();
+});
+
+it('asks before a retake discards typed text', async () => {
+  await openFromContactsTab('Scan card');
+  await pressButton('Take photo');
+  await typeText('Notes', 'Met at the expo');
+
+  await pressButton('Retake');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('offers manual entry for an unreadable card', async () => {

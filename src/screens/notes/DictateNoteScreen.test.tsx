@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildContact } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
@@ -7,6 +8,13 @@ import { waitUntil } from '../../../dev/testing/waitUntil';
 const priya = buildContact();
 
 const getButton = name => screen.getByRole('button', { name });
+
+// Jest's default fontScale of 2 would replace the large talk button with the inline one.
+beforeAll(() =>
+  Dimensions.set({
+    window: { width: 390, height: 844, scale: 3, fontScale: 1 },
+  }),
+);
 
 async function openNoteScreen(options) {
   const testApp = await createTestApp({ contacts: [priya], ...options });
@@ -44,6 +52,16 @@ it('saves a note that was dictated between two taps', async () => {
       body: 'Met on site. Needs forty units',
     },
   ]);
+});
+
+it("shows the note's text on its contact's page", async () => {
+  const testApp = await openNoteScreen();
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Opening two clinics');
+
+  await act(async () => fireEvent.press(getButton('Save note')));
+  await act(() => testApp.waitUntilSynced());
+
+  expect(await screen.findByText('Opening two clinics')).toBeOnTheScreen();
 });
 
 it('stops recording and keeps the text when the app goes to the background', async () => {

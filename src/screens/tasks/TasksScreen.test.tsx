@@ -1,13 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildTask } from '../../../dev/testing/agendaBuilders';
+import { buildContact } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 import { syncWithServer } from '../../usecases/sync/runSyncCycle';
 
 let testApp;
 
-async function openTasks(task) {
-  testApp = await createTestApp();
+async function openTasks(task, contacts = []) {
+  testApp = await createTestApp({ contacts });
   testApp.account.putRecord('task', task);
   await renderTestApp(testApp);
   fireEvent.press(screen.getByText('Tasks'));
@@ -47,6 +48,29 @@ it('shows the reason of the CRM on a failed task', async () => {
   );
 
   expect(await screen.findByText('A due date is required.')).toBeOnTheScreen();
+});
+
+it("opens the page of a task's contact", async () => {
+  const contact = buildContact();
+  await openTasks(buildTask({ contactId: contact.id }), [contact]);
+  await pressControl('button', /^Send revised pricing/);
+  await screen.findByText('Change');
+
+  await pressControl('button', /Priya Raman/);
+
+  expect(await screen.findByText('Recent activity')).toBeOnTheScreen();
+});
+
+it('sets the due date with a chip', async () => {
+  await openTasks(buildTask());
+  await pressControl('button', /^Send revised pricing/);
+
+  await pressControl('radio', 'Next week');
+  await pressControl('button', 'Save');
+
+  expect(testApp.account.listRecords('task')).toMatchObject([
+    { dueDate: '2027-01-21' },
+  ]);
 });
 
 it('refuses an empty subject', async () => {

@@ -1,5 +1,6 @@
 import { startOfDay } from 'date-fns';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { PermissionNotice } from '../../components/permissions/PermissionNotice';
 import { AppText } from '../../components/ui/AppText';
 import { ErrorState } from '../../components/ui/EmptyState';
@@ -19,6 +20,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRecordedRoute } from '../../hooks/useRecordedRoute';
 import { listContactsByDistance } from '../../repositories/contactPositionRepository';
 import { listVisitsSince } from '../../repositories/visitRepository';
+import { COMPACT_FONT_SCALE } from '../../theme/tokens';
 import { findVisitTarget } from '../../usecases/visits/findVisitTarget';
 
 export function VisitsMapScreen(): ReactNode {
@@ -119,7 +121,9 @@ export function VisitsMapScreen(): ReactNode {
         <AppText
           variant="detailMedium"
           color="textMuted"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          textAlign="right"
+          style={styles.checkInCount}
         >
           {formatCount(visits.length, 'check-in')} today
         </AppText>
@@ -133,3 +137,7 @@ export function VisitsMapScreen(): ReactNode {
     </PushedScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  checkInCount: { flexShrink: 1 },
+});

@@ -1,4 +1,3 @@
-import { userSettingsSchema } from '@afterdial/contracts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { format } from 'date-fns';
 import type { ReactNode } from 'react';
@@ -6,11 +5,13 @@ import { useController, useForm } from 'react-hook-form';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { DateTimeField } from '../../components/ui/DateTimeField';
+import { FieldRow } from '../../components/ui/FieldRow';
 import { Notice } from '../../components/ui/Notice';
 import { PushedScreen } from '../../components/ui/PushedScreen';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { BackgroundLocationRow } from '../../components/visits/BackgroundLocationRow';
 import { parseTimeOfDay } from '../../components/visits/workHoursText';
+import { workHoursFormSchema } from '../../domain/workHoursForm.schema';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -18,17 +19,12 @@ import { useUserSettings } from '../../hooks/useUserSettings';
 import type { ScreenProps } from '../../types/navigation';
 import { updateUserSettings } from '../../usecases/settings/updateUserSettings';
 
-const workHoursSchema = userSettingsSchema.shape.workHours.refine(
-  ({ start, end }) => start !== end,
-  { path: ['end'], error: 'Choose an end that differs from the start.' },
-);
-
 export function WorkHoursScreen({
   navigation,
 }: ScreenProps<'WorkHours'>): ReactNode {
   const dependencies = useDependencies();
   const form = useForm({
-    resolver: zodResolver(workHoursSchema),
+    resolver: zodResolver(workHoursFormSchema),
     defaultValues: useUserSettings().workHours,
   });
   const start = useController({
@@ -53,23 +49,28 @@ export function WorkHoursScreen({
         <Button label="Save" onPress={save.run} isLoading={save.isRunning} />
       }
     >
-      <AppText color="textSecondary">
-        With background location on, your route is recorded between these times
-        every day. GPS is off outside them.
+      <RowGroup>
+        <BackgroundLocationRow />
+      </RowGroup>
+      <AppText variant="label" color="textSecondary">
+        When this is on, your route is recorded between these times every day.
+        GPS is off outside them.
       </AppText>
-      <DateTimeField
-        label="Start"
-        mode="time"
-        value={parseTimeOfDay(start.field.value)}
-        onChange={time => start.field.onChange(format(time, 'HH:mm'))}
-      />
-      <DateTimeField
-        label="End"
-        mode="time"
-        value={parseTimeOfDay(end.field.value)}
-        onChange={time => end.field.onChange(format(time, 'HH:mm'))}
-        error={end.fieldState.error?.message}
-      />
+      <FieldRow>
+        <DateTimeField
+          label="Start"
+          mode="time"
+          value={parseTimeOfDay(start.field.value)}
+          onChange={time => start.field.onChange(format(time, 'HH:mm'))}
+        />
+        <DateTimeField
+          label="End"
+          mode="time"
+          value={parseTimeOfDay(end.field.value)}
+          onChange={time => end.field.onChange(format(time, 'HH:mm'))}
+          error={end.fieldState.error?.message}
+        />
+      </FieldRow>
       {end.field.value < start.field.value && (
         <Notice
           tone="info"
@@ -77,9 +78,6 @@ export function WorkHoursScreen({
           text="Your work hours end on the next day."
         />
       )}
-      <RowGroup>
-        <BackgroundLocationRow />
-      </RowGroup>
     </PushedScreen>
   );
 }

@@ -1,0 +1,44 @@
+import { addDays, parseISO } from 'date-fns';
+import type { ReactNode } from 'react';
+import { formatCalendarDate } from '../../domain/formatCalendarDate';
+import { useNow } from '../../hooks/useNow';
+import { ChoiceChips } from '../ui/ChoiceChips';
+import { DateTimeField } from '../ui/DateTimeField';
+import { Column } from '../ui/Stack';
+
+const SHORTCUTS = [
+  { label: 'Today', dayCount: 0 },
+  { label: 'Tomorrow', dayCount: 1 },
+  { label: 'Next week', dayCount: 7 },
+];
+
+interface DueDateFieldProps {
+  dueDate: string | null;
+  onChange: (dueDate: string | null) => void;
+}
+
+export function DueDateField({
+  dueDate,
+  onChange,
+}: DueDateFieldProps): ReactNode {
+  const now = useNow();
+  return (
+    <Column gap="sm">
+      <DateTimeField
+        label="Due date"
+        mode="date"
+        value={dueDate ? parseISO(dueDate) : null}
+        onChange={day => onChange(formatCalendarDate(day))}
+        onClear={() => onChange(null)}
+      />
+      <ChoiceChips
+        options={SHORTCUTS.map(({ label, dayCount }) => ({
+          label,
+          value: formatCalendarDate(addDays(now, dayCount)),
+        }))}
+        selectedValue={dueDate}
+        onSelect={onChange}
+      />
+    </Column>
+  );
+}
