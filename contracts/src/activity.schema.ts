@@ -12,6 +12,9 @@ export const MAX_NOTE_LENGTH = 5000;
 /** The lowest subject limit among the supported CRMs. */
 export const MAX_SUBJECT_LENGTH = 200;
 export const MAX_RECIPIENT_COUNT = 20;
+/** The limit of on-premises Dynamics. */
+export const MAX_RECIPIENT_LENGTH = 200;
+export const MAX_CALL_NUMBER_LENGTH = 100;
 
 export const CALL_OUTCOMES = [
   'Connected',
@@ -26,7 +29,7 @@ export const activityFieldsSchema = z.object({
   contactId: idSchema.nullable(),
   direction: z.enum(['in', 'out']).nullable(),
   /** E.164 where the number could be parsed, otherwise as the phone reported it. */
-  phone: createTextSchema(100).nullable(),
+  phone: createTextSchema(MAX_CALL_NUMBER_LENGTH).nullable(),
   startedAt: timestampSchema,
   /** The phone's offset from UTC at `startedAt`, which decides the activity's date. */
   utcOffsetMinutes: z.int().min(-840).max(840),

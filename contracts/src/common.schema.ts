@@ -2,18 +2,23 @@ import { z } from 'zod';
 
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+const HIGH_SURROGATE = /[\uD800-\uDBFF]/;
 
 export function removeUnstorableCharacters(text: string): string {
   return text.replace(UNSTORABLE_CHARACTERS, '');
 }
 
+/** `maxLength` is in UTF-16 code units, as in the CRMs. Zod's `max` counts code points. */
 export function createTextSchema(maxLength: number): z.ZodString {
+  const limitText = `Use at most ${maxLength.toLocaleString('en-US')} characters.`;
   return z
     .string()
-    .max(
-      maxLength,
-      `Use at most ${maxLength.toLocaleString('en-US')} characters.`,
-    )
+    .refine(text => text.length <= maxLength, {
+      error: ({ input }) =>
+        HIGH_SURROGATE.test(String(input))
+          ? `${limitText} An emoji counts as two or more.`
+          : limitText,
+    })
     .refine(
       text => removeUnstorableCharacters(text) === text,
       'Remove the invisible or incomplete character.',

@@ -1,4 +1,4 @@
-import { compact, union, uniqBy } from 'es-toolkit';
+import { compact, union, uniq, uniqBy } from 'es-toolkit';
 import {
   isSupportedCountry,
   parsePhoneNumberFromString,
@@ -28,6 +28,7 @@ export const regionCodeSchema = z.custom<CountryCode>(
 const MAX_AREA_CODE_LENGTH = 6;
 const MIN_LOCAL_NUMBER_LENGTH = 5;
 const MAX_LOCAL_NUMBER_LENGTH = 8;
+const MAX_NATIONAL_NUMBER_LENGTH = 11;
 /** As in "+49 (0) 30/2312/5010". */
 const MAX_PARTS_PER_NUMBER = 4;
 const MAX_WORDS_PER_NUMBER = 7;
@@ -69,42 +70,44 @@ function parseValidNumber(
   return correctedNumber?.isValid() ? correctedNumber : undefined;
 }
 
-/** True when `digits` has no area code, so that its first digits were mistaken for one. */
-function isLocalNumber(digits: string, number: PhoneNumber): boolean {
-  return (
-    digits.length <= MAX_LOCAL_NUMBER_LENGTH &&
-    digits === number.nationalNumber &&
-    number.formatNational().replace(/\D/g, '') !== digits
-  );
-}
-
-function replaceDialingPrefixes(
-  digits: string,
-  regionCode: CountryCode,
-): string {
-  return digits
-    .replace(CALLER_ID_PREFIXES[regionCode] ?? '', '')
-    .replace(/^\+?00/, '+');
-}
-
 function parseInRegion(
   digits: string,
   regionCode: CountryCode,
 ): PhoneNumber | undefined {
-  const number =
-    parseValidNumber(digits, regionCode) ??
-    parseValidNumber(replaceDialingPrefixes(digits, regionCode), regionCode);
-  return number && !isLocalNumber(digits, number) ? number : undefined;
+  const number = parseValidNumber(digits, regionCode);
+  const lacksTrunkPrefix =
+    digits === number?.nationalNumber &&
+    number.formatNational().replace(/\D/g, '') !== digits;
+  if (!lacksTrunkPrefix) {
+    return number;
+  }
+  // A country code without "+", or the start of a local number, can be mistaken for an area code.
+  if (digits.length > MAX_NATIONAL_NUMBER_LENGTH) {
+    return digits.startsWith(number.countryCallingCode)
+      ? parseValidNumber(`+${digits}`, regionCode)
+      : undefined;
+  }
+  return digits.length > MAX_LOCAL_NUMBER_LENGTH ? number : undefined;
 }
 
-/** Reads all of `text` as one number. Returns undefined when `regionCodes` give different results. */
+/** Reads `digits` as written, and without a caller-ID prefix or with "00" as "+". In Singapore "002" is a prefix too. */
+function listReadings(digits: string, regionCode: CountryCode): PhoneNumber[] {
+  const digitsWithoutPrefix = digits
+    .replace(CALLER_ID_PREFIXES[regionCode] ?? '', '')
+    .replace(/^\+?00/, '+');
+  return uniq([digits, digitsWithoutPrefix]).flatMap(
+    reading => parseInRegion(reading, regionCode) ?? [],
+  );
+}
+
+/** Reads all of `text` as one number. Returns undefined when it can be two different numbers. */
 function parseSingleNumber(
   text: string,
   regionCodes: CountryCode[],
 ): PhoneNumber | undefined {
   const digits = text.replace(/[^+\d]/g, '');
   const numbers = uniqBy(
-    compact(regionCodes.map(regionCode => parseInRegion(digits, regionCode))),
+    regionCodes.flatMap(regionCode => listReadings(digits, regionCode)),
     ({ number }) => number,
   );
   return numbers.length === 1 ? numbers[0] : undefined;

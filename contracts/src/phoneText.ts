@@ -14,12 +14,31 @@ const ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const PER_CALL_CODES = /(?:[*#]31[*#]|\*(?:23|67|70|82)#?)[, ]*(?=[*#+(\d])/g;
 
 /** Without its country code, the rest of the number would be read as a national one. */
-const COUNTRY_CODE_AND_SEPARATOR = /((?:\+|^00)\d{1,3}) ?[,;:~|]+/g;
+const COUNTRY_CODE_AND_SEPARATOR = /((?:\+|^00)\d{1,3})[^\d+]+/g;
+
+/** Digits that belong to no number, but would lengthen one or be read as one. */
+const UNRELATED_DIGITS = new RegExp(
+  Object.values({
+    isoDate: /(?<![\d+./-])20\d\d-[01]\d-[0-3]\d\b/,
+    date: /(?<![\d+./-])[0-3]?\d[./][0-3]?\d[./]20\d\d\b/,
+    hoursOrOrdinal:
+      / (?:24\/7|(?:\d\d?[:-]){0,3}\d\d?(?:am|pm|h|st|nd|rd|th))\b/,
+    listMarker: /^[1-9][.)] |(?:tel|phone|mobile|cell)[1-9] /,
+    identifier: /\b(?:id|pin|passcode|acct|account)[ .:#]*\d[\d -]*/,
+    url: /https?:\S+/,
+    spreadsheetNumber: /^\d[.,]\d+e\+?\d+$|(?<=^\d+)\.0$/,
+  })
+    .map(pattern => pattern.source)
+    .join('|'),
+  'g',
+);
 
 const EXTENSION_LABELS = [
-  'ext(?:n|ensi[oó]n)?',
-  'e?x',
-  '#',
+  'ext(?:n|en[st]i[oó]n)?',
+  'e?xt?',
+  '[#*]',
+  'opt(?:ion)?',
+  'press',
   'poste',
   'dw',
   'durchwahl',
@@ -62,13 +81,15 @@ export function normalizePhoneText(phoneText: string): string {
     .replace(/[ \t_·•]+/g, ' ')
     .replace(/\[(\d+)]/g, '($1)')
     .replace(/\+[ (]+/g, '+')
-    .replace(COUNTRY_CODE_AND_SEPARATOR, '$1')
+    .replace(COUNTRY_CODE_AND_SEPARATOR, '$1 ')
     .replace(PER_CALL_CODES, '');
 }
 
 export function findDigitSequences(phoneText: string): DigitSequence[] {
   return Array.from(
-    normalizePhoneText(phoneText).matchAll(DIGIT_SEQUENCE),
+    normalizePhoneText(phoneText)
+      .replace(UNRELATED_DIGITS, '\n')
+      .matchAll(DIGIT_SEQUENCE),
     ([, text = '', labeledExtension, tones]) => ({
       text,
       extension: labeledExtension ?? tones?.replace(/[;pw]/g, ','),

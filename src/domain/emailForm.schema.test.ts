@@ -22,6 +22,10 @@ it.each([
 it.each([
   [' , ', 'Add who this email is for.'],
   [
+    `${'a'.repeat(189)}@example.com`,
+    'Use addresses of at most 200 characters.',
+  ],
+  [
     'priya@example',
     '“priya@example” isn’t an email address like name@company.com.',
   ],

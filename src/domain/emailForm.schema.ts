@@ -3,6 +3,7 @@ import {
   emailSchema,
   MAX_NOTE_LENGTH,
   MAX_RECIPIENT_COUNT,
+  MAX_RECIPIENT_LENGTH,
 } from '@afterdial/contracts';
 import { union } from 'es-toolkit';
 import { z } from 'zod';
@@ -54,6 +55,11 @@ const recipientsSchema = recipientInputSchema
   .pipe(
     z
       .array(z.string())
+      .refine(
+        addresses =>
+          addresses.every(({ length }) => length <= MAX_RECIPIENT_LENGTH),
+        `Use addresses of at most ${MAX_RECIPIENT_LENGTH} characters.`,
+      )
       .min(1, 'Add who this email is for.')
       .max(MAX_RECIPIENT_COUNT, `Add at most ${MAX_RECIPIENT_COUNT} people.`),
   );

@@ -1,4 +1,5 @@
 import { accountSchema, type Account } from '@afterdial/contracts';
+import { max } from 'date-fns';
 import { snakeCase } from 'es-toolkit';
 import type { SqlReader, SqlWriter } from '../database/Database';
 
@@ -14,6 +15,16 @@ export interface AccountState {
   /** When the call-log permission was last found denied. Earlier calls are never imported. */
   callLogDeniedAt: string | null;
   lastCallScanAt: string | null;
+}
+
+/** Returns the earliest start of a call that may be imported. */
+export function getCaptureStart({
+  captureEnabledAt,
+  callLogDeniedAt,
+}: Omit<AccountState, 'account'>): Date | null {
+  return captureEnabledAt
+    ? max([captureEnabledAt, callLogDeniedAt ?? captureEnabledAt])
+    : null;
 }
 
 export async function getAccountState(

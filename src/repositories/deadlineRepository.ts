@@ -1,4 +1,4 @@
-import type { SqlReader } from '../database/Database';
+import type { SqlReader, SqlWriter } from '../database/Database';
 
 /** The earliest time of each kind of work, or null when there is none. */
 interface Deadlines {
@@ -24,4 +24,19 @@ export async function getDeadlines(
     [now.toISOString()],
   );
   return deadlines ?? { autoLogAt: null, sendAt: null };
+}
+
+/** Moves each deadline that is later than its limit to that limit. */
+export async function limitDeadlines(
+  database: SqlWriter,
+  limits: Record<keyof Deadlines, Date>,
+): Promise<void> {
+  await database.execute(
+    "UPDATE activities SET auto_log_at = ?1 WHERE log_state = 'pending' AND auto_log_at > ?1",
+    [limits.autoLogAt.toISOString()],
+  );
+  await database.execute(
+    'UPDATE write_queue SET next_attempt_at = ?1 WHERE next_attempt_at > ?1',
+    [limits.sendAt.toISOString()],
+  );
 }

@@ -18,7 +18,7 @@ export function markCallSeen(
   id: string,
   startedAt: Date,
 ): Promise<void> {
-  return transaction.execute('INSERT INTO seen_calls VALUES (?, ?)', [
+  return transaction.execute('INSERT OR IGNORE INTO seen_calls VALUES (?, ?)', [
     id,
     startedAt.toISOString(),
   ]);

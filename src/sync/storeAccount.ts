@@ -1,7 +1,9 @@
 import type { Account } from '@afterdial/contracts';
+import { addMilliseconds, max } from 'date-fns';
 import { clearDatabase } from '../database/clearDatabase';
 import { hasEntitlementEnded } from '../domain/getAccessState';
 import { updateAccountState } from '../repositories/accountStateRepository';
+import { findLastCallStart } from '../repositories/seenCallRepository';
 import type { SyncDependencies } from './SyncDependencies';
 
 /**
@@ -23,6 +25,9 @@ export async function storeAccount(
     await settingsStore.resetSettings();
   }
   await database.runTransaction(async transaction => {
+    // After the clock is set back, earlier calls are dated later than `now`.
+    const lastCallStart = (await findLastCallStart(transaction)) ?? 0;
+    const captureStart = max([now, addMilliseconds(lastCallStart, 1)]);
     if (isNewOwner) {
       await clearDatabase(transaction);
     }
@@ -32,7 +37,7 @@ export async function storeAccount(
       hasEntitlementEnded(previous.entitlement, new Date(account.serverTime))
     ) {
       await updateAccountState(transaction, {
-        captureEnabledAt: now.toISOString(),
+        captureEnabledAt: captureStart.toISOString(),
       });
     }
     await updateAccountState(transaction, { account, clockOffsetMs });

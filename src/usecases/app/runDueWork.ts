@@ -1,6 +1,7 @@
 import type { AppDependencies } from '../AppDependencies';
 import { captureCalls } from '../calls/captureCalls';
 import { captureObservedCalls } from '../calls/captureObservedCalls';
+import { handleClockRollback } from '../calls/handleClockRollback';
 import { queueOverdueCalls } from '../calls/queueOverdueCalls';
 import { refreshPermissions } from '../permissions/refreshPermissions';
 import { isAppReady } from './isAppReady';
@@ -9,6 +10,7 @@ async function processCalls(dependencies: AppDependencies): Promise<void> {
   const captureNewCalls =
     dependencies.platform === 'ios' ? captureObservedCalls : captureCalls;
   await captureNewCalls(dependencies).catch(dependencies.reportError);
+  await handleClockRollback(dependencies).catch(dependencies.reportError);
   await queueOverdueCalls(dependencies);
 }
 

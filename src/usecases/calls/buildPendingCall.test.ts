@@ -53,6 +53,14 @@ it.each(['', '-1', '-2', null, '555-0142', '+442025550142'])(
   },
 );
 
+it('shortens a caller address to the length that the server accepts', async () => {
+  const phone = `${'a'.repeat(120)}@sip.example.com`;
+
+  const call = await captureTestCall(await createTestApp(), { phone });
+
+  expect(call.phone).toHaveLength(100);
+});
+
 describe('a number with extensions', () => {
   const contacts = [
     buildContactWithPhones(buildPhone(SWITCHBOARD, '136')),

@@ -1,6 +1,7 @@
 import {
   getPhoneMatchKey,
   isServiceNumber,
+  MAX_CALL_NUMBER_LENGTH,
   parsePhoneNumbers,
   PENDING_DELIVERY,
 } from '@afterdial/contracts';
@@ -23,7 +24,7 @@ import { isNumberExcluded } from './isNumberExcluded';
 export interface EndedCall extends Omit<CallLogEntry, 'durationSec'> {
   /** Null when the system did not let the app measure it. */
   durationSec: number | null;
-  /** True when `rawNumber` is uncertain, so that the call must not log itself. */
+  /** True when `rawNumber` or `startedAt` is uncertain, so that the call must not log itself. */
   needsReview?: boolean;
 }
 
@@ -63,7 +64,8 @@ export async function buildPendingCall(
     rawNumber ?? '',
     dependencies.locale.getRegionCode(),
   );
-  const phone = parsedNumber?.e164 ?? rawNumber;
+  const phone =
+    parsedNumber?.e164 ?? rawNumber?.slice(0, MAX_CALL_NUMBER_LENGTH) ?? null;
   if (
     isServiceNumber(rawNumber ?? '') ||
     isNumberExcluded(dependencies, phone)

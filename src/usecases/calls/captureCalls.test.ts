@@ -79,6 +79,21 @@ it('imports only the calls made after a denied permission is granted', async () 
   ]);
 });
 
+it('does not import a call made without the permission while the session had expired', async () => {
+  testApp.backend.failNext(401);
+  await wakeAfter(MINUTE_MS);
+  testApp.permissions.setPermission('callLog', 'denied');
+  testApp.callLog.addCall({ phone });
+  await wakeAfter(HOUR_MS);
+  testApp.permissions.setPermission('callLog', 'granted');
+  await wakeAfter(MINUTE_MS);
+
+  await signIn(testApp.dependencies, { email: TEST_EMAIL, code: '000000' });
+  await wakeAfter(MINUTE_MS);
+
+  expect(await listPendingCalls(testApp.database)).toEqual([]);
+});
+
 it.each(['888', '112', '116117', '*86'])(
   'does not store a call to the service number %s',
   async serviceNumber => {

@@ -1,6 +1,7 @@
 import { max, min, subHours } from 'date-fns';
 import {
   getAccountState,
+  getCaptureStart,
   updateAccountState,
 } from '../../repositories/accountStateRepository';
 import { isAppReady } from '../app/isAppReady';
@@ -15,26 +16,31 @@ export async function captureCalls(
   dependencies: AppDependencies,
 ): Promise<void> {
   const { callLog, clock, database, permissionStore } = dependencies;
-  const { callLogDeniedAt, captureEnabledAt, lastCallScanAt } =
-    await getAccountState(database);
-  if (!captureEnabledAt || !isAppReady(dependencies)) {
+  const state = await getAccountState(database);
+  const captureStart = getCaptureStart(state);
+  if (!captureStart) {
     return;
   }
   const now = clock.getNow();
   if (permissionStore.getState().callLog !== 'granted') {
     // The user logs calls manually meanwhile, so importing them later would duplicate them.
-    await updateAccountState(database, { callLogDeniedAt: now.toISOString() });
+    await updateAccountState(database, {
+      callLogDeniedAt: max([captureStart, now]).toISOString(),
+    });
+    return;
+  }
+  if (!isAppReady(dependencies)) {
     return;
   }
   const overlapStart = subHours(
-    min([lastCallScanAt ?? captureEnabledAt, now]),
+    min([state.lastCallScanAt ?? captureStart, now]),
     SCAN_OVERLAP_HOURS,
   );
-  const scanStart = max([
-    captureEnabledAt,
-    callLogDeniedAt ?? captureEnabledAt,
-    overlapStart,
-  ]);
-  await recordCalls(dependencies, await callLog.listCalls(scanStart));
+  const calls = await callLog.listCalls(max([captureStart, overlapStart]));
+  await recordCalls(
+    dependencies,
+    // A call dated in the future was made before the clock was set back, perhaps before `captureStart`.
+    calls.map(call => ({ ...call, needsReview: call.startedAt > now })),
+  );
   await updateAccountState(database, { lastCallScanAt: now.toISOString() });
 }

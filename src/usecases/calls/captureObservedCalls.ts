@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { differenceInMilliseconds } from 'date-fns';
 import { deleteDialedCall } from '../../repositories/dialedCallRepository';
 import { isAppReady } from '../app/isAppReady';
 import type { AppDependencies } from '../AppDependencies';
@@ -6,8 +6,8 @@ import type { EndedCall } from './buildPendingCall';
 import { listObservedCalls, type BoundCall } from './listObservedCalls';
 import { recordCalls } from './recordCalls';
 
-/** A call that starts later after the dial confirmation may be a personal one, made because the dial failed. */
-const MAX_CALL_START_DELAY_SEC = 5;
+/** A call that starts further from the dial confirmation may be a personal one, placed outside the app. */
+const MAX_CONFIRMATION_GAP_MS = 5000;
 
 /** Returns null for a call with no start time, and for an outgoing call that the app did not dial. */
 function convertBoundCall({
@@ -26,7 +26,8 @@ function convertBoundCall({
     startedAt,
     needsReview:
       !dialedCall?.confirmedAt ||
-      startedAt > addSeconds(dialedCall.confirmedAt, MAX_CALL_START_DELAY_SEC),
+      Math.abs(differenceInMilliseconds(startedAt, dialedCall.confirmedAt)) >
+        MAX_CONFIRMATION_GAP_MS,
   };
 }
 

@@ -1,9 +1,12 @@
-import { buildContact } from '../../../dev/testing/builders';
+import { buildContact, MINUTE_MS } from '../../../dev/testing/builders';
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
-import { createTestApp } from '../../../dev/testing/createTestApp';
+import { createTestApp, TEST_EMAIL } from '../../../dev/testing/createTestApp';
 import { listPendingCalls } from '../../repositories/activityRepository';
+import { signIn } from '../account/signIn';
+import { signOut } from '../account/signOut';
+import { runBackgroundTask } from '../app/runBackgroundTask';
 import { runSyncCycle } from '../sync/runSyncCycle';
-import { excludeNumber } from './excludeNumber';
+import { excludeCall, excludeNumber } from './excludeNumber';
 import { excludeTypedNumbers } from './excludeTypedNumbers';
 import { removeExcludedNumber } from './removeExcludedNumber';
 
@@ -47,6 +50,61 @@ it('tells the server only the numbers that are in the CRM', async () => {
 
   const { user } = await testApp.dependencies.backend.getAccount();
   expect(user.settings.excludedNumbers).toEqual([CRM_NUMBER]);
+});
+
+it('keeps a number excluded after a sign-out when it entered the CRM later', async () => {
+  await excludeNumber(testApp.dependencies, PERSONAL_NUMBER);
+  testApp.account.putRecord(
+    'contact',
+    buildContact({ phone: PERSONAL_NUMBER }),
+  );
+  await runSyncCycle(testApp.dependencies);
+
+  await signOut(testApp.dependencies);
+  await signIn(testApp.dependencies, { email: TEST_EMAIL, code: '000000' });
+  await testApp.waitUntilSynced();
+
+  expect(
+    await captureTestCall(testApp, { phone: PERSONAL_NUMBER }),
+  ).toBeUndefined();
+});
+
+it('keeps a number excluded when another phone overwrites the account’s list', async () => {
+  await excludeNumber(testApp.dependencies, CRM_NUMBER);
+  await testApp.waitUntilSynced();
+  testApp.account.user.settings.excludedNumbers = ['+12025550143'];
+
+  await runSyncCycle(testApp.dependencies);
+
+  expect(await captureTestCall(testApp, { phone: CRM_NUMBER })).toBeUndefined();
+});
+
+describe('a call that is queued while the user confirms Never log', () => {
+  async function captureIgnoredCall() {
+    const call = await captureTestCall(testApp, { phone: CRM_NUMBER });
+    testApp.clock.advance(10 * MINUTE_MS);
+    await runBackgroundTask(testApp.dependencies);
+    return call;
+  }
+
+  it('is withdrawn if the CRM does not have it', async () => {
+    testApp.network.setOnline(false);
+    const call = await captureIgnoredCall();
+
+    await excludeCall(testApp.dependencies, call.id, CRM_NUMBER);
+    testApp.network.setOnline(true);
+    await runSyncCycle(testApp.dependencies);
+
+    expect(testApp.account.listRecords('activity')).toEqual([]);
+  });
+
+  it('is reported to the user if the CRM has it', async () => {
+    const call = await captureIgnoredCall();
+
+    await expect(
+      excludeCall(testApp.dependencies, call.id, CRM_NUMBER),
+    ).rejects.toThrow('This call had already logged itself.');
+  });
 });
 
 it.each([CRM_NUMBER, PERSONAL_NUMBER])(

@@ -1,37 +1,52 @@
-import { MAX_EXCLUDED_NUMBER_COUNT } from '@afterdial/contracts';
 import { union } from 'es-toolkit';
-import { listPendingCalls } from '../../repositories/activityRepository';
+import { UserError } from '../../domain/UserError';
+import {
+  findActivity,
+  listPendingCalls,
+} from '../../repositories/activityRepository';
+import { deleteActivity } from '../activities/deleteActivity';
 import { skipActivity } from '../activities/skipActivity';
 import type { AppDependencies } from '../AppDependencies';
-import { getUserSettings } from '../settings/getUserSettings';
-import { updateUserSettings } from '../settings/updateUserSettings';
+import { syncWithServer } from '../sync/runSyncCycle';
 import { isNumberExcluded } from './isNumberExcluded';
-import { listCallCandidates } from './listCallCandidates';
+import { queueCrmExclusions } from './queueCrmExclusions';
 
-/** Stops logging `phone` and skips its pending calls. The server learns only numbers that the CRM already has. */
+/** Stops logging `phone` and skips its pending calls. */
 export async function excludeNumber(
   dependencies: AppDependencies,
   phone: string,
 ): Promise<void> {
-  const { database, settingsStore } = dependencies;
-  const isCrmNumber = (await listCallCandidates(database, phone)).length > 0;
-  const { excludedNumbers } = getUserSettings(dependencies);
-  if (isCrmNumber && excludedNumbers.length < MAX_EXCLUDED_NUMBER_COUNT) {
-    await updateUserSettings(dependencies, {
-      excludedNumbers: union(excludedNumbers, [phone]),
-    });
-  } else {
-    await settingsStore.saveSettings({
-      privateExcludedNumbers: union(
-        settingsStore.getState().privateExcludedNumbers,
-        [phone],
-      ),
-    });
-  }
-
+  const { database, reportError, settingsStore } = dependencies;
+  await settingsStore.saveSettings({
+    privateExcludedNumbers: union(
+      settingsStore.getState().privateExcludedNumbers,
+      [phone],
+    ),
+  });
   for (const call of await listPendingCalls(database)) {
     if (isNumberExcluded(dependencies, call.phone)) {
       await skipActivity(dependencies, call.id);
     }
+  }
+  if (await queueCrmExclusions(dependencies)) {
+    syncWithServer(dependencies).catch(reportError);
+  }
+}
+
+/** Excludes `phone` from a call's prompt, and withdraws that call if it was queued while the user was confirming. */
+export async function excludeCall(
+  dependencies: AppDependencies,
+  callId: string,
+  phone: string,
+): Promise<void> {
+  await excludeNumber(dependencies, phone);
+  const call = await findActivity(dependencies.database, callId);
+  if (call?.crmId) {
+    throw new UserError(
+      'This call had already logged itself. Later calls with this number won’t.',
+    );
+  }
+  if (call?.logState !== 'skipped') {
+    await deleteActivity(dependencies, callId);
   }
 }

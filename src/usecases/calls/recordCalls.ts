@@ -1,3 +1,4 @@
+import type { Account } from '@afterdial/contracts';
 import { v5 as uuidv5 } from 'uuid';
 import { getAccountState } from '../../repositories/accountStateRepository';
 import {
@@ -14,6 +15,13 @@ import type { AppDependencies } from '../AppDependencies';
 import { buildPendingCall, type EndedCall } from './buildPendingCall';
 import { notifyAboutCalls } from './notifyAboutCalls';
 
+export function getCallId(
+  { user }: Account,
+  { startedAt, rawNumber }: EndedCall,
+): string {
+  return uuidv5(`${startedAt.getTime()}:${rawNumber ?? ''}`, user.id);
+}
+
 /** Stores each call that is new as a pending activity and prompts the user. Repeating a call has no effect. */
 export async function recordCalls(
   dependencies: AppDependencies,
@@ -29,10 +37,7 @@ export async function recordCalls(
       for (const call of calls.filter(
         ({ startedAt }) => startedAt >= new Date(captureEnabledAt),
       )) {
-        const id = uuidv5(
-          `${call.startedAt.getTime()}:${call.rawNumber ?? ''}`,
-          account.user.id,
-        );
+        const id = getCallId(account, call);
         if (
           (await isCallSeen(transaction, id)) ||
           (await findActivity(transaction, id))

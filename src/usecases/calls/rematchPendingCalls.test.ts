@@ -48,9 +48,20 @@ it.each([
     const { id } = await captureTestCall(testApp, { phone });
     testApp.clock.advance(elapsedMs);
 
-    await rematchPendingCalls(testApp.dependencies);
+    await runSyncCycle(testApp.dependencies);
 
     const call = await findActivity(testApp.database, id);
     expect(call.logState).toBe(expectedLogState);
   },
 );
+
+it('keeps an unknown call while no sync can have brought its contact', async () => {
+  const testApp = await createTestApp();
+  const { id } = await captureTestCall(testApp, { phone });
+  testApp.network.setOnline(false);
+  testApp.clock.advance(8 * DAY_MS);
+
+  await runSyncCycle(testApp.dependencies);
+
+  expect((await findActivity(testApp.database, id)).logState).toBe('pending');
+});

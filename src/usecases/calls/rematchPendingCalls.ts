@@ -17,16 +17,17 @@ const UNKNOWN_CALL_LIFETIME_DAYS = 7;
  */
 export function rematchPendingCalls({
   database,
-  clock,
 }: AppDependencies): Promise<void> {
-  const expiredBefore = subDays(
-    clock.getNow(),
-    UNKNOWN_CALL_LIFETIME_DAYS,
-  ).toISOString();
   return database.runTransaction(async transaction => {
-    if (!(await getAccountState(transaction)).lastSyncedAt) {
+    const { account, lastSyncedAt } = await getAccountState(transaction);
+    if (!account || !lastSyncedAt) {
       return;
     }
+    // The time of the last response, so that no call expires offline or on a clock that is ahead.
+    const expiredBefore = subDays(
+      account.serverTime,
+      UNKNOWN_CALL_LIFETIME_DAYS,
+    ).toISOString();
     for (const call of await listPendingCalls(transaction)) {
       if (await findContact(transaction, call.contactId)) {
         continue;

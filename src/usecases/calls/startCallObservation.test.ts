@@ -97,6 +97,21 @@ it.each([6, 120])(
   },
 );
 
+it('holds a call that started 6 seconds before the confirmation for review', async () => {
+  const dial = dialContact(testApp.dependencies, contact.id, contact.phones[0]);
+  const call = testApp.callObserver.startCall('out');
+  await advanceSeconds(6);
+  await testApp.dialer.closeConfirmation(true);
+  await dial;
+
+  call.end();
+  await flushPromises();
+
+  expect(await listPendingCalls(testApp.database)).toMatchObject([
+    { autoLogAt: null },
+  ]);
+});
+
 it('leaves the duration and outcome empty when the call ended during suspension', async () => {
   await dialInApp();
   const call = await connectCall('out');

@@ -8,6 +8,7 @@ import { scheduleWakes } from '../app/scheduleWakes';
 import { updateDeviceIntegrations } from '../app/updateDeviceIntegrations';
 import { waitForDelay } from '../app/waitForDelay';
 import type { AppDependencies } from '../AppDependencies';
+import { queueCrmExclusions } from '../calls/queueCrmExclusions';
 import { rematchPendingCalls } from '../calls/rematchPendingCalls';
 
 const FIRST_POLL_DELAY_MS = 250;
@@ -33,7 +34,9 @@ async function pushThenPullPage(
       await backend.requestCrmPull();
       syncStore.setState({ isCrmPullRequested: false });
     }
-    return await pullChanges(dependencies);
+    const { hasMore, isCrmBusy } = await pullChanges(dependencies);
+    const hasNewExclusions = await queueCrmExclusions(dependencies);
+    return { hasMore: hasMore || hasNewExclusions, isCrmBusy };
   } catch (error) {
     if (!hasBackendErrorKind(error, ['notEntitled', 'connectionMismatch'])) {
       throw error;
