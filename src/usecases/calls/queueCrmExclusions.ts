@@ -1,43 +1,43 @@
 import { e164Schema, MAX_EXCLUDED_NUMBER_COUNT } from '@afterdial/contracts';
-import { difference, union } from 'es-toolkit';
+import { without } from 'es-toolkit';
 import type { AppDependencies } from '../AppDependencies';
 import { getUserSettings } from '../settings/getUserSettings';
 import { listCallCandidates } from './listCallCandidates';
 
+function moveNumberToAccount(
+  { settingsStore }: AppDependencies,
+  phone: string,
+): Promise<void> {
+  const { privateExcludedNumbers, unsentUserSettings: changes } =
+    settingsStore.getState();
+  return settingsStore.saveSettings({
+    privateExcludedNumbers: without(privateExcludedNumbers, phone),
+    unsentUserSettings: {
+      ...changes,
+      isExcludedByNumber: { ...changes.isExcludedByNumber, [phone]: true },
+    },
+  });
+}
+
 /**
- * Adds this phone's never-logged numbers to the account's settings once the CRM has them, so that
- * they survive a reinstall. The server learns no other number. Returns whether any was added.
+ * Moves this phone's never-logged numbers to the account's settings once the CRM has them, so that
+ * they survive a reinstall. The server learns no other number. Returns whether any was moved.
  */
 export async function queueCrmExclusions(
   dependencies: AppDependencies,
 ): Promise<boolean> {
   const { database, settingsStore } = dependencies;
-  const crmNumbers: string[] = [];
-  for (const phone of difference(
-    settingsStore.getState().privateExcludedNumbers,
-    getUserSettings(dependencies).excludedNumbers,
-  )) {
+  let hasMovedNumber = false;
+  for (const phone of settingsStore.getState().privateExcludedNumbers) {
     if (
       e164Schema.safeParse(phone).success &&
-      (await listCallCandidates(database, phone)).length > 0
+      (await listCallCandidates(database, phone)).length > 0 &&
+      getUserSettings(dependencies).excludedNumbers.length <
+        MAX_EXCLUDED_NUMBER_COUNT
     ) {
-      crmNumbers.push(phone);
+      await moveNumberToAccount(dependencies, phone);
+      hasMovedNumber = true;
     }
   }
-
-  const savedNumbers = getUserSettings(dependencies).excludedNumbers;
-  const excludedNumbers = union(savedNumbers, crmNumbers).slice(
-    0,
-    MAX_EXCLUDED_NUMBER_COUNT,
-  );
-  if (excludedNumbers.length <= savedNumbers.length) {
-    return false;
-  }
-  await settingsStore.saveSettings({
-    unsentUserSettings: {
-      ...settingsStore.getState().unsentUserSettings,
-      excludedNumbers,
-    },
-  });
-  return true;
+  return hasMovedNumber;
 }
