@@ -40,6 +40,7 @@ export function PaywallLayout({
   );
   return (
     <Screen
+      hasFooterBorder
       footer={
         <>
           {actions}

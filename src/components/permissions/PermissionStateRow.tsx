@@ -28,7 +28,7 @@ export function PermissionStateRow({
     );
   }
 
-  const trailingByState: Record<PermissionState, ReactNode> = {
+  const actionsByState: Record<PermissionState, ReactNode> = {
     granted: (
       <IconText
         icon="checkmark-circle"
@@ -45,5 +45,5 @@ export function PermissionStateRow({
       </AppText>
     ),
   };
-  return <ListRow {...rowProps} trailing={trailingByState[state]} />;
+  return <ListRow {...rowProps} action={actionsByState[state]} />;
 }
