@@ -4,10 +4,11 @@ import {
   allowPreviewReturnUrl,
   buildApiProxy,
 } from './backend/previewAccess.ts';
-import { readSavedState, writeSavedState } from './backend/savedState.ts';
+import { readSavedState, saveStatePeriodically } from './backend/savedState.ts';
 import { startDevBackend } from './backend/startDevBackend.ts';
 import { seedTerritory } from './crm/seedTerritory.ts';
-import { DEV_PORTS } from './ports.ts';
+import { DEV_PORTS, LOOPBACK_HOSTS } from './ports.ts';
+import { assertPortsAreFree } from './prerequisites/assertPortsAreFree.ts';
 import { findChromium } from './prerequisites/findChromium.ts';
 import { ensureDevDatabase } from './prerequisites/postgres.ts';
 import {
@@ -24,43 +25,44 @@ function warnIfChromiumIsMissing(): void {
   }
 }
 
-async function startDevEnvironment(): Promise<void> {
-  const previewUrl = `http://localhost:${DEV_PORTS.preview}`;
-  const savedState = readSavedState();
+async function runDevEnvironment(): Promise<void> {
+  await assertPortsAreFree(Object.values(DEV_PORTS));
+  const databaseUrl = await ensureDevDatabase();
+  const savedState = await readSavedState();
   const backend = await startDevBackend({
-    databaseUrl: await ensureDevDatabase(),
+    databaseUrl,
     logger: createLogger('warn'),
     ports: DEV_PORTS,
-    savedState,
+    initialState: savedState,
     onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
   });
   if (!savedState) {
-    Object.values(backend.crms).forEach(crm => seedTerritory(crm));
+    for (const crm of Object.values(backend.crms)) {
+      seedTerritory(crm, backend.getNow());
+    }
   }
-
-  process.once('exit', () => writeSavedState(backend));
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.once(signal, () => process.exit());
+  for (const host of LOOPBACK_HOSTS) {
+    allowPreviewReturnUrl(backend, `http://${host}:${DEV_PORTS.preview}`);
   }
 
   const vite = await createViteServer({
     configFile: 'dev/preview/vite.config.ts',
     server: {
-      host: 'localhost',
+      host: '127.0.0.1',
       port: DEV_PORTS.preview,
       strictPort: true,
       proxy: buildApiProxy(backend),
     },
   });
   await vite.listen();
-  allowPreviewReturnUrl(backend, previewUrl);
   console.log(`
-Afterdial preview  ${previewUrl}
+Afterdial preview  http://localhost:${DEV_PORTS.preview}
 API server         ${backend.apiUrl}
 
 Sign in with any email address. Its code appears here and in the preview's control panel.
 `);
   warnIfChromiumIsMissing();
+  await saveStatePeriodically(backend);
 }
 
-startDevEnvironment().catch(exitWithError);
+runDevEnvironment().catch(exitWithError);

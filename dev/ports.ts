@@ -6,3 +6,5 @@ export const DEV_PORTS = {
   dynCloud: 3002,
   dynOnPrem: 3003,
 };
+
+export const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost'];

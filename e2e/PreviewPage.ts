@@ -2,13 +2,15 @@ import { expect } from '@playwright/test';
 
 const EMAIL = 'dana.whitlock@example.com';
 
+export const PRIYA_NUMBER = '(415) 555-0142';
+
 export const CRM_TITLES = {
   sfCloud: 'Salesforce',
   dynCloud: 'Dynamics 365',
   dynOnPrem: 'Dynamics 365 on-premises',
 };
 
-/** Drives the app as its user, and the control panel as the world around the phone. */
+/** Drives the app and the control panel. */
 export class PreviewPage {
   constructor(page, backend) {
     this.page = page;
@@ -34,12 +36,19 @@ export class PreviewPage {
     return this.phone.getByRole('tab', { name, exact: true }).last().click();
   }
 
-  /** Waits until the panel has carried out the button's action. */
+  /** Also waits until the button's action has finished. */
   async pressPanelButton(name) {
     await this.panel.getByRole('button', { name }).click();
     await expect(
       this.panel.getByRole('button', { name, disabled: true }),
     ).toHaveCount(0);
+  }
+
+  async switchToIos() {
+    await Promise.all([
+      this.page.waitForEvent('load'),
+      this.panel.getByLabel('Behaves like').selectOption('ios'),
+    ]);
   }
 
   async signIn(email = EMAIL) {

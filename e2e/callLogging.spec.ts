@@ -1,7 +1,5 @@
 import { expect, test } from './fixtures.ts';
-import { CRM_TITLES } from './PreviewPage.ts';
-
-const PRIYA_NUMBER = '(415) 555-0142';
+import { CRM_TITLES, PRIYA_NUMBER } from './PreviewPage.ts';
 
 test('acceptance 1: a fresh install shows 30 trial days and fills the contact list', async ({
   preview,

@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures.ts';
+import { PRIYA_NUMBER } from './PreviewPage.ts';
 
-const PRIYA_NUMBER = '(415) 555-0142';
 const PRIYA_LABEL = 'rings as: Priya Raman · Halden Medical Supply';
 
 test.describe('Android', () => {
@@ -33,10 +33,7 @@ test.describe('Android', () => {
 
 test.describe('iOS', () => {
   test.beforeEach(async ({ preview }) => {
-    await Promise.all([
-      preview.page.waitForEvent('load'),
-      preview.panel.getByLabel('Behaves like').selectOption('ios'),
-    ]);
+    await preview.switchToIos();
     await preview.completeSetup();
   });
 

@@ -34,10 +34,7 @@ async function expectOnlySentEmail(preview) {
 test('acceptance 6: Apple Mail logs the sent email and not the cancelled one', async ({
   preview,
 }) => {
-  await Promise.all([
-    preview.page.waitForEvent('load'),
-    preview.panel.getByLabel('Behaves like').selectOption('ios'),
-  ]);
+  await preview.switchToIos();
   await preview.completeSetup();
 
   await openInMailApp(preview, SUBJECT);

@@ -10,11 +10,18 @@ import { PreviewPage } from './PreviewPage.ts';
 
 export { expect };
 
+/** A Thursday morning. The clocks of the app, the server and the fake CRMs start here. */
+const START_TIME = '2027-01-14T11:00:00-08:00';
+
 /** Each test has its own server, database, fake CRMs and freshly installed app. */
 export const test = baseTest.extend({
   async backend({}, provide) {
-    const backend = await startTestBackend();
-    Object.values(backend.crms).forEach(crm => seedTerritory(crm));
+    const backend = await startTestBackend({
+      initialState: { clockOffsetMs: Date.parse(START_TIME) - Date.now() },
+    });
+    for (const crm of Object.values(backend.crms)) {
+      seedTerritory(crm, backend.getNow());
+    }
     await provide(backend);
     await backend.close();
   },

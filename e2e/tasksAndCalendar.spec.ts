@@ -1,4 +1,3 @@
-import { addDays, format } from 'date-fns';
 import { expect, test } from './fixtures.ts';
 
 /** The subject of a seeded task. */
@@ -6,6 +5,7 @@ const SUBJECT = 'Ask for a referral';
 const APP_SUBJECT = 'Ask for two referrals';
 const CRM_SUBJECT = 'Ask for a case study';
 const EVENT_TITLE = 'Cold chain fair';
+const DATE = '2027-01-19';
 
 function findCrmTask({ backend }, subject) {
   return backend.crms.sfCloud
@@ -73,27 +73,28 @@ for (const deviceClock of ['correct', '1 hour fast']) {
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
+    test.beforeEach(({ preview }) => preview.completeSetup());
 
-    test('a due date and an all-day event stay on their day', async ({
+    test('a due date is the same day in the app and in Salesforce', async ({
       preview,
-      backend,
     }) => {
-      const day = addDays(new Date(), 5);
-      const date = format(day, 'yyyy-MM-dd');
-      await preview.completeSetup();
-
       await preview.openTab('Tasks');
       await preview.getText(SUBJECT).click();
-      await pickDate(preview, /^Due date/, date);
+      await pickDate(preview, /^Due date/, DATE);
       await preview.pressButton('Save');
-      await expect.poll(() => findCrmTask(preview, SUBJECT).dueDate).toBe(date);
+      await expect.poll(() => findCrmTask(preview, SUBJECT).dueDate).toBe(DATE);
       await expect(preview.getText('Queued for Salesforce')).toHaveCount(0);
       await expect(
         preview.phone.getByRole('button', { name: SUBJECT }),
-      ).toContainText(format(day, 'EEE, MMM d'));
+      ).toContainText('Tue, Jan 19');
+    });
 
+    test('an all-day event is on the same day in the app, Salesforce and the phone calendar', async ({
+      preview,
+      backend,
+    }) => {
       await preview.openTab('Calendar');
-      await pickDate(preview, /^\w+ \d{4}$/, date);
+      await pickDate(preview, /^\w+ \d{4}$/, DATE);
       await preview.pressButton('New event');
       await preview.getField('Title').fill(EVENT_TITLE);
       await preview.phone.getByRole('switch', { name: 'All day' }).click();
@@ -103,8 +104,8 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
         .toContainEqual(
           expect.objectContaining({
             title: EVENT_TITLE,
-            start: date,
-            end: date,
+            start: DATE,
+            end: DATE,
           }),
         );
       await expect(preview.getText(EVENT_TITLE)).toBeVisible();
@@ -114,7 +115,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
         .getByRole('switch', { name: 'Copy events to phone calendar' })
         .click();
       await expect(
-        preview.panel.getByText(`${EVENT_TITLE} (${date}, all day)`),
+        preview.panel.getByText(`${EVENT_TITLE} (${DATE}, all day)`),
       ).toBeVisible();
     });
   });

@@ -19,7 +19,7 @@ export interface FakeBackend {
   requests: FakeRequest[];
   /** Creates the account on first use. Its token is its email address, and any code signs in. */
   getAccount(email: string): FakeAccount;
-  /** Decides each request's fault. It can also hold a request back by returning a promise. */
+  /** Selects each request's fault. It can also delay a request by returning a promise. */
   selectFault: (
     request: FakeRequest,
   ) => BackendFault | undefined | Promise<BackendFault | undefined>;

@@ -5,6 +5,8 @@ import type { MailInbox } from '../mail/startMailInbox.ts';
 
 export interface DevBackend {
   apiUrl: string;
+  /** Changes when the database is dropped and created again. */
+  databaseId: string;
   server: Server;
   crms: FakeCrms;
   inbox: MailInbox;

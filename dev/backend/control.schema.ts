@@ -1,4 +1,4 @@
-import { onPremisesLoginSchema } from '@afterdial/contracts';
+import { crmTypeSchema, onPremisesLoginSchema } from '@afterdial/contracts';
 import { z } from 'zod';
 
 export const rowValuesSchema = z.record(
@@ -11,9 +11,10 @@ export const crmRowsSchema = z.array(
 );
 
 export const controlStatusSchema = z.object({
+  databaseId: z.string(),
   clockOffsetMs: z.number(),
-  messages: z.array(z.object({ to: z.string(), subject: z.string() })),
-  tableNamesByCrmType: z.record(z.string(), z.array(z.string())),
+  latestMessage: z.object({ to: z.string(), subject: z.string() }).optional(),
+  tableNamesByCrmType: z.record(crmTypeSchema, z.array(z.string())),
   onPremisesLogin: onPremisesLoginSchema,
 });
 export type ControlStatus = z.infer<typeof controlStatusSchema>;

@@ -1,4 +1,4 @@
-import { entitlementSchema, getFieldNames } from '@afterdial/contracts';
+import { crmTypeSchema, entitlementSchema } from '@afterdial/contracts';
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import type { HttpApi } from '../../server/src/http/HttpApi.ts';
@@ -6,17 +6,18 @@ import { setEntitlementState } from '../billing/setEntitlementState.ts';
 import { rowValuesSchema, type ControlStatus } from './control.schema.ts';
 import type { DevBackend } from './DevBackend.ts';
 
-const MAX_LISTED_COUNT = 100;
+const MAX_ROW_COUNT = 100;
 
 /** The routes behind the preview's control panel. Only the dev backend has them. */
 export function registerControlRoutes(api: HttpApi, backend: DevBackend): void {
   const { crms } = backend;
-  const crmParameters = z.object({ crmType: z.enum(getFieldNames(crms)) });
+  const crmParameters = z.object({ crmType: crmTypeSchema });
   const rowParameters = crmParameters.extend({ id: z.string() });
 
   api.get('/dev/status', (): ControlStatus => ({
+    databaseId: backend.databaseId,
     clockOffsetMs: backend.getClockOffsetMs(),
-    messages: backend.inbox.messages.slice(-MAX_LISTED_COUNT).reverse(),
+    latestMessage: backend.inbox.messages.at(-1),
     tableNamesByCrmType: mapValues(crms, crm => crm.tableNames),
     onPremisesLogin: crms.dynOnPrem.getLogin(),
   }));
@@ -57,7 +58,7 @@ export function registerControlRoutes(api: HttpApi, backend: DevBackend): void {
     ({ params }) =>
       crms[params.crmType]
         .listRows(params.tableName)
-        .slice(-MAX_LISTED_COUNT)
+        .slice(-MAX_ROW_COUNT)
         .reverse(),
   );
 

@@ -1,7 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { Logger } from 'pino';
-import { createSmtpMailer } from '../../server/src/auth/createSmtpMailer.ts';
 import type { CrmProviders } from '../../server/src/connectors/CrmProvider.ts';
-import { createServer } from '../../server/src/createServer.ts';
 import {
   createFakeStoreVerifier,
   type FakeSubscription,
@@ -13,15 +12,14 @@ import {
   type FakeCrmStates,
 } from '../crm/startFakeCrms.ts';
 import { startMailInbox, type InboxMessage } from '../mail/startMailInbox.ts';
-import { exitWithError } from '../prerequisites/PrerequisiteError.ts';
+import { createDevServer } from './createDevServer.ts';
 import type { DevBackend } from './DevBackend.ts';
 import { registerControlRoutes } from './registerControlRoutes.ts';
 import { rescheduleJobs } from './rescheduleJobs.ts';
 
-const DEV_ENCRYPTION_KEY = Buffer.alloc(32, 'dev');
-
 /** What the fakes keep between two runs of `npm run dev`. */
 export interface DevBackendState {
+  databaseId: string;
   clockOffsetMs: number;
   crms: FakeCrmStates;
   subscriptions: Record<string, FakeSubscription>;
@@ -32,7 +30,7 @@ export interface DevBackendOptions {
   logger: Logger;
   /** Ephemeral where absent. */
   ports?: { api: number } & Record<keyof FakeCrms, number>;
-  savedState?: DevBackendState;
+  initialState?: Partial<DevBackendState>;
   /** Replaces the real connectors. */
   crmProviders?: CrmProviders;
   onMail?: (message: InboxMessage) => void;
@@ -43,40 +41,35 @@ export async function startDevBackend({
   databaseUrl,
   logger,
   ports,
-  savedState,
+  initialState = {},
   crmProviders,
   onMail,
 }: DevBackendOptions): Promise<DevBackend> {
-  let clockOffsetMs = savedState?.clockOffsetMs ?? 0;
+  let clockOffsetMs = initialState.clockOffsetMs ?? 0;
   const getNow = (): Date => new Date(Date.now() + clockOffsetMs);
 
   const inbox = await startMailInbox(onMail);
-  const crms = await startFakeCrms({ getNow, ports, states: savedState?.crms });
+  const crms = await startFakeCrms({
+    getNow,
+    ports,
+    states: initialState.crms,
+  });
   const storeVerifier = createFakeStoreVerifier(
     getNow,
-    savedState?.subscriptions,
+    initialState.subscriptions,
   );
-  const server = await createServer({
+  const server = await createDevServer({
     databaseUrl,
-    // Replaced below, once the port is known.
-    publicUrl: '',
-    appReturnUrls: ['afterdial://crm-callback'],
-    encryptionKey: DEV_ENCRYPTION_KEY,
-    // Lets tests give each simulated user an address of their own.
-    trustedProxies: '127.0.0.1',
     logger,
     getNow,
-    mailer: createSmtpMailer(
-      inbox.smtpUrl,
-      'Afterdial <sign-in@afterdial.example>',
-    ),
+    smtpUrl: inbox.smtpUrl,
     crmProviders: crmProviders ?? createDevCrmProviders(crms),
-    storeVerifiers: { apple: storeVerifier, google: storeVerifier },
-    onFatalError: exitWithError,
+    storeVerifier,
   });
 
   const backend: DevBackend = {
     apiUrl: '',
+    databaseId: initialState.databaseId ?? randomUUID(),
     server,
     crms,
     inbox,

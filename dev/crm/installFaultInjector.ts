@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { delay } from 'es-toolkit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 export type Fault =
@@ -16,7 +16,7 @@ export interface FaultInjector {
   /** Each request as "METHOD /path?query", oldest first. */
   requestLines: string[];
   latencyMs: number;
-  /** Decides the fault of each request that `failNext` does not claim. */
+  /** Selects the fault of each request that no `failNext` pattern matches. */
   selectFault: (requestLine: string) => Fault | undefined;
   /** Injects `fault` into the next request whose line matches `linePattern`. */
   failNext(fault: Fault, linePattern?: RegExp): void;
@@ -54,7 +54,7 @@ export function installFaultInjector(
     const requestLine = `${request.method} ${request.url}`;
     injector.requestLines.push(requestLine);
     if (injector.latencyMs > 0) {
-      await sleep(injector.latencyMs);
+      await delay(injector.latencyMs);
     }
     const fault = takeFault(requestLine);
     if (fault === 'dropResponse') {

@@ -14,6 +14,7 @@ export function renderConsentPage(
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>Fake ${escape(vendorName)}</title>
+  <link rel="icon" href="data:,">
   <style>
     body { max-width: 340px; margin: 48px auto; padding: 0 16px; font: 16px/1.5 system-ui, sans-serif; color: #1d283a; }
     a { display: block; margin-top: 12px; padding: 12px; border: 1px solid #7c8a9e; border-radius: 8px; color: inherit; text-align: center; text-decoration: none; }

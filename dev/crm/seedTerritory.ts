@@ -1,11 +1,11 @@
 import { getFullName } from '@afterdial/contracts';
-import { addDays, format } from 'date-fns';
+import { addBusinessDays, format } from 'date-fns';
 import type { CrmUserOperations } from './FakeCrm.ts';
 import { TERRITORY_PEOPLE } from './territory.ts';
 import { TERRITORY_EVENTS, TERRITORY_TASKS } from './territorySchedule.ts';
 
-/** Adds the territory's people, and its tasks and events around today in this computer's time zone. */
-export function seedTerritory(crm: CrmUserOperations): void {
+/** Adds the territory's people, and its tasks and events around `today` in the process's time zone. */
+export function seedTerritory(crm: CrmUserOperations, today: Date): void {
   const crmIdsByName = new Map<string | undefined, string>(
     TERRITORY_PEOPLE.map(person => [
       getFullName(person),
@@ -13,7 +13,7 @@ export function seedTerritory(crm: CrmUserOperations): void {
     ]),
   );
   const formatDate = (dayOffset: number): string =>
-    format(addDays(new Date(), dayOffset), 'yyyy-MM-dd');
+    format(addBusinessDays(today, dayOffset), 'yyyy-MM-dd');
 
   for (const task of TERRITORY_TASKS) {
     crm.addTask({

@@ -1,4 +1,4 @@
-// The tasks and events of the invented territory. `dayOffset` counts days from today.
+// The tasks and events of the invented territory. `dayOffset` counts business days from today.
 import type { EventFields, TaskFields } from '@afterdial/contracts';
 
 interface SeedTask extends Partial<Pick<TaskFields, 'priority' | 'status'>> {
@@ -40,7 +40,7 @@ export const TERRITORY_TASKS: SeedTask[] = [
     dayOffset: 1,
     priority: 'high',
   },
-  { subject: 'Book a product demo', personName: 'Mei-Ling Chao', dayOffset: 5 },
+  { subject: 'Book a product demo', personName: 'Mei-Ling Chao', dayOffset: 3 },
   { subject: 'Ask for a referral', personName: 'Hana Abe', priority: 'low' },
   {
     subject: 'Drop off sample kit',
@@ -87,6 +87,13 @@ export const TERRITORY_EVENTS: SeedEvent[] = [
     readOnlyReason: 'recurring',
   },
   {
+    title: 'Expo dinner',
+    personName: 'Ingrid Bergström',
+    dayOffset: 0,
+    times: ['19:00', '21:00'],
+    location: '1 Esplanade',
+  },
+  {
     title: 'Pricing walkthrough',
     personName: 'Elena Sokolova',
     dayOffset: 1,
@@ -102,7 +109,7 @@ export const TERRITORY_EVENTS: SeedEvent[] = [
   },
   {
     title: 'Pipeline call',
-    dayOffset: 7,
+    dayOffset: 5,
     times: ['14:00', '15:00'],
     readOnlyReason: 'recurring',
   },

@@ -10,9 +10,9 @@ type CallState = Omit<CallEvent, 'observedAtMs' | 'isDelayed'>;
 export interface FakeCallObserver extends CallObserver {
   /** Starts ringing or dialing. */
   startCall(direction: 'in' | 'out'): { connect(): void; end(): void };
-  /** Holds changes back, as iOS does while the app is suspended. */
+  /** Buffers state changes, as iOS does while the app is suspended. */
   suspendApp(): void;
-  /** Delivers the held changes together, without their times. */
+  /** Delivers the buffered changes together, without their timestamps. */
   resumeApp(): void;
 }
 

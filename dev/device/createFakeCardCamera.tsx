@@ -19,7 +19,7 @@ export function createFakeCardCamera({
         <Image
           source={{ uri: buildSamplePhotoUri(cardName) }}
           resizeMode="cover"
-          style={[StyleSheet.absoluteFill, !isTorchOn && styles.unlit]}
+          style={[StyleSheet.absoluteFill, !isTorchOn && styles.torchOff]}
         />
       )
     );
@@ -27,5 +27,5 @@ export function createFakeCardCamera({
 }
 
 const styles = StyleSheet.create({
-  unlit: { opacity: 0.92 },
+  torchOff: { opacity: 0.92 },
 });

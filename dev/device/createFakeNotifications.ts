@@ -21,11 +21,11 @@ export function createFakeNotifications(
   let pressListener: ((activityId: string | null) => void) | undefined;
   let undeliveredPress: LocalNotification | undefined;
 
-  const listOthers = (id: string): LocalNotification[] =>
+  const listOtherNotifications = (id: string): LocalNotification[] =>
     store.getState().shown.filter(notification => notification.id !== id);
 
   function pressNotification(notification: LocalNotification): void {
-    store.setState({ shown: listOthers(notification.id) });
+    store.setState({ shown: listOtherNotifications(notification.id) });
     undeliveredPress = pressListener ? undefined : notification;
     pressListener?.(notification.activityId);
   }
@@ -34,8 +34,11 @@ export function createFakeNotifications(
     store,
     pressNotification,
     showNotification: async notification =>
-      store.setState({ shown: [notification, ...listOthers(notification.id)] }),
-    cancelNotification: async id => store.setState({ shown: listOthers(id) }),
+      store.setState({
+        shown: [notification, ...listOtherNotifications(notification.id)],
+      }),
+    cancelNotification: async id =>
+      store.setState({ shown: listOtherNotifications(id) }),
     cancelAllNotifications: async () => store.setState({ shown: [] }),
     subscribeToPresses(listener) {
       pressListener = listener;

@@ -1,6 +1,5 @@
-import { createSmtpMailer } from '../../server/src/auth/createSmtpMailer.ts';
-import { createServer } from '../../server/src/createServer.ts';
 import { createLogger } from '../../server/src/http/createLogger.ts';
+import { createDevServer } from '../backend/createDevServer.ts';
 import { createFakeStoreVerifier } from '../billing/createFakeStoreVerifier.ts';
 import { installFaultInjector } from '../crm/installFaultInjector.ts';
 import { createDevCrmProviders } from '../crm/startFakeCrms.ts';
@@ -30,20 +29,13 @@ async function startServer({
   });
 
   const getNow = (): Date => new Date(Date.now() + offsetMs);
-  const storeVerifier = createFakeStoreVerifier(getNow);
-  const { http, context } = await createServer({
+  const { http, context } = await createDevServer({
     databaseUrl,
-    // Replaced below, once the port is known.
-    publicUrl: '',
-    appReturnUrls: ['afterdial://crm-callback'],
-    encryptionKey: Buffer.alloc(32, 'fault-injection'),
-    trustedProxies: '127.0.0.1',
     logger: createLogger('error'),
     getNow,
-    mailer: createSmtpMailer(smtpUrl, 'sign-in@afterdial.example'),
+    smtpUrl,
     crmProviders: createDevCrmProviders(crmAddresses),
-    storeVerifiers: { apple: storeVerifier, google: storeVerifier },
-    onFatalError: exitWithError,
+    storeVerifier: createFakeStoreVerifier(getNow),
   });
   const faults = installFaultInjector(http, {
     serverError: reply => reply.status(502).send(),

@@ -7,6 +7,7 @@ const DEFAULT_DATABASE_URL =
   'postgres://postgres:postgres@localhost:5432/afterdial';
 const URL_HINT =
   'set DATABASE_URL in .env, for example postgres://user:password@localhost:5432/afterdial';
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 function getDatabaseUrl(databaseName?: string): URL {
   const urlText = readSetting('DATABASE_URL') ?? DEFAULT_DATABASE_URL;
@@ -32,12 +33,11 @@ function explainConnectFailure(error: unknown, url: URL): PrerequisiteError {
   );
 }
 
-/** Runs one statement in the server's maintenance database. */
-async function runAdminQuery(
+async function runQuery<Row extends pg.QueryResultRow>(
+  url: URL,
   sql: string,
-  parameters: string[] = [],
-): Promise<pg.QueryResult> {
-  const url = getDatabaseUrl('postgres');
+  parameters?: string[],
+): Promise<Row[]> {
   const client = new pg.Client({
     connectionString: url.href,
     connectionTimeoutMillis: 10_000,
@@ -48,17 +48,42 @@ async function runAdminQuery(
     throw explainConnectFailure(error, url);
   }
   try {
-    return await client.query(sql, parameters);
+    return (await client.query<Row>(sql, parameters)).rows;
+  } catch (error) {
+    if (
+      error instanceof pg.DatabaseError &&
+      error.code === INSUFFICIENT_PRIVILEGE_CODE
+    ) {
+      throw new PrerequisiteError(
+        `The PostgreSQL role "${url.username}" cannot use the database "${client.database}" (${error.message}). Name a new database or one that the role owns: ${URL_HINT}.`,
+      );
+    }
+    throw error;
   } finally {
     await client.end();
   }
 }
 
+function queryMaintenanceDatabase(
+  sql: string,
+  parameters?: string[],
+): Promise<unknown[]> {
+  return runQuery(getDatabaseUrl('postgres'), sql, parameters);
+}
+
+/** Runs one statement in the database that DATABASE_URL names. */
+export function queryDevDatabase<Row extends pg.QueryResultRow>(
+  sql: string,
+  parameters?: string[],
+): Promise<Row[]> {
+  return runQuery(getDatabaseUrl(), sql, parameters);
+}
+
 export async function assertCanCreateDatabases(): Promise<void> {
-  const { rowCount } = await runAdminQuery(
+  const rows = await queryMaintenanceDatabase(
     'select 1 from pg_roles where rolname = current_user and (rolcreatedb or rolsuper)',
   );
-  if (rowCount === 0) {
+  if (rows.length === 0) {
     const { username } = getDatabaseUrl();
     throw new PrerequisiteError(
       `The PostgreSQL role "${username}" lacks CREATEDB. As a superuser, run: ALTER ROLE "${username}" CREATEDB;`,
@@ -70,13 +95,13 @@ export async function assertCanCreateDatabases(): Promise<void> {
 export async function ensureDevDatabase(): Promise<string> {
   const url = getDatabaseUrl();
   const databaseName = decodeURIComponent(url.pathname.slice(1));
-  const { rowCount } = await runAdminQuery(
+  const rows = await queryMaintenanceDatabase(
     'select 1 from pg_database where datname = $1',
     [databaseName],
   );
-  if (rowCount === 0) {
+  if (rows.length === 0) {
     await assertCanCreateDatabases();
-    await runAdminQuery(
+    await queryMaintenanceDatabase(
       `create database ${pg.escapeIdentifier(databaseName)} encoding 'UTF8' template template0`,
     );
   }
@@ -88,13 +113,15 @@ export async function createTemporaryDatabase(): Promise<{
   drop(): Promise<void>;
 }> {
   const databaseName = `afterdial_test_${randomUUID().replaceAll('-', '')}`;
-  await runAdminQuery(
+  await queryMaintenanceDatabase(
     `create database ${databaseName} encoding 'UTF8' template template0`,
   );
   return {
     url: getDatabaseUrl(databaseName).href,
     async drop() {
-      await runAdminQuery(`drop database ${databaseName} with (force)`);
+      await queryMaintenanceDatabase(
+        `drop database ${databaseName} with (force)`,
+      );
     },
   };
 }

@@ -3,12 +3,14 @@ import {
   createAppLoader,
   type AppLoader,
 } from '../../src/usecases/app/createAppLoader';
+import { createHeadlessTask } from '../../src/usecases/app/createHeadlessTask';
 import {
   controlStatusSchema,
   type ControlStatus,
 } from '../backend/control.schema';
 import { createFakeClock } from '../device/createFakeClock';
 import { createFakeDevice, type FakeDevice } from '../device/createFakeDevice';
+import { clearStaleStorage } from './clearStaleStorage';
 import { createBrowserSqlite } from './createBrowserSqlite';
 import {
   createClockSkewStore,
@@ -18,6 +20,7 @@ import { createPopupBrowser } from './createPopupBrowser';
 
 export const PLATFORM_STORAGE_KEY = 'fake:platform';
 const TIMER_RESOLUTION_MS = 50;
+const WAKE_CHECK_INTERVAL_MS = 250;
 
 /** What the app and the control panel share. */
 export interface PreviewEnvironment {
@@ -36,8 +39,10 @@ export async function createPreviewEnvironment(): Promise<PreviewEnvironment> {
   const getControlStatus = async (): Promise<ControlStatus> =>
     controlStatusSchema.parse((await control.get('/status')).data);
 
-  const clock = createFakeClock(Date.now);
-  clock.advance((await getControlStatus()).clockOffsetMs);
+  const { databaseId, clockOffsetMs } = await getControlStatus();
+  await clearStaleStorage(databaseId);
+
+  const clock = createFakeClock(() => Date.now() + clockOffsetMs);
   const clockSkewStore = createClockSkewStore(localStorage, clock);
   setInterval(() => clock.advance(0), TIMER_RESOLUTION_MS);
 
@@ -65,6 +70,11 @@ export async function createPreviewEnvironment(): Promise<PreviewEnvironment> {
       return getAdapter('xhr')(config);
     },
   });
+
+  const headlessTask = createHeadlessTask(loadApp, device.reportError);
+  setInterval(() => {
+    device.wakeScheduler.runDueWakes(headlessTask).catch(device.reportError);
+  }, WAKE_CHECK_INTERVAL_MS);
 
   return {
     device,

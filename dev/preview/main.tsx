@@ -1,40 +1,33 @@
 import './preview.css';
-import { useState, type ReactNode } from 'react';
-import { createRoot } from 'react-dom/client';
-import { useStore } from 'zustand';
-import { App } from '../../App';
-import { createFakeComponents } from '../device/createFakeComponents';
-import {
-  createPreviewEnvironment,
-  type PreviewEnvironment,
-} from './createPreviewEnvironment';
-import { ControlPanel } from './panel/ControlPanel';
+import { createRoot, type Root } from 'react-dom/client';
+import { createPreviewEnvironment } from './createPreviewEnvironment';
+import { ignoreNativeDriverWarning } from './ignoreNativeDriverWarning';
+import { Preview } from './Preview';
 
-function Preview({
-  environment,
-}: {
-  environment: PreviewEnvironment;
-}): ReactNode {
-  const { device, loadApp } = environment;
-  const [components] = useState(() => createFakeComponents(device));
-  const lifecycleState = useStore(device.lifecycle.store);
-  return (
-    <>
-      <div
-        className="phone"
-        data-testid="phone"
-        inert={lifecycleState !== 'active'}
-      >
-        <App loadApp={loadApp} components={components} />
-      </div>
-      <ControlPanel {...environment} />
-    </>
-  );
+// Only one tab can open the SQLite file, so a tab holds this lock until it closes.
+const TAB_LOCK_NAME = 'preview';
+
+function acquireTabLock(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request(TAB_LOCK_NAME, () => new Promise(() => resolve()))
+      .catch(reject);
+  });
 }
 
+async function renderPreview(root: Root): Promise<void> {
+  const { held = [] } = await navigator.locks.query();
+  if (held.some(lock => lock.name === TAB_LOCK_NAME)) {
+    root.render(
+      <p>The preview is open in another tab. Close that tab to use it here.</p>,
+    );
+  }
+  await acquireTabLock();
+  root.render(<Preview {...await createPreviewEnvironment()} />);
+}
+
+ignoreNativeDriverWarning();
 const rootElement = document.getElementById('root');
 if (rootElement) {
-  createRoot(rootElement).render(
-    <Preview environment={await createPreviewEnvironment()} />,
-  );
+  await renderPreview(createRoot(rootElement));
 }

@@ -46,7 +46,7 @@ async function simulateIosCall(
   lifecycle.setState(previousState);
 }
 
-/** Lets a whole call pass, and reports it to the app as the device's system does. */
+/** Advances the clocks by the call's duration, and reports the call to the app as the device's system does. */
 export function simulateCall(
   environment: PreviewEnvironment,
   call: SimulatedCall,

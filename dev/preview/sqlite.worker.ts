@@ -2,6 +2,9 @@ import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import type { SqlValue } from '../../src/services/Sqlite';
 import { executeWasmSql } from '../device/executeWasmSql';
 
+// SQLite warns at start that its default OPFS driver is unavailable. The pool driver replaces it.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
+
 const openedDatabase = initializeSqlite()
   .then(sqlite => sqlite.installOpfsSAHPoolVfs({}))
   .then(pool => new pool.OpfsSAHPoolDb('/afterdial.sqlite'));

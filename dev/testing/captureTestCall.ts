@@ -4,7 +4,7 @@ import { captureCalls } from '../../src/usecases/calls/captureCalls';
 import type { FakeCall } from '../device/createFakeCallLog';
 import type { TestApp } from './createTestApp';
 
-/** Makes a call on Android, lets its duration pass, and returns the newest pending call. */
+/** Makes a call on Android, advances the clock by its duration, and returns the newest pending call. */
 export async function captureTestCall(
   testApp: TestApp,
   { durationSec = 120, ...call }: FakeCall,

@@ -47,11 +47,11 @@ export interface TestApp extends TestDevice {
   restart(): Promise<TestApp>;
 }
 
-const openDevices: TestDevice[] = [];
+const createdDevices: TestDevice[] = [];
 
-export function finishTestApps(): void {
+export function assertNoReportedErrors(): void {
   expect(
-    openDevices.splice(0).flatMap(device => device.reportedErrors),
+    createdDevices.splice(0).flatMap(device => device.reportedErrors),
   ).toEqual([]);
 }
 
@@ -83,7 +83,7 @@ export function createTestDevice(
     reportError: error => reportedErrors.push(error),
   });
   const device = { ...fakeDevice, openedUrls, reportedErrors };
-  openDevices.push(device);
+  createdDevices.push(device);
   return device;
 }
 

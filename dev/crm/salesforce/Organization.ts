@@ -8,7 +8,7 @@ import {
 
 export const USER_ID = '005000000000001AAA';
 
-interface TokenGrant {
+export interface TokenGrant {
   accessTokens: string[];
   refreshToken: string;
   replacedRefreshTokens: string[];

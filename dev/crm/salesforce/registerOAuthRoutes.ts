@@ -1,13 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { computeCodeChallenge, type FormRoute } from '../oauth.ts';
 import { renderConsentPage } from '../renderConsentPage.ts';
 import { REP_NAME } from '../territory.ts';
-import {
-  USER_ID,
-  type Organization,
-  type OrganizationState,
-} from './Organization.ts';
+import { USER_ID, type Organization, type TokenGrant } from './Organization.ts';
 
 export const FAKE_SALESFORCE_APP = {
   clientId: 'fake-client-id',
@@ -23,9 +20,6 @@ const authorizeQuerySchema = z.object({
   code_challenge: z.string(),
   code_challenge_method: z.literal('S256'),
 });
-
-type TokenGrant = OrganizationState['grants'][number];
-type FormRoute = { Body: Record<string, string | undefined> };
 
 export function registerOAuthRoutes(
   http: FastifyInstance,
@@ -43,11 +37,8 @@ export function registerOAuthRoutes(
   }: FormRoute['Body']): TokenGrant | undefined {
     const authorization = authorizationsByCode.get(code);
     authorizationsByCode.delete(code);
-    const challenge = createHash('sha256')
-      .update(code_verifier)
-      .digest('base64url');
     if (
-      authorization?.code_challenge !== challenge ||
+      authorization?.code_challenge !== computeCodeChallenge(code_verifier) ||
       authorization.redirect_uri !== redirect_uri
     ) {
       return undefined;

@@ -10,7 +10,7 @@ import {
 import { registerOAuthRoutes } from './registerOAuthRoutes.ts';
 import { registerRestRoutes } from './registerRestRoutes.ts';
 import { insertSetupRows } from './seedOrganization.ts';
-import { createUserOperations, listLiveRows } from './userOperations.ts';
+import { createUserOperations, listUndeletedRows } from './userOperations.ts';
 
 export interface FakeSalesforce extends FakeCrm {
   state: OrganizationState;
@@ -80,7 +80,7 @@ export async function startFakeSalesforce({
     expireQueryLocators: () => queryResultsByLocator.clear(),
     tableNames: ['Task', 'Event', 'Contact', 'Lead', 'Account'],
     listRows: objectName =>
-      listLiveRows(organization, objectName).map(row => ({
+      listUndeletedRows(organization, objectName).map(row => ({
         id: String(row.Id),
         values: { ...row },
       })),

@@ -22,7 +22,7 @@ const ACTIVITY_KINDS: Record<string, LoggedActivity['kind']> = {
   Email: 'email',
 };
 
-export function listLiveRows(
+export function listUndeletedRows(
   organization: Organization,
   objectName: string,
 ): RowValues[] {
@@ -129,7 +129,7 @@ export function createUserOperations(
       organization.updateRow(crmId, buildPersonValues(changes)),
     listPeople: () =>
       ['Contact', 'Lead']
-        .flatMap(objectName => listLiveRows(organization, objectName))
+        .flatMap(objectName => listUndeletedRows(organization, objectName))
         .filter(person => !person.IsConverted)
         .map(parsePerson),
     renameAccount: (contactCrmId, name) =>
@@ -158,7 +158,7 @@ export function createUserOperations(
     updateTask: (crmId, changes) =>
       organization.updateRow(crmId, buildTaskValues(changes)),
     listTasks: () =>
-      listLiveRows(organization, 'Task')
+      listUndeletedRows(organization, 'Task')
         .filter(task => !isLoggedActivity(task))
         .map(parseTask),
 
@@ -168,10 +168,10 @@ export function createUserOperations(
         crmId,
         buildEventValues({ ...parseEvent(getRow(crmId)), ...changes }),
       ),
-    listEvents: () => listLiveRows(organization, 'Event').map(parseEvent),
+    listEvents: () => listUndeletedRows(organization, 'Event').map(parseEvent),
 
     listLoggedActivities: () =>
-      listLiveRows(organization, 'Task')
+      listUndeletedRows(organization, 'Task')
         .filter(isLoggedActivity)
         .map(parseLoggedActivity),
   };

@@ -105,17 +105,17 @@ function assertBusinessRules(
       ['DurationInMinutes'],
     );
   }
-  const brokenRule = organization.state.validationRules.find(
+  const violatedRule = organization.state.validationRules.find(
     rule =>
       rule.objectName === objectName &&
       String(row[rule.fieldName]).includes(rule.forbiddenText),
   );
-  if (brokenRule) {
+  if (violatedRule) {
     throw new ApiError(
       400,
       'FIELD_CUSTOM_VALIDATION_EXCEPTION',
-      brokenRule.message,
-      [brokenRule.fieldName],
+      violatedRule.message,
+      [violatedRule.fieldName],
     );
   }
 }

@@ -16,12 +16,14 @@ export function AddressBookSection({
         <summary>
           {entries.length - copyCount} personal, {copyCount} copied
         </summary>
-        {entries.map(entry => (
-          <p key={entry.id}>
-            {getFullName(entry)}{' '}
-            {entry.phones.map(phone => phone.number).join(', ')}
-          </p>
-        ))}
+        <ul>
+          {entries.map(entry => (
+            <li key={entry.id}>
+              {getFullName(entry)}{' '}
+              {entry.phones.map(phone => phone.number).join(', ')}
+            </li>
+          ))}
+        </ul>
       </details>
     </PanelSection>
   );

@@ -9,26 +9,24 @@ export function BillingSection({
   control,
   device: { storeBilling },
   loadApp,
-}: PreviewEnvironment): ReactNode {
+  userId,
+}: PreviewEnvironment & { userId: string | undefined }): ReactNode {
   const { purchaseResult, statesByReceipt } = useStore(storeBilling.store);
 
   async function setEntitlement(state: Entitlement['state']): Promise<void> {
-    const dependencies = await loadApp();
-    const { account } = dependencies.authStore.getState();
-    if (account) {
-      storeBilling.store.setState({ statesByReceipt: {} });
-      await control.post('/entitlement', { userId: account.user.id, state });
-      await syncWithServer(dependencies);
-    }
+    storeBilling.store.setState({ statesByReceipt: {} });
+    await control.post('/entitlement', { userId, state });
+    await syncWithServer(await loadApp());
   }
 
   return (
-    <PanelSection title="Billing">
+    <PanelSection title="Subscription">
       <div className="controls">
         {entitlementSchema.shape.state.options.map(state => (
           <PanelButton
             key={state}
             label={`Set ${state}`}
+            isDisabled={!userId}
             onClick={() => setEntitlement(state)}
           />
         ))}

@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { PreviewEnvironment } from '../createPreviewEnvironment';
 import { PanelCheckbox, PanelSection } from './controls';
+import { useCallNumber } from './useCallNumber';
 
 /** A code that iOS returns but does not document. */
 const RELOAD_ERROR_CODE = '102';
 
 export function CallerIdSection({
-  device: { callDirectory, lifecycle, locale, platform },
-  phone,
-}: Pick<PreviewEnvironment, 'device'> & { phone: string }): ReactNode {
+  device: { callDirectory, dialer, lifecycle, locale, platform },
+}: PreviewEnvironment): ReactNode {
+  const phone = useCallNumber(dialer);
   const { errorCode, isEnabled } = useStore(callDirectory.store);
   const [parsedNumber] = parsePhoneNumbers(phone, locale.getRegionCode());
   const label = parsedNumber && callDirectory.findLabel(parsedNumber.e164);
@@ -23,7 +24,9 @@ export function CallerIdSection({
 
   return (
     <PanelSection title="Caller ID">
-      <p>This number rings as: {label ?? 'no name'}</p>
+      <p>
+        {phone} rings as: {label ?? 'no name'}
+      </p>
       {platform === 'ios' && (
         <PanelCheckbox
           label="On in Call Blocking & Identification"

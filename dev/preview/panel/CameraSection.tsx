@@ -11,6 +11,7 @@ export function CameraSection({
   const state = useStore(camera.store);
   return (
     <PanelSection title="Camera">
+      <p className="hint">The app’s card scanner sees this card.</p>
       <PanelSelect
         label="Business card"
         values={getFieldNames(SAMPLE_CARDS)}

@@ -6,15 +6,16 @@ import {
 } from '../createPreviewEnvironment';
 import { PanelCheckbox, PanelSection, PanelSelect } from './controls';
 
-function restartAs(platform: string): void {
+function switchPlatform(platform: string): void {
   localStorage.setItem(PLATFORM_STORAGE_KEY, platform);
   location.reload();
 }
 
 export function DeviceSection({
-  device: { lifecycle, network, platform },
+  device: { lifecycle, mailComposer, network, platform },
 }: PreviewEnvironment): ReactNode {
   const { isOnline } = useStore(network.store);
+  const { usesAppleMail } = useStore(mailComposer.store);
   const lifecycleState = useStore(lifecycle.store);
   return (
     <PanelSection title="Device">
@@ -22,7 +23,7 @@ export function DeviceSection({
         label="Behaves like"
         values={['android', 'ios']}
         selectedValue={platform}
-        onChange={restartAs}
+        onChange={switchPlatform}
       />
       <PanelCheckbox
         label="Airplane mode"
@@ -36,6 +37,15 @@ export function DeviceSection({
           lifecycle.setState(isChecked ? 'background' : 'active')
         }
       />
+      {platform === 'ios' && (
+        <PanelCheckbox
+          label="Apple Mail, which reports the result"
+          isChecked={usesAppleMail}
+          onChange={isChecked =>
+            mailComposer.store.setState({ usesAppleMail: isChecked })
+          }
+        />
+      )}
     </PanelSection>
   );
 }

@@ -18,7 +18,7 @@ export function LocationSection({
         {fix ? `${fix.lat}, ${fix.lng} ± ${fix.accuracyM} m` : 'Unknown'}.
         Background GPS is {isTracking ? 'on' : 'off'}.
       </p>
-      <div className="controls">
+      <div className="controls presets">
         {Object.entries(EXAMPLE_FIXES).map(([label, exampleFix]) => (
           <PanelButton
             key={label}

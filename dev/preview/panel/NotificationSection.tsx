@@ -9,7 +9,7 @@ export function NotificationSection({
   const { shown } = useStore(notifications.store);
   return (
     <PanelSection title="Notifications">
-      {shown.length === 0 && <p>None.</p>}
+      {shown.length === 0 && <p className="hint">None</p>}
       {shown.map(notification => (
         <PanelButton
           key={notification.id}

@@ -17,7 +17,7 @@ export function PermissionSection({
     name => permissions.getPermission(name) !== 'unavailable',
   );
 
-  function changeInSettings(
+  function changeSystemSetting(
     name: PermissionName,
     state: PermissionState,
   ): void {
@@ -41,7 +41,7 @@ export function PermissionSection({
           label={`${PERMISSION_DESCRIPTIONS[name].title} access`}
           values={['granted', 'denied', 'blocked']}
           selectedValue={permissions.getPermission(name)}
-          onChange={state => changeInSettings(name, state)}
+          onChange={state => changeSystemSetting(name, state)}
         />
       ))}
     </PanelSection>

@@ -29,7 +29,7 @@ export function PhoneCalendarSection({
           phoneCalendar.store.setState({ hasCalendarAccount: isChecked })
         }
       />
-      {entries.length === 0 && <p>No copied events.</p>}
+      {entries.length === 0 && <p className="hint">No copied events</p>}
       <ul>
         {sortBy(entries, ['start']).map(entry => (
           <li key={entry.deviceEventId}>{describeEntry(entry)}</li>

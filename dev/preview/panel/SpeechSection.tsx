@@ -41,14 +41,14 @@ export function SpeechSection({
 
   return (
     <PanelSection title="Speech">
-      <p>The app hears this while it records. A full stop is a pause.</p>
-      <label>
-        Spoken words
-        <input
-          value={script}
-          onChange={event => setScript(event.target.value)}
-        />
-      </label>
+      <p className="hint">
+        The app hears this while it records. A period is a pause.
+      </p>
+      <textarea
+        aria-label="Spoken words"
+        value={script}
+        onChange={event => setScript(event.target.value)}
+      />
       <PanelCheckbox
         label="Offline language installed"
         isChecked={hasOfflineModel}

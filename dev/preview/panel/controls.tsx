@@ -1,28 +1,39 @@
 import { useState, type ReactNode } from 'react';
 
+interface PanelSectionProps {
+  title: string;
+  /** Replaces the number of a step with a check mark. */
+  isComplete?: boolean;
+  children: ReactNode;
+}
+
 export function PanelSection({
   title,
+  isComplete,
   children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactNode {
+}: PanelSectionProps): ReactNode {
   return (
     <section aria-label={title}>
-      <h2>{title}</h2>
+      <h2 className={isComplete ? 'complete' : undefined}>{title}</h2>
       {children}
     </section>
   );
 }
 
+interface PanelButtonProps {
+  label: string;
+  isPrimary?: boolean;
+  isDisabled?: boolean;
+  onClick: () => unknown;
+}
+
 /** A button that is disabled until its action has finished. */
 export function PanelButton({
   label,
+  isPrimary,
+  isDisabled,
   onClick,
-}: {
-  label: string;
-  onClick: () => unknown;
-}): ReactNode {
+}: PanelButtonProps): ReactNode {
   const [isRunning, setIsRunning] = useState(false);
   function handleClick(): void {
     setIsRunning(true);
@@ -31,7 +42,11 @@ export function PanelButton({
       .finally(() => setIsRunning(false));
   }
   return (
-    <button disabled={isRunning} onClick={handleClick}>
+    <button
+      className={isPrimary ? 'primary' : undefined}
+      disabled={isRunning || isDisabled}
+      onClick={handleClick}
+    >
       {label}
     </button>
   );
@@ -49,7 +64,7 @@ export function PanelCheckbox({
   onChange,
 }: PanelCheckboxProps): ReactNode {
   return (
-    <label>
+    <label className="checkbox">
       <input
         type="checkbox"
         checked={isChecked}
@@ -74,7 +89,7 @@ export function PanelSelect<Value extends string>({
   onChange,
 }: PanelSelectProps<Value>): ReactNode {
   return (
-    <label>
+    <label className="field">
       {label}
       <select
         aria-label={label}

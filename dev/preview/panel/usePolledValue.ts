@@ -2,14 +2,14 @@ import { useEffect, useState } from 'react';
 
 const POLL_INTERVAL_MS = 1000;
 
-/** Returns the latest result of `fetchValue`, or undefined while the dev backend does not answer. */
+/** Returns the latest result of `fetchValue`: undefined before the first, and null after a failure. */
 export function usePolledValue<Value>(
   fetchValue: () => Promise<Value>,
-): Value | undefined {
-  const [value, setValue] = useState<Value>();
+): Value | null | undefined {
+  const [value, setValue] = useState<Value | null>();
   useEffect(() => {
     function refreshValue(): void {
-      fetchValue().then(setValue, () => setValue(undefined));
+      fetchValue().then(setValue, () => setValue(null));
     }
     refreshValue();
     const timer = setInterval(refreshValue, POLL_INTERVAL_MS);

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 
-export type FormRoute = { Body: Record<string, string | undefined> };
-
 export interface TokenState {
   resourcesByAccessToken: Record<string, string>;
 }

@@ -1,9 +1,6 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import {
-  hasAccessToken,
-  issueAccessToken,
-  type FormRoute,
-} from './accessTokens.ts';
+import type { FormRoute } from '../../oauth.ts';
+import { hasAccessToken, issueAccessToken } from './accessTokens.ts';
 import { recordLogon, type WindowsDomain } from './WindowsDomain.ts';
 
 export const ADFS_CLIENT_ID = '7d3e9a10-52bc-4f6e-8a21-c94b06d5f3e7';

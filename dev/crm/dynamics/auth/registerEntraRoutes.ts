@@ -1,13 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { computeCodeChallenge, type FormRoute } from '../../oauth.ts';
 import { renderConsentPage } from '../../renderConsentPage.ts';
 import { REP_NAME } from '../../territory.ts';
-import {
-  issueAccessToken,
-  type FormRoute,
-  type TokenState,
-} from './accessTokens.ts';
+import { issueAccessToken, type TokenState } from './accessTokens.ts';
 
 export const FAKE_ENTRA_APP = {
   clientId: '0b7c3f52-6d1e-4a89-9c44-2f5e8a7d1b60',
@@ -50,7 +47,7 @@ export function registerEntraRoutes(
 ): void {
   const queriesByCode = new Map<string, z.infer<typeof authorizeQuerySchema>>();
 
-  /** Uses up the code in `form`. Returns the AADSTS code of its refusal, or null when it is valid. */
+  /** Consumes the code in `form`. Returns the AADSTS code of its refusal, or null when it is valid. */
   function redeemGrant(form: FormRoute['Body']): number | null {
     const { code = '', code_verifier = '', refresh_token = '' } = form;
     if (form.grant_type === 'refresh_token') {
@@ -61,10 +58,9 @@ export function registerEntraRoutes(
     if (!query || query.redirect_uri !== form.redirect_uri) {
       return 70000;
     }
-    const challenge = createHash('sha256')
-      .update(code_verifier)
-      .digest('base64url');
-    return challenge === query.code_challenge ? null : 501481;
+    return computeCodeChallenge(code_verifier) === query.code_challenge
+      ? null
+      : 501481;
   }
 
   http.get('/organizations/oauth2/v2.0/authorize', (request, reply) => {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { PreviewEnvironment } from '../createPreviewEnvironment';
 import { PanelButton, PanelSection } from './controls';
 
-export function ShareSheetSection({
+export function ShareSheetDialog({
   device: { shareSheet },
 }: PreviewEnvironment): ReactNode {
   const { text } = useStore(shareSheet.store);
@@ -11,12 +11,14 @@ export function ShareSheetSection({
     return null;
   }
   return (
-    <PanelSection title="Share sheet">
-      <p>{text}</p>
-      <PanelButton
-        label="Close share sheet"
-        onClick={() => shareSheet.store.setState({ text: null })}
-      />
-    </PanelSection>
+    <dialog open>
+      <PanelSection title="Share sheet">
+        <p>{text}</p>
+        <PanelButton
+          label="Close share sheet"
+          onClick={() => shareSheet.store.setState({ text: null })}
+        />
+      </PanelSection>
+    </dialog>
   );
 }
