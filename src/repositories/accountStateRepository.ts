@@ -21,7 +21,7 @@ export interface AccountState {
 export function getCaptureStart({
   captureEnabledAt,
   callLogDeniedAt,
-}: Omit<AccountState, 'account'>): Date | null {
+}: AccountState): Date | null {
   return captureEnabledAt
     ? max([captureEnabledAt, callLogDeniedAt ?? captureEnabledAt])
     : null;
@@ -47,7 +47,9 @@ export async function updateAccountState(
   { account, ...values }: Partial<AccountState>,
 ): Promise<void> {
   const entries = Object.entries(
-    account ? { ...values, account: JSON.stringify(account) } : values,
+    account === undefined
+      ? values
+      : { ...values, account: account && JSON.stringify(account) },
   );
   await database.execute(
     `UPDATE account_state SET ${entries.map(([name]) => `${snakeCase(name)} = ?`).join()}`,

@@ -1,7 +1,7 @@
 import type { AppDependencies } from '../AppDependencies';
 import { captureCalls } from '../calls/captureCalls';
 import { captureObservedCalls } from '../calls/captureObservedCalls';
-import { handleClockRollback } from '../calls/handleClockRollback';
+import { correctDeadlines } from '../calls/clockRollback';
 import { queueOverdueCalls } from '../calls/queueOverdueCalls';
 import { refreshPermissions } from '../permissions/refreshPermissions';
 import { isAppReady } from './isAppReady';
@@ -10,7 +10,6 @@ async function processCalls(dependencies: AppDependencies): Promise<void> {
   const captureNewCalls =
     dependencies.platform === 'ios' ? captureObservedCalls : captureCalls;
   await captureNewCalls(dependencies).catch(dependencies.reportError);
-  await handleClockRollback(dependencies).catch(dependencies.reportError);
   await queueOverdueCalls(dependencies);
 }
 
@@ -20,6 +19,7 @@ export async function runDueWork(
   sync: (dependencies: AppDependencies) => Promise<void>,
 ): Promise<void> {
   await refreshPermissions(dependencies);
+  await correctDeadlines(dependencies);
   const wasReady = isAppReady(dependencies);
   await processCalls(dependencies);
   await sync(dependencies);

@@ -107,4 +107,16 @@ describe('a number that two contacts share', () => {
 
     expect(call.contactId).toBe(id);
   });
+
+  it('has no contact in a second call that follows the dialed one', async () => {
+    const testApp = await createTestApp({ contacts });
+    const { id, phones } = contacts[1];
+    await dialContact(testApp.dependencies, id, phones[0]);
+    testApp.callLog.addCall({ phone: SWITCHBOARD, durationSec: 10 });
+    testApp.clock.advance(30_000);
+
+    const secondCall = await captureTestCall(testApp, { phone: SWITCHBOARD });
+
+    expect(secondCall.contactId).toBeNull();
+  });
 });

@@ -6,14 +6,17 @@ import {
   PENDING_DELIVERY,
 } from '@afterdial/contracts';
 import { addMinutes } from 'date-fns';
-import type { SqlReader } from '../../database/Database';
+import type { SqlWriter } from '../../database/Database';
 import { buildActivityFields } from '../../domain/buildActivityFields';
 import {
   AUTO_LOG_DELAY_MINUTES,
   getDefaultOutcome,
 } from '../../domain/callRules';
 import { getAccountState } from '../../repositories/accountStateRepository';
-import { findDialedCall } from '../../repositories/dialedCallRepository';
+import {
+  deleteDialedCall,
+  findDialedCall,
+} from '../../repositories/dialedCallRepository';
 import type { CallLogEntry } from '../../services/CallLog';
 import type { LocalActivity } from '../../types/LocalActivity';
 import type { AppDependencies } from '../AppDependencies';
@@ -24,18 +27,18 @@ import { isNumberExcluded } from './isNumberExcluded';
 export interface EndedCall extends Omit<CallLogEntry, 'durationSec'> {
   /** Null when the system did not let the app measure it. */
   durationSec: number | null;
-  /** True when `rawNumber` or `startedAt` is uncertain, so that the call must not log itself. */
+  /** True when `rawNumber` is uncertain, so that the call must not log itself. */
   needsReview?: boolean;
 }
 
 /** Returns the contact that the call certainly was with, or null when the user must say. */
-async function findCertainContactId(
-  database: SqlReader,
+async function resolveCertainContactId(
+  transaction: SqlWriter,
   call: EndedCall,
   phone: string | null,
   phoneExtension: string | null,
 ): Promise<string | null> {
-  const dialedCall = await findDialedCall(database, call.startedAt);
+  const dialedCall = await findDialedCall(transaction, call.startedAt);
   if (
     call.direction === 'out' &&
     phone &&
@@ -43,19 +46,22 @@ async function findCertainContactId(
     (dialedCall.phone === call.rawNumber ||
       getPhoneMatchKey(dialedCall.phone) === getPhoneMatchKey(phone))
   ) {
+    // A dial places one call. The next one with a shared number may be for a colleague.
+    await deleteDialedCall(transaction, dialedCall.dialedAt);
     return dialedCall.contactId;
   }
   // Until the first sync is complete, another contact with this number may be missing.
-  const { lastSyncedAt } = await getAccountState(database);
+  const { lastSyncedAt } = await getAccountState(transaction);
   return lastSyncedAt
-    ? ((await findSingleMatch(database, { phone, phoneExtension }))?.id ?? null)
+    ? ((await findSingleMatch(transaction, { phone, phoneExtension }))?.id ??
+        null)
     : null;
 }
 
 /** Returns null for a call that must not be stored. */
 export async function buildPendingCall(
   dependencies: AppDependencies,
-  database: SqlReader,
+  transaction: SqlWriter,
   id: string,
   call: EndedCall,
 ): Promise<LocalActivity | null> {
@@ -75,8 +81,8 @@ export async function buildPendingCall(
 
   const now = dependencies.clock.getNow();
   const phoneExtension = parsedNumber?.extension ?? null;
-  const contactId = await findCertainContactId(
-    database,
+  const contactId = await resolveCertainContactId(
+    transaction,
     call,
     phone,
     phoneExtension,

@@ -6,7 +6,7 @@ import {
 } from '../../repositories/accountStateRepository';
 import { isAppReady } from '../app/isAppReady';
 import type { AppDependencies } from '../AppDependencies';
-import { recordCalls } from './recordCalls';
+import { ignoreCalls, recordCalls } from './recordCalls';
 
 // Android dates a row by the call's start but inserts it at the end, so rows appear out of order.
 const SCAN_OVERLAP_HOURS = 24;
@@ -32,15 +32,19 @@ export async function captureCalls(
   if (!isAppReady(dependencies)) {
     return;
   }
+  const { lastCallScanAt } = state;
   const overlapStart = subHours(
-    min([state.lastCallScanAt ?? captureStart, now]),
+    min([lastCallScanAt ?? captureStart, now]),
     SCAN_OVERLAP_HOURS,
   );
   const calls = await callLog.listCalls(max([captureStart, overlapStart]));
-  await recordCalls(
-    dependencies,
-    // A call dated in the future was made before the clock was set back, perhaps before `captureStart`.
-    calls.map(call => ({ ...call, needsReview: call.startedAt > now })),
-  );
+  if (!lastCallScanAt || new Date(lastCallScanAt) < captureStart) {
+    // At the first scan, a call that is dated in the future is an earlier one: the clock was set back.
+    await ignoreCalls(
+      dependencies,
+      calls.filter(call => call.startedAt > now),
+    );
+  }
+  await recordCalls(dependencies, calls);
   await updateAccountState(database, { lastCallScanAt: now.toISOString() });
 }

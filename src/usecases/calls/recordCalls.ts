@@ -1,4 +1,5 @@
 import type { Account } from '@afterdial/contracts';
+import { sortBy } from 'es-toolkit';
 import { v5 as uuidv5 } from 'uuid';
 import { getAccountState } from '../../repositories/accountStateRepository';
 import {
@@ -15,11 +16,27 @@ import type { AppDependencies } from '../AppDependencies';
 import { buildPendingCall, type EndedCall } from './buildPendingCall';
 import { notifyAboutCalls } from './notifyAboutCalls';
 
-export function getCallId(
+function getCallId(
   { user }: Account,
   { startedAt, rawNumber }: EndedCall,
 ): string {
   return uuidv5(`${startedAt.getTime()}:${rawNumber ?? ''}`, user.id);
+}
+
+/** Keeps `calls` out of every later scan. */
+export function ignoreCalls(
+  { database }: AppDependencies,
+  calls: EndedCall[],
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const { account } = await getAccountState(transaction);
+    if (!account) {
+      return;
+    }
+    for (const call of calls) {
+      await markCallSeen(transaction, getCallId(account, call), call.startedAt);
+    }
+  });
 }
 
 /** Stores each call that is new as a pending activity and prompts the user. Repeating a call has no effect. */
@@ -34,7 +51,7 @@ export async function recordCalls(
       if (!account || !captureEnabledAt) {
         return pendingCalls;
       }
-      for (const call of calls.filter(
+      for (const call of sortBy(calls, ['startedAt']).filter(
         ({ startedAt }) => startedAt >= new Date(captureEnabledAt),
       )) {
         const id = getCallId(account, call);

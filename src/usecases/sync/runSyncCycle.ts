@@ -8,6 +8,7 @@ import { scheduleWakes } from '../app/scheduleWakes';
 import { updateDeviceIntegrations } from '../app/updateDeviceIntegrations';
 import { waitForDelay } from '../app/waitForDelay';
 import type { AppDependencies } from '../AppDependencies';
+import { correctCaptureStart } from '../calls/clockRollback';
 import { queueCrmExclusions } from '../calls/queueCrmExclusions';
 import { rematchPendingCalls } from '../calls/rematchPendingCalls';
 
@@ -105,6 +106,7 @@ export async function syncWithServer(
       dependencies.reportError(error);
     }
   }
+  await correctCaptureStart(dependencies).catch(dependencies.reportError);
   await updateDeviceIntegrations(dependencies);
   syncStore.setState(({ runningSyncCount }) => ({
     runningSyncCount: runningSyncCount - 1,
