@@ -74,6 +74,16 @@ test('a card and a dictated note from airplane mode become one lead with one not
   ]);
 });
 
+test('a search in a scrolled list starts at its first result', async ({
+  preview,
+}) => {
+  await preview.getText('Priya Raman').scrollIntoViewIfNeeded();
+
+  await preview.phone.getByRole('searchbox').fill('555');
+
+  await expect(preview.getText('Hana Abe')).toBeInViewport();
+});
+
 test('the return key moves through the fields of a new lead', async ({
   preview,
 }) => {
