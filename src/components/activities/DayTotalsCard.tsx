@@ -53,6 +53,6 @@ export function DayTotalsCard(): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row', paddingVertical: SPACING.sm },
-  total: { paddingLeft: SPACING.lg },
+  total: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
   dividedTotal: { borderLeftWidth: 1, borderColor: colors.border },
 }));

@@ -12,7 +12,7 @@ import {
   skipActivity,
   unskipActivity,
 } from '../../usecases/activities/skipActivity';
-import { excludeNumber } from '../../usecases/calls/excludeNumber';
+import { excludeCall } from '../../usecases/calls/excludeNumber';
 import { Row } from '../ui/Stack';
 import { TextButton } from '../ui/TextButton';
 
@@ -47,7 +47,7 @@ export function SkipCallActions({
       confirmLabel: 'Never log',
     });
     if (isConfirmed) {
-      await excludeNumber(dependencies, excludedPhone);
+      await excludeCall(dependencies, id, excludedPhone);
       onSkipped();
     }
   });

@@ -67,25 +67,25 @@ export function FeedbackProvider({
             onDismiss={() => answerConfirmation(false)}
           />
         )}
-      </OverlayHost>
-      {message && (
-        <Snackbar
-          key={message.text}
-          visible
-          duration={MESSAGE_DURATION_MS}
-          onDismiss={() => setMessage(null)}
-          action={
-            message.action && {
-              ...message.action,
-              labelStyle: styles.actionLabel,
+        {message && (
+          <Snackbar
+            key={message.text}
+            visible
+            duration={MESSAGE_DURATION_MS}
+            onDismiss={() => setMessage(null)}
+            action={
+              message.action && {
+                ...message.action,
+                labelStyle: styles.actionLabel,
+              }
             }
-          }
-          wrapperStyle={styles.snackbarWrapper}
-          style={styles.snackbar}
-        >
-          {message.text}
-        </Snackbar>
-      )}
+            wrapperStyle={styles.snackbarWrapper}
+            style={styles.snackbar}
+          >
+            {message.text}
+          </Snackbar>
+        )}
+      </OverlayHost>
     </FeedbackContext>
   );
 }

@@ -7,11 +7,13 @@ import { StatusCard, type StatusCardProps } from '../ui/StatusCard';
 interface CallerIdStatusCardProps {
   status: CallerIdStatus;
   entryCount: number;
+  errorCode: string | null;
 }
 
 export function CallerIdStatusCard({
   status,
   entryCount,
+  errorCode,
 }: CallerIdStatusCardProps): ReactNode {
   const crmName = useCrmName();
   const formatter = useFormatter();
@@ -44,8 +46,7 @@ export function CallerIdStatusCard({
       icon: 'alert-circle',
       tone: 'error',
       title: 'Names weren’t updated',
-      detail:
-        'Afterdial tries again after each sync. If it keeps happening, restart your phone.',
+      detail: `Your phone reported error ${errorCode}. Afterdial tries again after each sync. If it keeps happening, restart your phone.`,
     },
   };
   return <StatusCard {...contentByStatus[status]} />;

@@ -88,6 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   action: {
     flexGrow: 1,
     minWidth: '50%',
+    paddingHorizontal: SPACING.sm,
     borderTopWidth: 1,
     borderLeftWidth: 1,
     borderColor: colors.border,

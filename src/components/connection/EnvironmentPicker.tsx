@@ -47,7 +47,7 @@ export function EnvironmentPicker({
           ))}
         </Column>
         <Row>
-          <TextButton label="Use another account" onPress={onCancel} />
+          <TextButton label="Use another account or CRM" onPress={onCancel} />
         </Row>
       </Field>
     </CrmTypeFields>

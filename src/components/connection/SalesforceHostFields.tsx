@@ -77,7 +77,7 @@ export function SalesforceHostFields({
           control={control}
           name="loginHost"
           label="Salesforce address"
-          placeholder="acme.my.salesforce.com"
+          placeholder="company.my.salesforce.com"
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
@@ -97,5 +97,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  linkLabel: { flex: 1 },
+  linkLabel: { flex: 1, paddingVertical: SPACING.sm },
 }));

@@ -18,15 +18,17 @@ export function AdaptiveRow({
   const hasLargeText = useHasLargeText();
   return (
     <Row gap="sm" style={style}>
-      <Column gap="xs" style={styles.content}>
+      <Column gap="xs" isFlexible>
         <Column>{children}</Column>
         {hasLargeText && trailing ? <Row>{trailing}</Row> : null}
       </Column>
-      {!hasLargeText && trailing}
+      {!hasLargeText && trailing ? (
+        <Row style={styles.trailing}>{trailing}</Row>
+      ) : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, minWidth: '50%' },
+  trailing: { maxWidth: '60%' },
 });

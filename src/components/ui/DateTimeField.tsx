@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.md,
+    paddingRight: 0,
   },
   text: { flexShrink: 1 },
 });

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SIZE, SPACING, type ContentColor } from '../../theme/tokens';
 import type { IconName } from '../../types/IconName';
 import { AdaptiveRow } from './AdaptiveRow';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -13,7 +15,7 @@ export interface ListRowProps {
   /** A small line above the title, which makes the title read as its value. */
   label?: string;
   description?: string;
-  /** Short text at the right. */
+  /** Short text at the right, or under the title if it does not fit. */
   value?: string;
   valueColor?: ContentColor;
   color?: ContentColor;
@@ -36,31 +38,36 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
-  const valueText = value ? (
-    <AppText
-      variant={valueColor === 'textMuted' ? 'label' : 'labelStrong'}
-      color={valueColor}
-      style={styles.value}
-    >
-      {value}
-    </AppText>
-  ) : null;
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      <Icon
-        name={icon}
-        size={20}
-        color={color ?? (label ? 'textMuted' : 'textSecondary')}
-      />
-      <AdaptiveRow trailing={action ?? valueText} style={styles.texts}>
+      {!hasLargeText && (
+        <Icon
+          name={icon}
+          size={20}
+          color={color ?? (label ? 'textMuted' : 'textSecondary')}
+        />
+      )}
+      <AdaptiveRow trailing={action} style={styles.texts}>
         {label ? (
           <AppText variant="caption" color="textMuted">
             {label}
           </AppText>
         ) : null}
-        <AppText variant="bodyMedium" color={color}>
-          {title}
-        </AppText>
+        <Row style={styles.titleRow}>
+          <AppText variant="bodyMedium" color={color} style={styles.shrinkable}>
+            {title}
+          </AppText>
+          {value ? (
+            <AppText
+              variant={valueColor === 'textMuted' ? 'label' : 'labelStrong'}
+              color={valueColor}
+              style={styles.shrinkable}
+            >
+              {value}
+            </AppText>
+          ) : null}
+        </Row>
         {description ? (
           <AppText variant="detail" color="textMuted">
             {description}
@@ -93,5 +100,10 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   texts: { flex: 1 },
-  value: { flexShrink: 1 },
+  titleRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  shrinkable: { flexShrink: 1 },
 });

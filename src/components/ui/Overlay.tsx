@@ -80,7 +80,7 @@ export function Overlay(props: OverlayProps): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { justifyContent: 'flex-end', marginTop: 0, marginBottom: 0 },
   floating: {
-    marginHorizontal: SPACING.lg,
+    marginHorizontal: SPACING.xl,
     borderRadius: RADIUS.lg,
     backgroundColor: colors.surfaceRaised,
   },

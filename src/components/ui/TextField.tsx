@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SIZE } from '../../theme/tokens';
 import { AppTextInput } from './AppTextInput';

@@ -176,3 +176,15 @@ it('closes the keyboard so that it does not cover the message of a failed save',
   await screen.findByText('Try again.');
   expect(dismissKeyboard).toHaveBeenCalled();
 });
+
+it('opens a sheet over an earlier message', async () => {
+  await openPrompt(OWN_NUMBER);
+  await pressText('Don’t log');
+  await screen.findByText('Undo');
+
+  await act(async () =>
+    fireEvent.press(screen.getByRole('button', { name: 'Add' })),
+  );
+
+  expect(screen.queryByText('Undo')).toBeNull();
+});

@@ -53,10 +53,10 @@ it('says that it is updating while a write is in progress', async () => {
   expect(await screen.findByText('Updating names')).toBeOnTheScreen();
 });
 
-it('reports a failed write', async () => {
+it('shows the error code of a failed write', async () => {
   await openCallerId(await createAppWithFailedWrite());
 
-  expect(await screen.findByText('Names weren’t updated')).toBeOnTheScreen();
+  expect(await screen.findByText(/reported error 102/)).toBeOnTheScreen();
 });
 
 it('repeats a failed write on Try again', async () => {
