@@ -2,7 +2,7 @@
 import { registerApp } from '../registerApp';
 import { createNativeServices } from '../src/native/createNativeServices';
 import { createFakeStoreBilling } from './billing/createFakeStoreBilling';
-import { createMemoryStorage } from './device/createFakeStore';
+import { createMemoryStorage } from './device/FakeStorage';
 import { DEV_PORTS } from './ports';
 
 // Right for the iOS simulator, and for Android after `adb reverse`. See docs/development.md.

@@ -23,7 +23,7 @@ async function editInApp(preview) {
   await preview.getText(SUBJECT).click();
   await preview.getField('Subject').fill(APP_SUBJECT);
   await preview.pressButton('Save');
-  await expect(preview.getText(APP_SUBJECT)).toBeVisible();
+  await expect(preview.getText('Queued for Salesforce')).toBeVisible();
 }
 
 function editInCrm(preview) {

@@ -2,7 +2,8 @@ import type { StoreApi } from 'zustand';
 import type { PurchaseResult } from '../../src/services/Billing';
 import type { Network } from '../../src/services/Network';
 import type { StoreBilling } from '../../src/services/StoreBilling';
-import { createFakeStore, type FakeStorage } from '../device/createFakeStore';
+import { createPersistedStore } from '../device/createPersistedStore';
+import type { FakeStorage } from '../device/FakeStorage';
 import { createFakeReceipt, FAKE_PLAN } from './fakeReceipts';
 
 /** A "remote" purchase is in the user's store account, and reaches this phone only through a restore. */
@@ -25,11 +26,15 @@ export function createFakeStoreBilling(
   storage: FakeStorage,
   network: Network,
 ): FakeStoreBilling {
-  const store = createFakeStore<FakeStoreBillingState>(storage, 'billing', {
-    purchaseResult: 'purchased',
-    statesByReceipt: {},
-    settingsOpenCount: 0,
-  });
+  const store = createPersistedStore<FakeStoreBillingState>(
+    storage,
+    'billing',
+    {
+      purchaseResult: 'purchased',
+      statesByReceipt: {},
+      settingsOpenCount: 0,
+    },
+  );
   const listeners = new Set<() => void>();
 
   async function assertOnline(): Promise<void> {

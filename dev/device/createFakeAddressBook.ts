@@ -3,7 +3,8 @@ import type { StoreApi } from 'zustand';
 import type { AddressBook } from '../../src/services/AddressBook';
 import type { AddressBookEntry } from '../../src/types/AddressBookEntry';
 import type { FakePermissions } from './createFakePermissions';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 
 const PERSONAL_ENTRIES: AddressBookEntry[] = [
   {
@@ -44,10 +45,14 @@ export function createFakeAddressBook(
   storage: FakeStorage,
   permissions: FakePermissions,
 ): FakeAddressBook {
-  const store = createFakeStore<FakeAddressBookState>(storage, 'addressBook', {
-    entries: PERSONAL_ENTRIES,
-    writeCount: 0,
-  });
+  const store = createPersistedStore<FakeAddressBookState>(
+    storage,
+    'addressBook',
+    {
+      entries: PERSONAL_ENTRIES,
+      writeCount: 0,
+    },
+  );
 
   async function writeEntries(
     getNewEntries: (entries: AddressBookEntry[]) => AddressBookEntry[],

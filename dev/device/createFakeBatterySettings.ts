@@ -1,7 +1,8 @@
 import type { BatterySettings } from '../../src/services/BatterySettings';
 import type { DeviceServices } from '../../src/services/DeviceServices';
 import type { FakeLifecycle } from './createFakeLifecycle';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 
 /** Android restricts every new app. Opening the settings lifts the restriction and returns to the app. */
 export function createFakeBatterySettings(
@@ -9,7 +10,7 @@ export function createFakeBatterySettings(
   platform: DeviceServices['platform'],
   lifecycle: FakeLifecycle,
 ): BatterySettings {
-  const store = createFakeStore(storage, 'battery', { isExempt: false });
+  const store = createPersistedStore(storage, 'battery', { isExempt: false });
   return {
     isRestricted: async () =>
       platform === 'android' && !store.getState().isExempt,

@@ -2,7 +2,8 @@ import type { StoreApi } from 'zustand';
 import type { CallerIdEntry } from '../../src/domain/buildCallerIdEntries';
 import type { CallDirectory } from '../../src/services/CallDirectory';
 import type { DeviceServices } from '../../src/services/DeviceServices';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 
 const ENTRIES_OUT_OF_ORDER_CODE = '3';
 
@@ -33,7 +34,7 @@ export function createFakeCallDirectory(
   storage: FakeStorage,
   platform: DeviceServices['platform'],
 ): FakeCallDirectory {
-  const store = createFakeStore<FakeCallDirectoryState>(
+  const store = createPersistedStore<FakeCallDirectoryState>(
     storage,
     'callDirectory',
     {

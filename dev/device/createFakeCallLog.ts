@@ -2,7 +2,8 @@ import { convertCallLogRows } from '../../src/native/convertCallLogRows';
 import type { CallLog } from '../../src/services/CallLog';
 import type { Clock } from '../../src/services/Clock';
 import type { FakePermissions } from './createFakePermissions';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 
 export interface FakeCall {
   phone: string | null;
@@ -22,7 +23,7 @@ export function createFakeCallLog(
   clock: Clock,
   permissions: FakePermissions,
 ): FakeCallLog {
-  const store = createFakeStore<{
+  const store = createPersistedStore<{
     rows: Parameters<typeof convertCallLogRows>[0];
   }>(storage, 'callLog', { rows: [] });
   return {

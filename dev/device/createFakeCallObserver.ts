@@ -3,7 +3,8 @@ import { convertCallSnapshot } from '../../src/native/convertCallSnapshot';
 import type { CallEvent } from '../../src/native/specs/NativeCallObserver';
 import type { CallObserver } from '../../src/services/CallObserver';
 import type { Clock } from '../../src/services/Clock';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 
 type CallState = Omit<CallEvent, 'observedAtMs' | 'isDelayed'>;
 
@@ -20,7 +21,7 @@ export function createFakeCallObserver(
   storage: FakeStorage,
   clock: Clock,
 ): FakeCallObserver {
-  const store = createFakeStore<{ events: CallEvent[] }>(
+  const store = createPersistedStore<{ events: CallEvent[] }>(
     storage,
     'callObserver',
     { events: [] },

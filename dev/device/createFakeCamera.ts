@@ -4,7 +4,8 @@ import type { StoreApi } from 'zustand';
 import type { CardImages } from '../../src/services/CardImages';
 import type { TextRecognizer } from '../../src/services/TextRecognizer';
 import type { FakePermissions } from './createFakePermissions';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 import {
   buildSamplePhotoUri,
   listSampleLines,
@@ -36,7 +37,7 @@ export function createFakeCamera(
   cardImages: CardImages;
   textRecognizer: TextRecognizer;
 } {
-  const store = createFakeStore<FakeCameraState>(storage, 'camera', {
+  const store = createPersistedStore<FakeCameraState>(storage, 'camera', {
     cardName: 'Amara Lindqvist',
     photoUrisByImagePath: {},
   });

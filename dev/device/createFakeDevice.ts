@@ -56,7 +56,7 @@ import {
   createFakeSpeechRecognizer,
   type FakeSpeechRecognizer,
 } from './createFakeSpeechRecognizer';
-import type { FakeStorage } from './createFakeStore';
+import type { FakeStorage } from './FakeStorage';
 import {
   createFakeWakeScheduler,
   type FakeWakeScheduler,

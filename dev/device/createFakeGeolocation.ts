@@ -2,7 +2,8 @@ import type { StoreApi } from 'zustand';
 import type { LocationFix } from '../../src/domain/geography';
 import type { Geolocation } from '../../src/services/Geolocation';
 import type { FakePermissions } from './createFakePermissions';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 
 /** Positions in the seeded territory. */
 export const EXAMPLE_FIXES = {
@@ -29,10 +30,14 @@ export function createFakeGeolocation(
   storage: FakeStorage,
   permissions: FakePermissions,
 ): FakeGeolocation {
-  const store = createFakeStore<FakeGeolocationState>(storage, 'geolocation', {
-    fix: EXAMPLE_FIXES['At Halden Medical'],
-    hasMapsApiKey: true,
-  });
+  const store = createPersistedStore<FakeGeolocationState>(
+    storage,
+    'geolocation',
+    {
+      fix: EXAMPLE_FIXES['At Halden Medical'],
+      hasMapsApiKey: true,
+    },
+  );
   return {
     store,
     setFix: fix => store.setState({ fix }),

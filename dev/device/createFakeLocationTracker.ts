@@ -9,7 +9,8 @@ import {
 import type { DeviceServices } from '../../src/services/DeviceServices';
 import type { LocationTracker } from '../../src/services/LocationTracker';
 import type { FakeGeolocation } from './createFakeGeolocation';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 
 interface FakeLibraryState {
   schedule: string[];
@@ -33,12 +34,16 @@ export function createFakeLocationTracker(
   { clock, platform }: Pick<DeviceServices, 'clock' | 'platform'>,
   geolocation: FakeGeolocation,
 ): FakeLocationTracker {
-  const store = createFakeStore<FakeLibraryState>(storage, 'locationTracker', {
-    schedule: [],
-    runningSchedule: null,
-    isTrackingUnscheduled: false,
-    locations: [],
-  });
+  const store = createPersistedStore<FakeLibraryState>(
+    storage,
+    'locationTracker',
+    {
+      schedule: [],
+      runningSchedule: null,
+      isTrackingUnscheduled: false,
+      locations: [],
+    },
+  );
 
   function isTracking(): boolean {
     const { runningSchedule, isTrackingUnscheduled } = store.getState();

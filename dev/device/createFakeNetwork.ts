@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 import type { Network } from '../../src/services/Network';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 
 export interface FakeNetwork extends Network {
   store: StoreApi<{ isOnline: boolean }>;
@@ -8,7 +9,7 @@ export interface FakeNetwork extends Network {
 }
 
 export function createFakeNetwork(storage: FakeStorage): FakeNetwork {
-  const store = createFakeStore(storage, 'network', { isOnline: true });
+  const store = createPersistedStore(storage, 'network', { isOnline: true });
   return {
     store,
     setOnline: isOnline => store.setState({ isOnline }),

@@ -3,7 +3,8 @@ import type {
   LocalNotification,
   Notifications,
 } from '../../src/services/Notifications';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 
 export interface FakeNotifications extends Notifications {
   store: StoreApi<{ shown: LocalNotification[] }>;
@@ -13,7 +14,7 @@ export interface FakeNotifications extends Notifications {
 export function createFakeNotifications(
   storage: FakeStorage,
 ): FakeNotifications {
-  const store = createFakeStore<{ shown: LocalNotification[] }>(
+  const store = createPersistedStore<{ shown: LocalNotification[] }>(
     storage,
     'notifications',
     { shown: [] },

@@ -5,7 +5,8 @@ import type {
   Permissions,
   PermissionState,
 } from '../../src/services/Permissions';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 
 interface FakePermissionState {
   states: Partial<Record<PermissionName, PermissionState>>;
@@ -28,11 +29,15 @@ export function createFakePermissions(
   platform: DeviceServices['platform'],
   initialState: PermissionState,
 ): FakePermissions {
-  const store = createFakeStore<FakePermissionState>(storage, 'permissions', {
-    states: {},
-    grantsRequests: true,
-    settingsOpenCount: 0,
-  });
+  const store = createPersistedStore<FakePermissionState>(
+    storage,
+    'permissions',
+    {
+      states: {},
+      grantsRequests: true,
+      settingsOpenCount: 0,
+    },
+  );
 
   function getPermission(name: PermissionName): PermissionState {
     return platform === 'ios' && name === 'callLog'

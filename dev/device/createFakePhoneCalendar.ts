@@ -6,7 +6,8 @@ import type {
   PhoneCalendar,
 } from '../../src/services/PhoneCalendar';
 import type { FakePermissions } from './createFakePermissions';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 
 const MAX_READ_YEARS = 4;
 
@@ -25,11 +26,15 @@ export function createFakePhoneCalendar(
   storage: FakeStorage,
   permissions: FakePermissions,
 ): FakePhoneCalendar {
-  const store = createFakeStore<FakeCalendarState>(storage, 'phoneCalendar', {
-    entries: [],
-    hasCalendarAccount: true,
-    readFault: 'none',
-  });
+  const store = createPersistedStore<FakeCalendarState>(
+    storage,
+    'phoneCalendar',
+    {
+      entries: [],
+      hasCalendarAccount: true,
+      readFault: 'none',
+    },
+  );
 
   function readState(): FakeCalendarState {
     permissions.assertGranted('calendar');

@@ -5,7 +5,8 @@ import type { DeviceServices } from '../../src/services/DeviceServices';
 import type { WakeScheduler } from '../../src/services/WakeScheduler';
 import type { HeadlessTask } from '../../src/usecases/app/createHeadlessTask';
 import type { FakeNetwork } from './createFakeNetwork';
-import { createFakeStore, type FakeStorage } from './createFakeStore';
+import { createPersistedStore } from './createPersistedStore';
+import type { FakeStorage } from './FakeStorage';
 
 interface FakeWake {
   dueAtMs: number;
@@ -29,9 +30,13 @@ export function createFakeWakeScheduler(
   clock: Clock,
   network: FakeNetwork,
 ): FakeWakeScheduler {
-  const store = createFakeStore<FakeWakeState>(storage, `wakes:${platform}`, {
-    wakes: {},
-  });
+  const store = createPersistedStore<FakeWakeState>(
+    storage,
+    `wakes:${platform}`,
+    {
+      wakes: {},
+    },
+  );
   const getNowMs = (): number => clock.getNow().getTime();
 
   function saveWake(name: string, wake: FakeWake): void {

@@ -1,7 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { StoreApi } from 'zustand';
 import type { FakeClock } from '../device/createFakeClock';
-import { createFakeStore, type FakeStorage } from '../device/createFakeStore';
+import { createPersistedStore } from '../device/createPersistedStore';
+import type { FakeStorage } from '../device/FakeStorage';
 
 export const CLOCK_SKEWS_MS = {
   correct: 0,
@@ -16,7 +17,7 @@ export function createClockSkewStore(
   storage: FakeStorage,
   clock: FakeClock,
 ): ClockSkewStore {
-  const store: ClockSkewStore = createFakeStore(storage, 'clockSkew', {
+  const store: ClockSkewStore = createPersistedStore(storage, 'clockSkew', {
     skew: 'correct',
   });
   clock.advance(CLOCK_SKEWS_MS[store.getState().skew]);

@@ -9,7 +9,7 @@ import { createFakeBackend, type FakeBackend } from '../api/createFakeBackend';
 import type { FakeAccount } from '../api/FakeAccount';
 import { createFakeClock } from '../device/createFakeClock';
 import { createFakeDevice, type FakeDevice } from '../device/createFakeDevice';
-import { createMemoryStorage } from '../device/createFakeStore';
+import { createMemoryStorage } from '../device/FakeStorage';
 import { executeWasmSql } from '../device/executeWasmSql';
 import { waitUntil } from './waitUntil';
 

@@ -1,18 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
-
-/** Where the fakes keep their state: `localStorage` in the preview, memory in tests. */
-export type FakeStorage = Pick<Storage, 'getItem' | 'setItem'>;
-
-export function createMemoryStorage(): FakeStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: key => values.get(key) ?? null,
-    setItem: (key, value) => values.set(key, value),
-  };
-}
+import type { FakeStorage } from './FakeStorage';
 
 /** Returns an observable store for one fake's JSON state, saved under `name`. */
-export function createFakeStore<State extends object>(
+export function createPersistedStore<State extends object>(
   storage: FakeStorage,
   name: string,
   initialState: State,
