@@ -1,4 +1,5 @@
 import { clearDatabase } from '../../database/clearDatabase';
+import { updateAccountState } from '../../repositories/accountStateRepository';
 import { countPhoneOnlyItems } from '../../repositories/unsentItemRepository';
 import { makeScheduledWritesDue } from '../../repositories/writeQueueRepository';
 import { pushQueuedWrites } from '../../sync/pushQueuedWrites';
@@ -38,6 +39,8 @@ export function clearLocalSession(
 ): Promise<void> {
   const { authStore, database, settingsStore, tokenStorage } = dependencies;
   return dependencies.runWithSyncLock(async () => {
+    // If the process dies before the end, the next sign-in must not import the calls made meanwhile.
+    await updateAccountState(database, { account: null });
     await tokenStorage.clearToken();
     authStore.setState({ token: null, account: null });
     await settingsStore.resetSettings();

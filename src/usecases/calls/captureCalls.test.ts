@@ -94,6 +94,21 @@ it('does not import a call made without the permission while the session had exp
   expect(await listPendingCalls(testApp.database)).toEqual([]);
 });
 
+it('does not import a call made after a sign-out that was interrupted', async () => {
+  jest
+    .spyOn(testApp.settingsStorage, 'setItem')
+    .mockRejectedValueOnce(new Error('Process killed'));
+  await expect(signOut(testApp.dependencies)).rejects.toThrow('Process killed');
+  testApp = await testApp.restart();
+  testApp.callLog.addCall({ phone });
+  await wakeAfter(HOUR_MS);
+
+  await signIn(testApp.dependencies, { email: TEST_EMAIL, code: '000000' });
+  await wakeAfter(MINUTE_MS);
+
+  expect(await listPendingCalls(testApp.database)).toEqual([]);
+});
+
 it.each(['888', '112', '116117', '*86'])(
   'does not store a call to the service number %s',
   async serviceNumber => {
