@@ -1,9 +1,5 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-} from 'react-native-safe-area-context';
 import { AppThemeProvider } from './src/components/app/AppThemeProvider';
 import { DependenciesProvider } from './src/components/app/DependenciesProvider';
 import { RenderFailureBoundary } from './src/components/app/RenderFailureBoundary';
@@ -17,20 +13,19 @@ interface AppProps {
   components: DeviceComponents;
 }
 
+/** The entry point renders this inside a `SafeAreaProvider`. */
 export function App({ loadApp, components }: AppProps): ReactNode {
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <AppThemeProvider>
-          <RenderFailureBoundary>
-            <DependenciesProvider loadApp={loadApp}>
-              <DeviceComponentsContext value={components}>
-                <AppNavigator />
-              </DeviceComponentsContext>
-            </DependenciesProvider>
-          </RenderFailureBoundary>
-        </AppThemeProvider>
-      </SafeAreaProvider>
+      <AppThemeProvider>
+        <RenderFailureBoundary>
+          <DependenciesProvider loadApp={loadApp}>
+            <DeviceComponentsContext value={components}>
+              <AppNavigator />
+            </DeviceComponentsContext>
+          </DependenciesProvider>
+        </RenderFailureBoundary>
+      </AppThemeProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,6 +1,10 @@
 // Provides `crypto.getRandomValues`, which uuid needs.
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { NATIVE_COMPONENTS } from './src/native/nativeComponents';
@@ -15,7 +19,9 @@ const HEADLESS_TASK_KEY = 'AfterdialTask';
 export function registerApp(services: DeviceServices, apiUrl: string): void {
   const loadApp = createAppLoader(services, { baseURL: apiUrl });
   AppRegistry.registerComponent(appName, () => () => (
-    <App loadApp={loadApp} components={NATIVE_COMPONENTS} />
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App loadApp={loadApp} components={NATIVE_COMPONENTS} />
+    </SafeAreaProvider>
   ));
   AppRegistry.registerHeadlessTask(HEADLESS_TASK_KEY, () =>
     createHeadlessTask(loadApp, services.reportError),

@@ -40,6 +40,7 @@ body {
 }
 
 .phone {
+  position: relative;
   display: flex;
   width: 390px;
   height: min(844px, 100dvh - 32px);
@@ -53,6 +54,30 @@ body {
 }
 .phone[inert] {
   opacity: 0.35;
+}
+.status-bar,
+.home-indicator {
+  position: absolute;
+  pointer-events: none;
+  /* Turns white into a color that contrasts with the screen below. */
+  mix-blend-mode: difference;
+}
+.status-bar {
+  inset: 0 28px auto;
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  color: white;
+  font: 15px Inter-SemiBold;
+}
+.status-bar time {
+  flex: 1;
+}
+.home-indicator {
+  inset: auto 33% 7px;
+  height: 5px;
+  border-radius: 3px;
+  background: white;
 }
 /* A phone draws neither focus rings on text fields nor permanent scrollbars. */
 .phone :is(input, textarea) {

@@ -46,7 +46,7 @@ export function CallerIdStatusCard({
       icon: 'alert-circle',
       tone: 'error',
       title: 'Names weren’t updated',
-      detail: `Your phone reported error ${errorCode}. Afterdial tries again after each sync. If it keeps happening, restart your phone.`,
+      detail: `Your phone didn’t accept the list. Afterdial tries again after each sync. If it keeps happening, restart your phone, or give support this reference: ${errorCode}.`,
     },
   };
   return <StatusCard {...contentByStatus[status]} />;

@@ -56,7 +56,7 @@ it('says that it is updating while a write is in progress', async () => {
 it('shows the error code of a failed write', async () => {
   await openCallerId(await createAppWithFailedWrite());
 
-  expect(await screen.findByText(/reported error 102/)).toBeOnTheScreen();
+  expect(await screen.findByText(/this reference: 102/)).toBeOnTheScreen();
 });
 
 it('repeats a failed write on Try again', async () => {
