@@ -1,4 +1,4 @@
-import { pick, sortBy } from 'es-toolkit';
+import { compact, pick, sortBy } from 'es-toolkit';
 import type { RowValues } from '../FakeCrm.ts';
 import {
   buildQueryError,
@@ -115,6 +115,19 @@ function parseLastId(skipToken: string | null): string {
   return lastId.toLowerCase();
 }
 
+/** Finds a single key without a scan, which would dominate the benchmarks' timings. */
+function listCandidateRows(
+  store: DataverseStore,
+  { name, keyColumn }: TableDefinition,
+  filter: string | null,
+): RowValues[] {
+  const [, column, id = ''] =
+    /^\((\w+) eq ([\da-f-]{36})\)$/.exec(filter ?? '') ?? [];
+  return column === keyColumn
+    ? compact([store.findRow(name, id)])
+    : store.listRows(name);
+}
+
 /** Returns the body of one page of a collection. `prefer` is the request's Prefer header. */
 export function executeQuery(
   store: DataverseStore,
@@ -149,11 +162,9 @@ export function executeQuery(
   );
 
   const getId = (row: RowValues): string => String(row[keyColumn]);
-  const matchingRows = store
-    .listRows(table.name)
-    .filter(
-      row => isMatch(row) && !store.state.hiddenRowIds.includes(getId(row)),
-    );
+  const matchingRows = listCandidateRows(store, table, filter).filter(
+    row => isMatch(row) && !store.state.hiddenRowIds.includes(getId(row)),
+  );
   const remainingRows = sortBy(
     matchingRows.filter(row => getId(row) > lastId),
     [getId],

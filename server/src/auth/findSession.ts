@@ -1,6 +1,10 @@
-import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { sql, type ShallowDehydrateObject } from 'kysely';
 import type { Subscriber } from '../billing/entitlement.ts';
-import type { Database, StoredConnection } from '../database/schema.ts';
+import type {
+  Database,
+  StoredConnection,
+  StoredUser,
+} from '../database/schema.ts';
 
 /** The part of a connection that requests need. Its credentials and large metadata are for jobs. */
 export type SessionConnection = Pick<
@@ -24,56 +28,49 @@ export interface Session extends Subscriber {
   connection: SessionConnection | undefined;
 }
 
+interface SessionRow extends StoredUser {
+  expiresAt: Date;
+  connection: ShallowDehydrateObject<SessionConnection> | null;
+  subscription: ShallowDehydrateObject<
+    NonNullable<Subscriber['subscription']>
+  > | null;
+}
+
 function parseJsonTime(time: string | null): Date | null {
   return time === null ? null : new Date(time);
 }
 
-/** Uses one statement, because every request runs it. The subscription is the active one, or else the latest. */
+/**
+ * Every request runs this, so it is one statement that no query builder has to compile.
+ * The subscription is the active one, or else the one that ended last.
+ */
 export async function findSession(
   database: Database,
   tokenHash: string,
 ): Promise<Session | undefined> {
-  const row = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .select(({ selectFrom }) => [
-      'sessions.expiresAt',
-      selectFrom('connections')
-        .select(({ ref }) =>
-          jsonBuildObject({
-            id: ref('id'),
-            userId: ref('userId'),
-            crmType: ref('crmType'),
-            instanceUrl: ref('instanceUrl'),
-            crmUserName: ref('crmUserName'),
-            status: ref('status'),
-            error: ref('error'),
-            expectedContactCount: ref('expectedContactCount'),
-            isPulling: ref('isPulling'),
-            lastSyncAt: ref('lastSyncAt'),
-            rateLimitedUntil: ref('rateLimitedUntil'),
-          }).as('connection'),
+  const {
+    rows: [row],
+  } = await sql<SessionRow>`
+    select users.*, sessions.expires_at,
+      (
+        select json_build_object(
+          'id', id, 'userId', user_id, 'crmType', crm_type, 'instanceUrl', instance_url,
+          'crmUserName', crm_user_name, 'status', status, 'error', error,
+          'expectedContactCount', expected_contact_count, 'isPulling', is_pulling,
+          'lastSyncAt', last_sync_at, 'rateLimitedUntil', rate_limited_until
         )
-        .whereRef('userId', '=', 'users.id')
-        .as('connection'),
-      selectFrom('subscriptions')
-        .select(({ ref }) =>
-          jsonBuildObject({
-            planId: ref('planId'),
-            isActive: ref('isActive'),
-            willRenew: ref('willRenew'),
-            expiresAt: ref('expiresAt'),
-          }).as('subscription'),
+        from connections where user_id = users.id
+      ) as connection,
+      (
+        select json_build_object(
+          'planId', plan_id, 'isActive', is_active, 'willRenew', will_renew, 'expiresAt', expires_at
         )
-        .whereRef('userId', '=', 'users.id')
-        .orderBy('isActive', 'desc')
-        .orderBy('expiresAt', 'desc')
-        .limit(1)
-        .as('subscription'),
-    ])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+        from subscriptions where user_id = users.id
+        order by is_active desc, expires_at desc limit 1
+      ) as subscription
+    from sessions join users on users.id = sessions.user_id
+    where token_hash = ${tokenHash}
+  `.execute(database);
   if (!row) {
     return undefined;
   }

@@ -10,7 +10,8 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { JobPayloads } from './enqueueJob.ts';
 
-const CONCURRENCY = 100;
+/** 200 calls a second keep 120 jobs waiting, at three Dynamics requests of 200 ms each. */
+const CONCURRENCY = 200;
 const POLL_INTERVAL_MS = 60_000;
 const NUDGE_INTERVAL_MS = 20;
 const UNLOCK_INTERVAL_MS = 1000;
