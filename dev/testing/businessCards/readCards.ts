@@ -12,7 +12,7 @@ const FIELD_NAMES = [
   'email',
 ] as const;
 
-interface LabelledCard {
+interface LabeledCard {
   description: string;
   regionCode: CountryCode;
   expected: Record<(typeof FIELD_NAMES)[number], string>;
@@ -28,7 +28,7 @@ function parseOcrLine(line: string): OcrLine {
  * Reads invented, model-labelled cards. Each paragraph has a description, then the device's region and
  * the expected fields separated by ";", then the recognized lines, each with an optional [heightPx].
  */
-export function readCards(setName: 'development' | 'heldOut'): LabelledCard[] {
+export function readCards(setName: 'development' | 'heldOut'): LabeledCard[] {
   return readFileSync(`dev/testing/businessCards/${setName}.txt`, 'utf8')
     .trim()
     .split(/\r?\n\r?\n/)
