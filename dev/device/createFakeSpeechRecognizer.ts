@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 import {
-  createVoiceRecognizer,
+  createNativeSpeechRecognizer,
   type VoiceLibrary,
-} from '../../src/native/createVoiceRecognizer';
+} from '../../src/native/createNativeSpeechRecognizer';
 import type { DeviceServices } from '../../src/services/DeviceServices';
 import type { SpeechRecognizer } from '../../src/services/SpeechRecognizer';
 import type { FakeNetwork } from './createFakeNetwork';
@@ -118,7 +118,7 @@ export function createFakeSpeechRecognizer(
   network.subscribe(failUnusableSession);
 
   return {
-    ...createVoiceRecognizer(voice, platform),
+    ...createNativeSpeechRecognizer(voice, platform),
     store,
     finishSession,
     speakWords(words) {

@@ -34,11 +34,12 @@ export async function openDatabase(sqlite: Sqlite): Promise<Database> {
   }
   const database = createDatabase(connection);
 
-  const [{ userVersion } = { userVersion: 0 }] = await database.query<{
-    userVersion: number;
-  }>('PRAGMA user_version');
+  const [row] = await database.query<{ userVersion: number }>(
+    'PRAGMA user_version',
+  );
+  const appliedCount = row?.userVersion ?? 0;
   for (const [index, statements] of MIGRATIONS.entries()) {
-    if (index >= userVersion) {
+    if (index >= appliedCount) {
       await database.runTransaction(async transaction => {
         for (const statement of statements) {
           await transaction.execute(statement);

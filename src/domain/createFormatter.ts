@@ -5,7 +5,8 @@ import {
   isSameYear,
   parseISO,
 } from 'date-fns';
-import { compact } from 'es-toolkit';
+import { formatDistance, type UnitSystem } from './formatDistance';
+import { formatCount } from './formatText';
 
 const RELATIVE_DAY_NAMES: Record<number, string> = {
   [-1]: 'Yesterday',
@@ -29,41 +30,25 @@ export interface Formatter {
   formatDayAndTime(time: Date | string, now: Date): string;
   /** "just now" or "2 min ago" */
   formatAge(time: Date | string, now: Date): string;
+  /** "1.2 km" or "400 ft" */
+  formatDistance(distanceM: number): string;
   formatNumber(value: number): string;
   formatPhone(phone: string): string;
 }
 
-/** "45 s", "4 min 12 s" or "1 h 5 min" */
-export function formatDuration(durationSec: number): string {
-  const hours = Math.floor(durationSec / 3600);
-  const minutes = Math.floor(durationSec / 60) % 60;
-  const seconds = hours > 0 ? 0 : durationSec % 60;
-  return (
-    compact([
-      hours && `${hours} h`,
-      minutes && `${minutes} min`,
-      seconds && `${seconds} s`,
-    ]).join(' ') || '0 s'
-  );
+interface FormatterOptions {
+  languageTag: string;
+  regionCode: CountryCode;
+  uses24HourClock: boolean;
+  unitSystem: UnitSystem;
 }
 
-/** "1 call" or "3 calls" */
-export function formatCount(count: number, singularNoun: string): string {
-  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
-}
-
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(
-  parts: (string | null | undefined | false)[],
-): string {
-  return compact(parts).join(' · ');
-}
-
-export function createFormatter(
-  languageTag: string,
-  regionCode: CountryCode,
-  uses24HourClock: boolean,
-): Formatter {
+export function createFormatter({
+  languageTag,
+  regionCode,
+  uses24HourClock,
+  unitSystem,
+}: FormatterOptions): Formatter {
   const dayOptions = {
     weekday: 'short',
     month: 'short',
@@ -93,6 +78,10 @@ export function createFormatter(
     year: 'numeric',
   });
   const numberFormat = new Intl.NumberFormat(languageTag);
+
+  function formatNumber(value: number): string {
+    return numberFormat.format(value);
+  }
 
   function formatTime(time: Date | string): string {
     return timeFormat.format(new Date(time));
@@ -125,7 +114,9 @@ export function createFormatter(
         ? `${ageHours} h ago`
         : `${formatCount(Math.floor(ageHours / 24), 'day')} ago`;
     },
-    formatNumber: value => numberFormat.format(value),
+    formatDistance: distanceM =>
+      formatDistance(distanceM, unitSystem, formatNumber),
+    formatNumber,
     formatPhone: phone => formatPhoneNumber(phone, regionCode),
   };
 }

@@ -1,11 +1,6 @@
 import { buildEventFields } from '../../dev/testing/builders';
-import {
-  buildEventValues,
-  createEventFormSchema,
-  getDefaultEventStart,
-  movePeriod,
-  switchAllDay,
-} from './eventForm.schema';
+import { buildEventValues, createEventFormSchema } from './eventForm.schema';
+import { getDefaultEventStart, movePeriod, switchAllDay } from './eventPeriod';
 
 function parseEdit(storedEvent, changes) {
   return createEventFormSchema('sfCloud', storedEvent).safeParse({

@@ -11,10 +11,12 @@ const UNIT_SYSTEMS = {
   },
 };
 
+export type UnitSystem = keyof typeof UNIT_SYSTEMS;
+
 /** "120 m", "1.2 km", "400 ft" or "12 mi" */
 export function formatDistance(
   distanceM: number,
-  unitSystem: keyof typeof UNIT_SYSTEMS,
+  unitSystem: UnitSystem,
   formatNumber: (value: number) => string,
 ): string {
   const { short, long } = UNIT_SYSTEMS[unitSystem];

@@ -20,7 +20,7 @@ it.each([
   (isAllDay, start, end, expectedText) => {
     const text = formatEventTimes(
       { isAllDay, start, end },
-      createFormatter('en-US', 'US', false),
+      createFormatter({ languageTag: 'en-US', uses24HourClock: false }),
       NOW,
     );
 

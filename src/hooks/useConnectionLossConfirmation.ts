@@ -1,4 +1,4 @@
-import { formatCount } from '../domain/createFormatter';
+import { formatCount } from '../domain/formatText';
 import { countUnsentItems } from '../repositories/unsentItemRepository';
 import { useCrmName } from './useAccount';
 import { useDependencies } from './useDependencies';

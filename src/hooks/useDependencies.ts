@@ -1,12 +1,9 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import type { AppDependencies } from '../usecases/AppDependencies';
+import { useRequiredContext } from './useRequiredContext';
 
 export const DependenciesContext = createContext<AppDependencies | null>(null);
 
 export function useDependencies(): AppDependencies {
-  const dependencies = useContext(DependenciesContext);
-  if (!dependencies) {
-    throw new Error('useDependencies was called outside DependenciesContext');
-  }
-  return dependencies;
+  return useRequiredContext(DependenciesContext, 'DependenciesContext');
 }

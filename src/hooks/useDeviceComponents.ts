@@ -1,16 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import type { DeviceComponents } from '../services/DeviceComponents';
+import { useRequiredContext } from './useRequiredContext';
 
 export const DeviceComponentsContext = createContext<DeviceComponents | null>(
   null,
 );
 
 export function useDeviceComponents(): DeviceComponents {
-  const components = useContext(DeviceComponentsContext);
-  if (!components) {
-    throw new Error(
-      'useDeviceComponents was called outside DeviceComponentsContext',
-    );
-  }
-  return components;
+  return useRequiredContext(DeviceComponentsContext, 'DeviceComponentsContext');
 }

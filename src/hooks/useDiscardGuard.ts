@@ -4,10 +4,15 @@ import { useAppNavigation } from './useAppNavigation';
 import { useDependencies } from './useDependencies';
 import { useFeedback } from './useFeedback';
 
-/** Asks before the screen closes with unsaved changes. Call `allowLeaving` once they are saved. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): {
+interface DiscardGuard {
+  /** Lets the next navigation leave the screen without a confirmation. */
   allowLeaving: () => void;
-} {
+  /** Goes back without a confirmation. */
+  closeForm: () => void;
+}
+
+/** Asks for a confirmation before the screen closes with unsaved changes. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const navigation = useAppNavigation();
   const { askConfirmation } = useFeedback();
   const { reportError } = useDependencies();
@@ -29,9 +34,14 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): {
       .catch(reportError);
   });
 
-  return {
-    allowLeaving() {
-      isLeavingAllowed.current = true;
-    },
-  };
+  function allowLeaving(): void {
+    isLeavingAllowed.current = true;
+  }
+
+  function closeForm(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return { allowLeaving, closeForm };
 }

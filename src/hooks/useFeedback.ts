@@ -1,5 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import type { IconName } from '../types/IconName';
+import { useRequiredContext } from './useRequiredContext';
 
 export interface ConfirmationRequest {
   icon?: IconName;
@@ -25,9 +26,5 @@ export interface Feedback {
 export const FeedbackContext = createContext<Feedback | null>(null);
 
 export function useFeedback(): Feedback {
-  const feedback = useContext(FeedbackContext);
-  if (!feedback) {
-    throw new Error('useFeedback was called outside FeedbackProvider');
-  }
-  return feedback;
+  return useRequiredContext(FeedbackContext, 'FeedbackContext');
 }

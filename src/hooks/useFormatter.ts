@@ -1,10 +1,9 @@
-import { createContext, useContext } from 'react';
-import { createFormatter, type Formatter } from '../domain/createFormatter';
+import { createContext } from 'react';
+import type { Formatter } from '../domain/createFormatter';
+import { useRequiredContext } from './useRequiredContext';
 
-export const FormatterContext = createContext(
-  createFormatter('en-US', 'US', false),
-);
+export const FormatterContext = createContext<Formatter | null>(null);
 
 export function useFormatter(): Formatter {
-  return useContext(FormatterContext);
+  return useRequiredContext(FormatterContext, 'FormatterContext');
 }

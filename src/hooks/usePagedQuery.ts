@@ -8,15 +8,18 @@ export interface PagedQueryResult<Row> extends QueryResult<Row[]> {
   loadMore: () => void;
 }
 
-/** Like `useDatabaseQuery`, with a row limit that grows by `loadMore` and resets when `filter` changes. */
-export function usePagedQuery<Filter, Row>(
-  query: (database: SqlReader, filter: Filter, limit: number) => Promise<Row[]>,
-  filter: Filter,
+/** Like `useDatabaseQuery`, with a row limit that grows by `loadMore` and resets when `filters` change. */
+export function usePagedQuery<Filters extends unknown[], Row>(
+  query: (
+    database: SqlReader,
+    ...queryArguments: [...NoInfer<Filters>, limit: number]
+  ) => Promise<Row[]>,
+  ...filters: Filters
 ): PagedQueryResult<Row> {
-  const filterKey = JSON.stringify(filter);
+  const filterKey = JSON.stringify(filters);
   const [paging, setPaging] = useState({ filterKey, limit: PAGE_SIZE });
   const limit = paging.filterKey === filterKey ? paging.limit : PAGE_SIZE;
-  const result = useDatabaseQuery(query, filter, limit);
+  const result = useDatabaseQuery(query, ...filters, limit);
 
   function loadMore(): void {
     if (result.data?.length === limit) {

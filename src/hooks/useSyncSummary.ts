@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { formatCount } from '../domain/createFormatter';
+import { formatCount } from '../domain/formatText';
 import { getAccountState } from '../repositories/accountStateRepository';
 import { countUnsentItems } from '../repositories/unsentItemRepository';
 import { useAccount, useCrmName } from './useAccount';

@@ -5,14 +5,12 @@ import type {
   CalendarEventReadable,
   CalendarEventWritable,
 } from 'react-native-calendar-events';
-import type { DeviceServices } from '../services/DeviceServices';
+import type { PlatformName } from '../services/DeviceServices';
 import type {
   CopiedEvent,
   EventCopy,
   PhoneCalendar,
 } from '../services/PhoneCalendar';
-
-type Platform = DeviceServices['platform'];
 
 // Calendar servers can add text around a note.
 const MARKER_PATTERN = /afterdial:([\w-]+):([0-9a-f-]{36})/;
@@ -34,7 +32,7 @@ function parseMarker({ calendar, notes, description }: CalendarEventReadable): {
 
 function convertTimes(
   { isAllDay, start, end }: CopiedEvent,
-  platform: Platform,
+  platform: PlatformName,
 ): CalendarEventWritable {
   if (!isAllDay) {
     return { allDay: false, startDate: start, endDate: end };
@@ -58,7 +56,7 @@ function convertTimes(
 
 export function createNativePhoneCalendar(
   library: typeof CalendarEvents,
-  platform: Platform,
+  platform: PlatformName,
 ): PhoneCalendar {
   async function findWritableCalendarId(): Promise<string | undefined> {
     const calendars = (await library.findCalendars()).filter(

@@ -1,10 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NativeGeolocation from '@react-native-community/geolocation';
+import Voice from '@react-native-voice/voice';
 import { Platform } from 'react-native';
 import CalendarEvents from 'react-native-calendar-events';
 import type { DeviceServices } from '../services/DeviceServices';
+import { createNativeAddressBook } from './createNativeAddressBook';
 import { createNativeBackgroundTime } from './createNativeBackgroundTime';
 import { createNativeBatterySettings } from './createNativeBatterySettings';
-import { createNativeAddressBook } from './createNativeAddressBook';
 import { createNativeBrowser } from './createNativeBrowser';
 import { createNativeCallDirectory } from './createNativeCallDirectory';
 import { createNativeCallLog } from './createNativeCallLog';
@@ -15,8 +17,8 @@ import { createNativeDialer } from './createNativeDialer';
 import { createNativeGeolocation } from './createNativeGeolocation';
 import { createNativeLifecycle } from './createNativeLifecycle';
 import { createNativeLocale } from './createNativeLocale';
-import { createNativeMailComposer } from './createNativeMailComposer';
 import { createNativeLocationTracker } from './createNativeLocationTracker';
+import { createNativeMailComposer } from './createNativeMailComposer';
 import { createNativeNetwork } from './createNativeNetwork';
 import { createNativeNotifications } from './createNativeNotifications';
 import { createNativePermissions } from './createNativePermissions';
@@ -32,6 +34,7 @@ import NativeCallDirectory from './specs/NativeCallDirectory';
 /** The entry point adds `storeBilling`, because debug builds use a fake store. */
 export function createNativeServices(): Omit<DeviceServices, 'storeBilling'> {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  const clock = createNativeClock();
   return {
     platform,
     backgroundTime: createNativeBackgroundTime(),
@@ -42,9 +45,9 @@ export function createNativeServices(): Omit<DeviceServices, 'storeBilling'> {
     callLog: createNativeCallLog(),
     callObserver: createNativeCallObserver(),
     cardImages: createNativeCardImages(),
-    clock: createNativeClock(),
+    clock,
     dialer: createNativeDialer(),
-    geolocation: createNativeGeolocation(),
+    geolocation: createNativeGeolocation(NativeGeolocation, clock, platform),
     lifecycle: createNativeLifecycle(),
     locale: createNativeLocale(),
     mailComposer: createNativeMailComposer(),
@@ -55,7 +58,7 @@ export function createNativeServices(): Omit<DeviceServices, 'storeBilling'> {
     phoneCalendar: createNativePhoneCalendar(CalendarEvents, platform),
     settingsStorage: createAsyncStorage('afterdial'),
     shareSheet: createNativeShareSheet(),
-    speechRecognizer: createNativeSpeechRecognizer(),
+    speechRecognizer: createNativeSpeechRecognizer(Voice, platform),
     sqlite: createNativeSqlite(),
     textRecognizer: createNativeTextRecognizer(),
     tokenStorage: createNativeTokenStorage(),

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
-import type { StreetMapProps } from './StreetMapProps';
 import type { CardCameraProps } from './CardCamera';
+import type { StreetMapProps } from './StreetMapProps';
 
 /** The picker is open while it is mounted. */
 export interface DateTimePickerProps {

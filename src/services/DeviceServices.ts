@@ -10,9 +10,9 @@ import type { CardImages } from './CardImages';
 import type { Clock } from './Clock';
 import type { DeviceLocale } from './DeviceLocale';
 import type { Dialer } from './Dialer';
-import type { MailComposer } from './MailComposer';
 import type { Geolocation } from './Geolocation';
 import type { LocationTracker } from './LocationTracker';
+import type { MailComposer } from './MailComposer';
 import type { Network } from './Network';
 import type { Notifications } from './Notifications';
 import type { Permissions } from './Permissions';
@@ -26,9 +26,11 @@ import type { TextRecognizer } from './TextRecognizer';
 import type { TokenStorage } from './TokenStorage';
 import type { WakeScheduler } from './WakeScheduler';
 
+export type PlatformName = 'android' | 'ios';
+
 /** Everything that the app needs from the phone. An entry point passes in one implementation. */
 export interface DeviceServices {
-  platform: 'android' | 'ios';
+  platform: PlatformName;
   backgroundTime: BackgroundTime;
   batterySettings: BatterySettings;
   addressBook: AddressBook;

@@ -25,8 +25,7 @@ export const SPACING = {
   md: 12,
   lg: 16,
   xl: 24,
-  xxl: 32,
-  xxxl: 48,
+  xxl: 48,
 };
 export const RADIUS = { xs: 4, sm: 8, md: 12, lg: 16, full: 999 };
 export const SIZE = {

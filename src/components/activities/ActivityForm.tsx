@@ -1,14 +1,14 @@
 import type { ActivityFields } from '@afterdial/contracts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { createActivityChangesSchema } from '../../domain/activityForm.schema';
 import { buildDurationInput } from '../../domain/duration.schema';
 import { useAction } from '../../hooks/useAction';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormField } from '../../hooks/useFormField';
 import { ContactField } from '../contacts/ContactField';
 import { DictationField } from '../dictation/DictationField';
 import { Button } from '../ui/Button';
@@ -32,14 +32,13 @@ export function ActivityForm({
   onSave,
 }: ActivityFormProps): ReactNode {
   const { clock } = useDependencies();
-  const navigation = useAppNavigation();
   // A sync can change `activity` while the form is open, which must not count as the user's edit.
   const [initialFields] = useState(activity);
   const { kind } = initialFields;
   const isCall = kind === 'call';
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(
-      createActivityChangesSchema(initialFields, () => clock.getNow()),
+      createActivityChangesSchema(initialFields, clock.getNow),
     ),
     defaultValues: {
       ...initialFields,
@@ -47,21 +46,20 @@ export function ActivityForm({
       body: initialFields.body ?? '',
     },
   });
-  const contact = useController({ control, name: 'contactId' });
-  const direction = useController({ control, name: 'direction' });
-  const start = useController({ control, name: 'startedAt' });
-  const duration = useController({ control, name: 'durationSec' });
-  const outcome = useController({ control, name: 'outcome' });
+  const contactField = useFormField(control, 'contactId');
+  const directionField = useFormField(control, 'direction');
+  const startField = useFormField(control, 'startedAt');
+  const durationField = useFormField(control, 'durationSec');
+  const outcomeField = useFormField(control, 'outcome');
   const [isRecording, setIsRecording] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { closeForm } = useDiscardGuard(formState.isDirty);
 
   const save = useAction(
     handleSubmit(
       async changes => {
         await onSave(changes);
-        allowLeaving();
-        navigation.goBack();
+        closeForm();
       },
       () => scrollViewRef.current?.scrollTo({ y: 0 }),
     ),
@@ -83,41 +81,22 @@ export function ActivityForm({
     >
       {kind !== 'visit' && (
         <ContactField
-          contactId={contact.field.value}
-          onChange={contact.field.onChange}
+          {...contactField}
           isRequired={initialFields.contactId !== null}
-          error={contact.fieldState.error?.message}
         />
       )}
       {isCall ? (
         <>
-          <DirectionChips
-            direction={direction.field.value}
-            onChange={direction.field.onChange}
-            error={direction.fieldState.error?.message}
-          />
-          <StartTimeFields
-            startedAt={start.field.value}
-            onChange={start.field.onChange}
-            error={start.fieldState.error?.message}
-          />
+          <DirectionChips {...directionField} />
+          <StartTimeFields {...startField} />
         </>
       ) : (
         <FormTextField control={control} name="subject" label="Subject" />
       )}
       {(isCall || initialFields.durationSec !== null) && (
-        <DurationField
-          duration={duration.field.value}
-          onChange={duration.field.onChange}
-          error={duration.fieldState.error?.message}
-        />
+        <DurationField {...durationField} />
       )}
-      {isCall && (
-        <OutcomeChips
-          outcome={outcome.field.value}
-          onChange={outcome.field.onChange}
-        />
-      )}
+      {isCall && <OutcomeChips {...outcomeField} />}
       <DictationField
         control={control}
         name="body"

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { FormFieldProps } from '../../hooks/useFormField';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Field } from '../ui/Field';
 import { DIRECTION_LABELS } from './activityAppearance';
@@ -8,22 +9,16 @@ const DIRECTION_OPTIONS = [
   { value: 'in', label: DIRECTION_LABELS.in },
 ] as const;
 
-interface DirectionChipsProps {
-  direction: 'in' | 'out' | null;
-  onChange: (direction: 'in' | 'out') => void;
-  error?: string;
-}
-
 export function DirectionChips({
-  direction,
+  value,
   onChange,
   error,
-}: DirectionChipsProps): ReactNode {
+}: FormFieldProps<'in' | 'out' | null>): ReactNode {
   return (
     <Field label="Direction" error={error}>
       <ChoiceChips
         options={DIRECTION_OPTIONS}
-        selectedValue={direction}
+        selectedValue={value}
         onSelect={onChange}
       />
     </Field>

@@ -1,31 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DurationInput } from '../../domain/duration.schema';
+import type { FormFieldProps } from '../../hooks/useFormField';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { AppTextInput } from '../ui/AppTextInput';
 import { Field } from '../ui/Field';
+import { InputFrame } from '../ui/InputFrame';
 import { Column, Row } from '../ui/Stack';
-import { InputFrame } from '../ui/TextField';
 
 const UNITS = [
   { name: 'minutes', label: 'Minutes', symbol: 'min' },
   { name: 'seconds', label: 'Seconds', symbol: 's' },
 ] as const;
 
-interface DurationFieldProps {
-  duration: DurationInput;
-  onChange: (duration: DurationInput) => void;
-  hint?: string;
-  error?: string;
-}
-
 export function DurationField({
-  duration,
+  value,
   onChange,
   hint,
   error,
-}: DurationFieldProps): ReactNode {
+}: FormFieldProps<DurationInput> & { hint?: string }): ReactNode {
   const [focusedName, setFocusedName] = useState<keyof DurationInput>();
   return (
     <Field label="Duration" hint={hint} error={error}>
@@ -42,8 +36,8 @@ export function DurationField({
                   aria-label={label}
                   inputMode="numeric"
                   selectTextOnFocus
-                  value={duration[name]}
-                  onChangeText={text => onChange({ ...duration, [name]: text })}
+                  value={value[name]}
+                  onChangeText={text => onChange({ ...value, [name]: text })}
                   onFocus={() => setFocusedName(name)}
                   onBlur={() => setFocusedName(undefined)}
                   style={styles.input}

@@ -1,6 +1,7 @@
 import { getFullName } from '@afterdial/contracts';
 import { memo, type ReactNode } from 'react';
-import { joinDetails, type Formatter } from '../../domain/createFormatter';
+import type { Formatter } from '../../domain/createFormatter';
+import { joinDetails } from '../../domain/formatText';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { FeedActivity } from '../../types/LocalActivity';

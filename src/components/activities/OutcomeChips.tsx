@@ -1,5 +1,6 @@
 import { CALL_OUTCOMES, type CallOutcome } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
+import type { FormFieldProps } from '../../hooks/useFormField';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Field } from '../ui/Field';
 
@@ -9,18 +10,15 @@ const OUTCOME_OPTIONS = CALL_OUTCOMES.map(outcome => ({
 }));
 
 export function OutcomeChips({
-  outcome,
+  value,
   onChange,
-}: {
-  outcome: CallOutcome | null;
-  onChange: (outcome: CallOutcome) => void;
-}): ReactNode {
+}: FormFieldProps<CallOutcome | null>): ReactNode {
   return (
     <Field label="Outcome">
       <ChoiceChips
         options={OUTCOME_OPTIONS}
         columnCount={2}
-        selectedValue={outcome}
+        selectedValue={value}
         onSelect={onChange}
       />
     </Field>

@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { callFormSchema } from '../../domain/activityForm.schema';
 import { buildDurationInput } from '../../domain/duration.schema';
 import { useAction } from '../../hooks/useAction';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormField } from '../../hooks/useFormField';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { LocalActivity } from '../../types/LocalActivity';
 import { submitActivity } from '../../usecases/activities/submitActivity';
@@ -31,7 +31,6 @@ const postCallSchema = callFormSchema.omit({ subject: true, startedAt: true });
 
 export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
   const dependencies = useDependencies();
-  const navigation = useAppNavigation();
   const form = useForm({
     resolver: zodResolver(postCallSchema),
     // The call can gain a contact while the form is open. What the user has entered is kept.
@@ -44,31 +43,23 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
     },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
-  const contact = useController({ control: form.control, name: 'contactId' });
-  const direction = useController({ control: form.control, name: 'direction' });
-  const duration = useController({
-    control: form.control,
-    name: 'durationSec',
-  });
-  const outcome = useController({ control: form.control, name: 'outcome' });
+  const contactField = useFormField(form.control, 'contactId');
+  const directionField = useFormField(form.control, 'direction');
+  const durationField = useFormField(form.control, 'durationSec');
+  const outcomeField = useFormField(form.control, 'outcome');
   const [followUp, setFollowUp] = useState<FollowUp>('none');
   const [isRecording, setIsRecording] = useState(false);
   const isKeyboardVisible = useIsKeyboardVisible();
   const scrollViewRef = useRef<ScrollView>(null);
   const hasUnsavedChanges = form.formState.isDirty || followUp !== 'none';
-  const { allowLeaving } = useDiscardGuard(hasUnsavedChanges);
-
-  function closePrompt(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const { closeForm } = useDiscardGuard(hasUnsavedChanges);
 
   const save = useAction(
     form.handleSubmit(
       async changes => {
         await submitActivity(dependencies, call.id, changes);
         await saveFollowUpTask(dependencies, call.id, followUp);
-        closePrompt();
+        closeForm();
       },
       () => scrollViewRef.current?.scrollTo({ y: 0 }),
     ),
@@ -88,18 +79,18 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
             isDisabled={isRecording}
           />
           {call.logState === 'pending' && !isKeyboardVisible && (
-            <SkipCallActions call={call} onSkipped={closePrompt} />
+            <SkipCallActions call={call} onSkipped={closeForm} />
           )}
         </>
       }
     >
-      {contact.fieldState.error?.message ? (
-        <Notice tone="error" text={contact.fieldState.error.message} />
+      {contactField.error ? (
+        <Notice tone="error" text={contactField.error} />
       ) : null}
       <CallPartyCard
         call={call}
-        contactId={contact.field.value}
-        onChangeContact={contact.field.onChange}
+        contactId={contactField.value}
+        onChangeContact={contactField.onChange}
         unknownNumberAction={
           <CreateLeadButton
             activityId={call.id}
@@ -107,31 +98,20 @@ export function PostCallForm({ call }: { call: LocalActivity }): ReactNode {
           />
         }
       />
-      {call.direction === null && (
-        <DirectionChips
-          direction={direction.field.value}
-          onChange={direction.field.onChange}
-          error={direction.fieldState.error?.message}
-        />
-      )}
+      {call.direction === null && <DirectionChips {...directionField} />}
       {call.durationSec === null && (
         <DurationField
-          duration={duration.field.value}
-          onChange={duration.field.onChange}
+          {...durationField}
           hint="Your phone couldn’t time this call. You can leave this empty."
-          error={duration.fieldState.error?.message}
         />
       )}
-      <OutcomeChips
-        outcome={outcome.field.value}
-        onChange={outcome.field.onChange}
-      />
+      <OutcomeChips {...outcomeField} />
       <DictationField
         control={form.control}
         name="body"
         onRecordingChange={setIsRecording}
       />
-      <FollowUpChips followUp={followUp} onChange={setFollowUp} />
+      <FollowUpChips value={followUp} onChange={setFollowUp} />
     </PushedScreen>
   );
 }

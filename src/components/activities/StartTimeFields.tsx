@@ -1,13 +1,8 @@
 import { set } from 'date-fns';
 import type { ReactNode } from 'react';
+import type { FormFieldProps } from '../../hooks/useFormField';
 import { DateTimeField } from '../ui/DateTimeField';
 import { FieldRow } from '../ui/FieldRow';
-
-interface StartTimeFieldsProps {
-  startedAt: string;
-  onChange: (startedAt: string) => void;
-  error?: string;
-}
 
 function combineDayAndTime(day: Date, time: Date): string {
   return set(day, {
@@ -19,11 +14,11 @@ function combineDayAndTime(day: Date, time: Date): string {
 }
 
 export function StartTimeFields({
-  startedAt,
+  value,
   onChange,
   error,
-}: StartTimeFieldsProps): ReactNode {
-  const start = new Date(startedAt);
+}: FormFieldProps<string>): ReactNode {
+  const start = new Date(value);
   return (
     <FieldRow>
       <DateTimeField

@@ -1,5 +1,5 @@
 import type { ActivityKind, LogState } from '@afterdial/contracts';
-import { formatDuration, joinDetails } from '../../domain/createFormatter';
+import { formatDuration, joinDetails } from '../../domain/formatText';
 import { isEmailDraft } from '../../domain/isEmailDraft';
 import type { IconName } from '../../types/IconName';
 import type { LocalActivity } from '../../types/LocalActivity';

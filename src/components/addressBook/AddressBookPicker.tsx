@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { parseSearchTerms } from '../../domain/contactSearch';
-import { joinDetails } from '../../domain/createFormatter';
+import { joinDetails } from '../../domain/formatText';
 import { SPACING } from '../../theme/tokens';
 import type { AddressBookEntry } from '../../types/AddressBookEntry';
 import { getEntryName } from '../../usecases/addressBook/listPersonalEntries';
@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   list: {
     flexGrow: 1,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xxxl,
+    paddingBottom: SPACING.xxl,
   },
 });

@@ -3,17 +3,17 @@ import { useStore } from 'zustand';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatter } from '../../hooks/useFormatter';
 import { usePermission } from '../../hooks/usePermission';
 import { setContactCopying } from '../../usecases/addressBook/setContactCopying';
 import { MAX_COPIED_CONTACT_COUNT } from '../../usecases/addressBook/updateAddressBook';
 import { PERMISSION_DESCRIPTIONS } from '../permissions/permissionDescriptions';
 import { SwitchRow } from '../ui/SwitchRow';
 
-const LIMIT_TEXT = MAX_COPIED_CONTACT_COUNT.toLocaleString('en-US');
-
 export function CopyContactsRow(): ReactNode {
   const dependencies = useDependencies();
   const { askConfirmation } = useFeedback();
+  const { formatNumber } = useFormatter();
   const isOn = useStore(
     dependencies.settingsStore,
     settings => settings.copyContactsToPhone,
@@ -30,7 +30,7 @@ export function CopyContactsRow(): ReactNode {
     });
   }
 
-  const change = useAction(async (shouldCopy: boolean) => {
+  const changeSetting = useAction(async (shouldCopy: boolean) => {
     if (!shouldCopy || (await confirmCopying())) {
       await setContactCopying(dependencies, shouldCopy);
     }
@@ -43,10 +43,10 @@ export function CopyContactsRow(): ReactNode {
       description={
         isOn && !isPermitted
           ? PERMISSION_DESCRIPTIONS.contacts.offMessage
-          : `The ${LIMIT_TEXT} most recently active`
+          : `The ${formatNumber(MAX_COPIED_CONTACT_COUNT)} most recently active`
       }
       isOn={isOn}
-      onChange={change.run}
+      onChange={changeSetting.run}
     />
   );
 }

@@ -7,7 +7,6 @@ import {
 } from 'react-hook-form';
 import { useCrmName } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -54,10 +53,9 @@ export function AgendaItemForm<
   children,
 }: AgendaItemFormProps<Type, Values>): ReactNode {
   const dependencies = useDependencies();
-  const navigation = useAppNavigation();
   const crmName = useCrmName();
   const { askConfirmation, showMessage } = useFeedback();
-  const { allowLeaving } = useDiscardGuard(
+  const { allowLeaving, closeForm } = useDiscardGuard(
     useFormState({ control: form.control }).isDirty,
   );
 
@@ -69,11 +67,11 @@ export function AgendaItemForm<
         await createAgendaItem(dependencies, type, fields);
         showMessage(`Your ${type} was added.`);
       }
-      allowLeaving();
       if (onSaved) {
+        allowLeaving();
         onSaved(fields);
       } else {
-        navigation.goBack();
+        closeForm();
       }
     }),
   );
@@ -87,8 +85,7 @@ export function AgendaItemForm<
     });
     if (isConfirmed) {
       await deleteAgendaItem(dependencies, type, id);
-      allowLeaving();
-      navigation.goBack();
+      closeForm();
     }
   });
 

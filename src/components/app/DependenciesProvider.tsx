@@ -10,11 +10,12 @@ import { ErrorState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 
 function createDeviceFormatter(locale: DeviceLocale): Formatter {
-  return createFormatter(
-    locale.getLanguageTag(),
-    locale.getRegionCode(),
-    locale.uses24HourClock(),
-  );
+  return createFormatter({
+    languageTag: locale.getLanguageTag(),
+    regionCode: locale.getRegionCode(),
+    uses24HourClock: locale.uses24HourClock(),
+    unitSystem: locale.usesMetricSystem() ? 'metric' : 'imperial',
+  });
 }
 
 function RunningApp({

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { formatCount } from '../../domain/createFormatter';
+import { formatCount } from '../../domain/formatText';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { countPhoneOnlyItems } from '../../repositories/unsentItemRepository';
 import { AppText } from '../ui/AppText';

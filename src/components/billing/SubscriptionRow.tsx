@@ -1,6 +1,6 @@
 import type { Entitlement } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
-import { formatCount } from '../../domain/createFormatter';
+import { formatCount } from '../../domain/formatText';
 import { getTrialDaysLeft } from '../../domain/getTrialDaysLeft';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServerNow } from '../../hooks/useServerNow';

@@ -2,7 +2,7 @@ import type { CalendarEvent, CrmType, EventFields } from '@afterdial/contracts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import {
   buildEventValues,
   buildNewEventValues,
@@ -10,6 +10,7 @@ import {
 } from '../../domain/eventForm.schema';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
+import { useFormField } from '../../hooks/useFormField';
 import { AgendaItemForm, TITLE_INPUT } from '../agenda/AgendaItemForm';
 import { UnsentNotice } from '../agenda/UnsentNotice';
 import { ContactField } from '../contacts/ContactField';
@@ -39,8 +40,8 @@ export function EventEditor({
       : buildNewEventValues(defaultStart),
   });
   const { control } = form;
-  const period = useController({ control, name: 'period' });
-  const contactId = useController({ control, name: 'contactId' }).field;
+  const periodField = useFormField(control, 'period');
+  const contactField = useFormField(control, 'contactId');
 
   function showSavedEvent({ start }: EventFields): void {
     if (start === initialEvent?.start) {
@@ -69,11 +70,7 @@ export function EventEditor({
         placeholder="What is it about?"
         autoFocus={!event}
       />
-      <EventPeriodFields
-        period={period.field.value}
-        onChange={period.field.onChange}
-        error={period.fieldState.error?.message}
-      />
+      <EventPeriodFields {...periodField} />
       <FormTextField
         control={control}
         name="location"
@@ -82,7 +79,7 @@ export function EventEditor({
         textContentType="location"
         enterKeyHint="done"
       />
-      <ContactField contactId={contactId.value} onChange={contactId.onChange} />
+      <ContactField {...contactField} />
     </AgendaItemForm>
   );
 }

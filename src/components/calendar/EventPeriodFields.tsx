@@ -4,23 +4,18 @@ import {
   movePeriod,
   switchAllDay,
   type EventPeriod,
-} from '../../domain/eventForm.schema';
+} from '../../domain/eventPeriod';
+import type { FormFieldProps } from '../../hooks/useFormField';
 import { Card } from '../ui/Card';
 import { DateTimeField } from '../ui/DateTimeField';
 import { FieldRow } from '../ui/FieldRow';
 import { SwitchRow } from '../ui/SwitchRow';
 
-interface EventPeriodFieldsProps {
-  period: EventPeriod;
-  onChange: (period: EventPeriod) => void;
-  error?: string;
-}
-
 export function EventPeriodFields({
-  period,
+  value: period,
   onChange,
   error,
-}: EventPeriodFieldsProps): ReactNode {
+}: FormFieldProps<EventPeriod>): ReactNode {
   const { isAllDay, start, end } = period;
   const isTimeError = !isAllDay && isSameDay(start, end);
   const changeStart = (date: Date): void => onChange(movePeriod(period, date));

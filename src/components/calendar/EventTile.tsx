@@ -2,11 +2,11 @@ import type { CalendarEvent, LogState } from '@afterdial/contracts';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { joinDetails } from '../../domain/createFormatter';
 import {
   formatEventTimes,
   formatTimeRange,
 } from '../../domain/formatEventTimes';
+import { joinDetails } from '../../domain/formatText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createThemedStyles } from '../../theme/createThemedStyles';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { useIsCallDirectoryEnabled } from '../../hooks/useCallerIdStatus';
 import { useDependencies } from '../../hooks/useDependencies';
+import { useSystemSetting } from '../../hooks/useSystemSetting';
 import { PermissionStateRow } from '../permissions/PermissionStateRow';
 
 /** iOS has no dialog for this permission: only its settings can grant it. */
 export function CallDirectoryRow(): ReactNode {
   const { callDirectory } = useDependencies();
-  const isEnabled = useIsCallDirectoryEnabled();
+  const isEnabled = useSystemSetting(callDirectory.isEnabled);
   const openSettings = useAction(() => callDirectory.openSettings());
   return (
     <PermissionStateRow

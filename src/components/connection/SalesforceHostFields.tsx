@@ -92,7 +92,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: SIZE.target,
     flexDirection: 'row',
     alignItems: 'center',
-    marginLeft: SPACING.lg + SPACING.xxxl + SPACING.md,
+    marginLeft: SPACING.lg + SPACING.xxl + SPACING.md,
     paddingRight: SPACING.lg,
     borderTopWidth: 1,
     borderColor: colors.border,

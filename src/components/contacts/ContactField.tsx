@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import type { FormFieldProps } from '../../hooks/useFormField';
 import { findCurrentContact } from '../../repositories/contactRepository';
 import { SPACING } from '../../theme/tokens';
 import { AdaptiveRow } from '../ui/AdaptiveRow';
@@ -14,17 +15,14 @@ import { Touchable } from '../ui/Touchable';
 import { ContactPicker } from './ContactPicker';
 import { ContactRow } from './ContactRow';
 
-interface ContactFieldProps {
-  contactId: string | null;
-  onChange: (contactId: string | null) => void;
+interface ContactFieldProps extends FormFieldProps<string | null> {
   /** A required contact can be changed but not removed. */
   isRequired?: boolean;
-  error?: string;
 }
 
 /** A form's linked person, chosen with the contact picker. Pressing the person opens their page. */
 export function ContactField({
-  contactId,
+  value: contactId,
   onChange,
   isRequired,
   error,

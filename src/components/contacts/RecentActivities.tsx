@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { formatDuration, joinDetails } from '../../domain/createFormatter';
+import { formatDuration, joinDetails } from '../../domain/formatText';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';

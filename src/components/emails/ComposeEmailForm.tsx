@@ -7,7 +7,6 @@ import {
   type EmailFormInput,
 } from '../../domain/emailForm.schema';
 import { useAction } from '../../hooks/useAction';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -38,7 +37,6 @@ export function ComposeEmailForm({
   draftId,
 }: ComposeEmailFormProps): ReactNode {
   const dependencies = useDependencies();
-  const navigation = useAppNavigation();
   const { showMessage } = useFeedback();
   const [activityId] = useState(() => draftId ?? uuidv4());
   const [wasDraft] = useState(draftId !== undefined);
@@ -56,13 +54,7 @@ export function ComposeEmailForm({
     addresses,
     null,
   ).data;
-  const { allowLeaving } = useDiscardGuard(formState.isDirty || wasDraft);
-
-  function closeForm(): void {
-    setIsDialogOpen(false);
-    allowLeaving();
-    navigation.goBack();
-  }
+  const { closeForm } = useDiscardGuard(formState.isDirty || wasDraft);
 
   function changeRecipients(input: EmailFormInput['recipients']): void {
     // The chosen contact may be the one whose address was removed.
@@ -122,10 +114,7 @@ export function ComposeEmailForm({
         error={recipients.fieldState.error?.message}
       />
       {addresses.length > 0 && matchedContact === null && (
-        <ContactField
-          contactId={chosenContactId}
-          onChange={setChosenContactId}
-        />
+        <ContactField value={chosenContactId} onChange={setChosenContactId} />
       )}
       <FormTextField
         control={control}
@@ -147,6 +136,7 @@ export function ComposeEmailForm({
           contactId={savedDraft.contactId}
           onAnswer={answerDialog.run}
           onDismiss={() => {
+            setIsDialogOpen(false);
             showMessage('This email waits under To review.');
             closeForm();
           }}

@@ -1,7 +1,6 @@
 import type { Contact } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { updateContact } from '../../usecases/contacts/updateContact';
@@ -13,16 +12,14 @@ import { useContactForm } from './useContactForm';
 
 export function EditContactForm({ contact }: { contact: Contact }): ReactNode {
   const dependencies = useDependencies();
-  const navigation = useAppNavigation();
   const contactForm = useContactForm(contact);
   const { form, initialValues } = contactForm;
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { closeForm } = useDiscardGuard(form.formState.isDirty);
 
   const save = useAction(
     form.handleSubmit(async values => {
       await updateContact(dependencies, contact.id, initialValues, values);
-      allowLeaving();
-      navigation.goBack();
+      closeForm();
     }),
   );
 

@@ -38,7 +38,7 @@ export function BackgroundLocationPermissionRow(): ReactNode {
 
 const styles = StyleSheet.create({
   warning: {
-    marginLeft: SPACING.xxxl,
+    marginLeft: SPACING.xxl,
     marginRight: SPACING.lg,
     marginBottom: SPACING.md,
   },

@@ -5,8 +5,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Field } from '../ui/Field';
+import { InputFrame } from '../ui/InputFrame';
 import { Column, Row } from '../ui/Stack';
-import { InputFrame } from '../ui/TextField';
 
 interface CodeFieldProps {
   code: string;

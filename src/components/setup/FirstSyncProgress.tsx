@@ -22,12 +22,10 @@ export function FirstSyncProgress(): ReactNode {
   const isComplete = Boolean(
     useDatabaseQuery(getAccountState).data?.lastSyncedAt,
   );
+  const storedFraction = expectedCount ? contactCount / expectedCount : 0;
   const percent = isComplete
     ? 100
-    : Math.min(
-        100,
-        Math.round((100 * contactCount) / (expectedCount || Infinity)),
-      );
+    : Math.min(100, Math.round(100 * storedFraction));
   const totalText =
     expectedCount && !isComplete ? ` of ${formatNumber(expectedCount)}` : '';
   const countText = `${formatNumber(contactCount)}${totalText} ${contactCount === 1 && !totalText ? 'contact' : 'contacts'}`;

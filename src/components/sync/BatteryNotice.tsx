@@ -1,20 +1,13 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
+import { useSystemSetting } from '../../hooks/useSystemSetting';
 import { Notice } from '../ui/Notice';
 
 export function BatteryNotice(): ReactNode {
-  const { batterySettings, lifecycle, reportError } = useDependencies();
-  const [isRestricted, setIsRestricted] = useState(false);
+  const { batterySettings } = useDependencies();
+  const isRestricted = useSystemSetting(batterySettings.isRestricted);
   const openSettings = useAction(() => batterySettings.openSettings());
-
-  useEffect(() => {
-    function checkRestriction(): void {
-      batterySettings.isRestricted().then(setIsRestricted).catch(reportError);
-    }
-    checkRestriction();
-    return lifecycle.subscribe(checkRestriction);
-  }, [batterySettings, lifecycle, reportError]);
 
   return (
     isRestricted && (

@@ -14,10 +14,7 @@ export function CompletedTaskList(): ReactNode {
   const dependencies = useDependencies();
   const { showMessage } = useFeedback();
   const now = useNow();
-  const query = usePagedQuery(
-    (database, _filter, limit) => listCompletedTasks(database, limit),
-    null,
-  );
+  const query = usePagedQuery(listCompletedTasks);
   const undoReopen = useAction((taskId: string) =>
     setTaskStatus(dependencies, taskId, 'done'),
   );

@@ -1,6 +1,7 @@
 import { addDays, parseISO } from 'date-fns';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../domain/formatCalendarDate';
+import type { FormFieldProps } from '../../hooks/useFormField';
 import { useNow } from '../../hooks/useNow';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { DateTimeField } from '../ui/DateTimeField';
@@ -12,15 +13,10 @@ const SHORTCUTS = [
   { label: 'Next week', dayCount: 7 },
 ];
 
-interface DueDateFieldProps {
-  dueDate: string | null;
-  onChange: (dueDate: string | null) => void;
-}
-
 export function DueDateField({
-  dueDate,
+  value: dueDate,
   onChange,
-}: DueDateFieldProps): ReactNode {
+}: FormFieldProps<string | null>): ReactNode {
   const now = useNow();
   return (
     <Column gap="sm">

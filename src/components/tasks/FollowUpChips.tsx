@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { FormFieldProps } from '../../hooks/useFormField';
 import type { FollowUp } from '../../usecases/tasks/saveFollowUpTask';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Field } from '../ui/Field';
@@ -9,20 +10,15 @@ const FOLLOW_UP_OPTIONS = [
   { value: 'nextWeek', label: 'Next week' },
 ] as const;
 
-interface FollowUpChipsProps {
-  followUp: FollowUp;
-  onChange: (followUp: FollowUp) => void;
-}
-
 export function FollowUpChips({
-  followUp,
+  value,
   onChange,
-}: FollowUpChipsProps): ReactNode {
+}: FormFieldProps<FollowUp>): ReactNode {
   return (
     <Field label="Follow-up">
       <ChoiceChips
         options={FOLLOW_UP_OPTIONS}
-        selectedValue={followUp}
+        selectedValue={value}
         onSelect={onChange}
       />
     </Field>

@@ -22,9 +22,8 @@ export function OpenTaskList(): ReactNode {
   const [undoableIds, setUndoableIds] = useState<string[]>([]);
   useFocusEffect(useCallback(() => () => setUndoableIds([]), []));
   // `undoableIds` is not the query's filter, because a new filter returns to the first page.
-  const query = usePagedQuery(
-    (database, _filter, limit) => listOpenTasks(database, undoableIds, limit),
-    null,
+  const query = usePagedQuery((database, limit) =>
+    listOpenTasks(database, undoableIds, limit),
   );
   const tasks = query.data?.filter(
     task => task.status === 'open' || undoableIds.includes(task.id),

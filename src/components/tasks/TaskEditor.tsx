@@ -5,8 +5,9 @@ import {
 } from '@afterdial/contracts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { allowStoredText } from '../../domain/allowStoredText';
+import { useFormField } from '../../hooks/useFormField';
 import { AgendaItemForm, TITLE_INPUT } from '../agenda/AgendaItemForm';
 import { UnsentNotice } from '../agenda/UnsentNotice';
 import { ContactField } from '../contacts/ContactField';
@@ -54,10 +55,10 @@ export function TaskEditor({
     defaultValues: initialTask ?? { ...NEW_TASK, contactId: defaultContactId },
   });
   const { control } = form;
-  const dueDate = useController({ control, name: 'dueDate' }).field;
-  const priority = useController({ control, name: 'priority' }).field;
-  const contactId = useController({ control, name: 'contactId' }).field;
-  const status = useController({ control, name: 'status' }).field;
+  const dueDateField = useFormField(control, 'dueDate');
+  const priorityField = useFormField(control, 'priority');
+  const contactField = useFormField(control, 'contactId');
+  const statusField = useFormField(control, 'status');
 
   return (
     <AgendaItemForm type="task" initialItem={initialTask} form={form}>
@@ -70,22 +71,22 @@ export function TaskEditor({
         placeholder="What needs doing?"
         autoFocus={!task}
       />
-      <DueDateField dueDate={dueDate.value} onChange={dueDate.onChange} />
+      <DueDateField {...dueDateField} />
       <Field label="Priority">
         <ChoiceChips
           options={PRIORITY_OPTIONS}
-          selectedValue={priority.value}
-          onSelect={priority.onChange}
+          selectedValue={priorityField.value}
+          onSelect={priorityField.onChange}
         />
       </Field>
-      <ContactField contactId={contactId.value} onChange={contactId.onChange} />
+      <ContactField {...contactField} />
       {task && (
         <Card>
           <SwitchRow
             icon="checkmark-circle-outline"
             title="Completed"
-            isOn={status.value === 'done'}
-            onChange={isDone => status.onChange(isDone ? 'done' : 'open')}
+            isOn={statusField.value === 'done'}
+            onChange={isDone => statusField.onChange(isDone ? 'done' : 'open')}
           />
         </Card>
       )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '../../theme/tokens';
 import type { ConfirmationRequest } from '../../hooks/useFeedback';
+import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';

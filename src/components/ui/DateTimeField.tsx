@@ -8,8 +8,8 @@ import { AppText } from './AppText';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { InputFrame } from './InputFrame';
 import { Row } from './Stack';
-import { InputFrame } from './TextField';
 import { Touchable } from './Touchable';
 
 interface DateTimeFieldProps {

@@ -11,7 +11,7 @@ import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { OverlayCountContext } from './OverlayHost';
 
 // Within reach of the thumb, but above the footer button whose double tap would answer a dialog.
-const FLOATING_OFFSET = SIZE.button + SPACING.xxxl;
+const FLOATING_OFFSET = SIZE.button + SPACING.xxl;
 
 interface OverlayProps {
   children: ReactNode;

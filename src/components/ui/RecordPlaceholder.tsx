@@ -8,7 +8,8 @@ import { PushedScreen } from './PushedScreen';
 interface RecordPlaceholderProps {
   title: string;
   query: QueryResult<unknown>;
-  missingMessage: string;
+  /** Omitted for a query that always has a result. */
+  missingMessage?: string;
 }
 
 /** The screen for a record that is loading, failed to load, or no longer exists. */
@@ -23,7 +24,7 @@ export function RecordPlaceholder({
     if (query.hasFailed) {
       return <ErrorState onRetry={query.retry} />;
     }
-    if (query.data === undefined) {
+    if (query.data === undefined || !missingMessage) {
       return <ListSkeleton />;
     }
     return (

@@ -23,5 +23,5 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  divider: { marginLeft: SPACING.xxxl },
+  divider: { marginLeft: SPACING.xxl },
 });

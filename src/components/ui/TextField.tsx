@@ -1,9 +1,10 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { View, type TextInput, type TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADIUS, SIZE } from '../../theme/tokens';
+import { SIZE } from '../../theme/tokens';
 import { AppTextInput } from './AppTextInput';
 import { Field, type FieldProps } from './Field';
+import { InputFrame } from './InputFrame';
 
 export interface TextFieldProps
   extends Omit<FieldProps, 'children'>, Omit<TextInputProps, 'style'> {
@@ -62,55 +63,6 @@ export function TextField({
   );
 }
 
-interface InputFrameProps {
-  children: ReactNode;
-  isFocused?: boolean;
-  hasError?: boolean;
-  isDisabled?: boolean;
-}
-
-/** The border of a text field, for controls that should look like one. */
-export function InputFrame({
-  children,
-  isFocused,
-  hasError,
-  isDisabled,
-}: InputFrameProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <View
-      style={[
-        styles.frame,
-        isFocused && styles.focusedFrame,
-        hasError && styles.invalidFrame,
-        isDisabled && styles.disabledFrame,
-      ]}
-    >
-      {children}
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors, tones }) => ({
-  frame: {
-    minHeight: SIZE.input,
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.background,
-  },
-  focusedFrame: {
-    borderColor: tones.primary.accent,
-    boxShadow: `0 0 0 1px ${tones.primary.accent}`,
-  },
-  invalidFrame: {
-    borderColor: tones.error.text,
-    boxShadow: `0 0 0 1px ${tones.error.text}`,
-  },
-  disabledFrame: {
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceVariant,
-  },
+const useStyles = createThemedStyles(({ colors }) => ({
   disabledInput: { color: colors.textMuted },
 }));

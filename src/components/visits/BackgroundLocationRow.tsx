@@ -6,8 +6,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { usePermission } from '../../hooks/usePermission';
 import { useUserSettings } from '../../hooks/useUserSettings';
 import { LOCATION_RETENTION_DAYS } from '../../services/LocationTracker';
-import { enableBackgroundLocation } from '../../usecases/visits/enableBackgroundLocation';
 import { updateUserSettings } from '../../usecases/settings/updateUserSettings';
+import { enableBackgroundLocation } from '../../usecases/visits/enableBackgroundLocation';
 import { SwitchRow } from '../ui/SwitchRow';
 import { formatWorkHours } from './workHoursText';
 

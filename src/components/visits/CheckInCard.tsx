@@ -5,7 +5,7 @@ import {
   getDistanceM,
   type Coordinates,
 } from '../../domain/geography';
-import { useDistanceFormatter } from '../../hooks/useDistanceFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { Button } from '../ui/Button';
 import { useCheckIn } from './useCheckIn';
 import { VisitCard, type VisitCardProps } from './VisitCard';
@@ -20,7 +20,7 @@ export function CheckInCard({
   ...cardProps
 }: CheckInCardProps): ReactNode {
   const checkIn = useCheckIn();
-  const formatDistance = useDistanceFormatter();
+  const { formatDistance } = useFormatter();
   const site = getCoordinates(cardProps.contact);
   return (
     <VisitCard

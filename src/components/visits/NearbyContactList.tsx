@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { getDistanceM, type Coordinates } from '../../domain/geography';
 import { useCrmName } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDistanceFormatter } from '../../hooks/useDistanceFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listContactsByDistance } from '../../repositories/contactPositionRepository';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -33,7 +33,7 @@ export function NearbyContactList({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const crmName = useCrmName();
-  const formatDistance = useDistanceFormatter();
+  const { formatDistance } = useFormatter();
   const [origin, setOrigin] = useState(userPosition);
   if (
     userPosition &&

@@ -1,6 +1,6 @@
 import { getFullName, type Contact } from '@afterdial/contracts';
 import { compact, isEqual, uniqBy } from 'es-toolkit';
-import { joinDetails } from '../../domain/createFormatter';
+import { joinDetails } from '../../domain/formatText';
 import {
   getCoordinates,
   getDistanceM,

@@ -8,8 +8,8 @@ import {
 import { useCrmName } from '../../hooks/useAccount';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
-import { useDistanceFormatter } from '../../hooks/useDistanceFormatter';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatter } from '../../hooks/useFormatter';
 import { findOpenVisit } from '../../repositories/visitRepository';
 import { ensurePermission } from '../../usecases/app/ensurePermission';
 import { checkIn } from '../../usecases/visits/checkIn';
@@ -22,7 +22,7 @@ export function useCheckIn(): Action<[contact: Contact]> {
   const dependencies = useDependencies();
   const { askConfirmation, showMessage } = useFeedback();
   const crmName = useCrmName();
-  const formatDistance = useDistanceFormatter();
+  const { formatDistance } = useFormatter();
   const openSettings = useAction(() =>
     dependencies.permissions.openSystemSettings(),
   );

@@ -1,4 +1,4 @@
-import { formatDuration } from '../../domain/createFormatter';
+import { formatDuration } from '../../domain/formatText';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFeedback } from '../../hooks/useFeedback';

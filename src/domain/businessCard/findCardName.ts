@@ -1,6 +1,10 @@
 import { windowed } from 'es-toolkit';
-import { GIVEN_NAMES, SURNAME_PARTICLES } from './nameVocabulary';
-import { parsePersonName, type PersonName } from './parsePersonName';
+import { GIVEN_NAMES } from './nameVocabulary';
+import {
+  isParticle,
+  parsePersonName,
+  type PersonName,
+} from './parsePersonName';
 import { findBestCandidate } from './scoring';
 import {
   hasCompanyEvidence,
@@ -53,10 +57,7 @@ function scoreMailboxMatch(
 }
 
 function isSingleName({ text }: TextItem): boolean {
-  return (
-    text.split(' ').filter(token => !SURNAME_PARTICLES.has(joinWords(token)))
-      .length === 1
-  );
+  return text.split(' ').filter(token => !isParticle(token)).length === 1;
 }
 
 /** A name is on one line, or its given name and surname each have a line. */

@@ -20,7 +20,7 @@ export interface PersonName {
   hasAffix: boolean;
 }
 
-function isParticle(token: string): boolean {
+export function isParticle(token: string): boolean {
   return SURNAME_PARTICLES.has(joinWords(token));
 }
 

@@ -40,15 +40,14 @@ export function ActivityDetailScreen({
   ).data;
 
   const remove = useAction(async () => {
-    if (
-      await askConfirmation({
-        icon: 'trash-outline',
-        title: 'Delete this activity?',
-        message: `It won’t be logged to ${crmName}.`,
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      })
-    ) {
+    const isConfirmed = await askConfirmation({
+      icon: 'trash-outline',
+      title: 'Delete this activity?',
+      message: `It won’t be logged to ${crmName}.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       await deleteActivity(dependencies, activityId);
       navigation.goBack();
     }

@@ -1,4 +1,4 @@
-import { format, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DayTotalsCard } from '../../components/activities/DayTotalsCard';
@@ -11,6 +11,7 @@ import { FilterChips } from '../../components/ui/FilterChips';
 import { PagedList } from '../../components/ui/PagedList';
 import { SectionTitle } from '../../components/ui/Section';
 import { Column } from '../../components/ui/Stack';
+import { formatCalendarDate } from '../../domain/formatCalendarDate';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDependencies } from '../../hooks/useDependencies';
@@ -83,7 +84,7 @@ export function ActivityFeedScreen(): ReactNode {
         query={activities}
         getRowKey={activity => activity.id}
         getGroupKey={activity =>
-          format(parseISO(activity.startedAt), 'yyyy-MM-dd')
+          formatCalendarDate(parseISO(activity.startedAt))
         }
         header={
           <Column gap="md">

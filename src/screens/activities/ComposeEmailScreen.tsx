@@ -38,10 +38,6 @@ export function ComposeEmailScreen({
   return query.data ? (
     <ComposeEmailForm {...query.data} />
   ) : (
-    <RecordPlaceholder
-      title="Compose email"
-      query={query}
-      missingMessage="This email was deleted."
-    />
+    <RecordPlaceholder title="Compose email" query={query} />
   );
 }

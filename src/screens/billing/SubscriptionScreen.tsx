@@ -10,7 +10,7 @@ import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { LogoHeading } from '../../components/ui/LogoHeading';
 import { PushedScreen } from '../../components/ui/PushedScreen';
-import { formatCount } from '../../domain/createFormatter';
+import { formatCount } from '../../domain/formatText';
 import { getTrialDaysLeft } from '../../domain/getTrialDaysLeft';
 import { useAccount, useCrmName } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';

@@ -13,7 +13,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { IconText } from '../../components/ui/IconText';
 import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import type { SqlReader } from '../../database/Database';
-import { getDefaultEventStart } from '../../domain/eventForm.schema';
+import { getDefaultEventStart } from '../../domain/eventPeriod';
 import { formatCalendarDate } from '../../domain/formatCalendarDate';
 import { layOutDay, type DayLayout } from '../../domain/layOutDay';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';

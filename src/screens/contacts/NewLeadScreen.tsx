@@ -42,10 +42,6 @@ export function NewLeadScreen({ route }: ScreenProps<'NewLead'>): ReactNode {
   return query.data ? (
     <NewLeadForm {...query.data} />
   ) : (
-    <RecordPlaceholder
-      title="New lead"
-      query={query}
-      missingMessage="This form couldn’t be opened."
-    />
+    <RecordPlaceholder title="New lead" query={query} />
   );
 }

@@ -26,10 +26,7 @@ import { runSyncCycle } from '../../usecases/sync/runSyncCycle';
 export function SyncStatusScreen(): ReactNode {
   const dependencies = useDependencies();
   const crmName = useCrmName();
-  const items = usePagedQuery(
-    (database, _filter, limit) => listUnsentItems(database, limit),
-    null,
-  );
+  const items = usePagedQuery(listUnsentItems);
   const { unsentCount = 0 } = useDatabaseQuery(countUnsentItems).data ?? {};
   const sync = useAction(() =>
     unsentCount > 0 ? retryAllWrites(dependencies) : runSyncCycle(dependencies),

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { ContactField } from '../../components/contacts/ContactField';
 import { DictationField } from '../../components/dictation/DictationField';
 import { useNoteLayout } from '../../components/dictation/useNoteLayout';
@@ -10,11 +10,11 @@ import { noteFormSchema } from '../../domain/noteForm.schema';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormField } from '../../hooks/useFormField';
 import type { ScreenProps } from '../../types/navigation';
 import { createNote } from '../../usecases/notes/createNote';
 
 export function DictateNoteScreen({
-  navigation,
   route,
 }: ScreenProps<'DictateNote'>): ReactNode {
   const dependencies = useDependencies();
@@ -22,17 +22,16 @@ export function DictateNoteScreen({
     resolver: zodResolver(noteFormSchema),
     defaultValues: { contactId: route.params.contactId ?? null, body: '' },
   });
-  const contact = useController({ control: form.control, name: 'contactId' });
+  const contactField = useFormField(form.control, 'contactId');
   const [isRecording, setIsRecording] = useState(false);
   const noteLayout = useNoteLayout();
-  const { allowLeaving } = useDiscardGuard(
+  const { closeForm } = useDiscardGuard(
     form.formState.dirtyFields.body === true,
   );
   const save = useAction(
     form.handleSubmit(async note => {
       await createNote(dependencies, note);
-      allowLeaving();
-      navigation.goBack();
+      closeForm();
     }),
   );
 
@@ -49,12 +48,7 @@ export function DictateNoteScreen({
         />
       }
     >
-      <ContactField
-        isRequired
-        contactId={contact.field.value}
-        onChange={contact.field.onChange}
-        error={contact.fieldState.error?.message}
-      />
+      <ContactField isRequired {...contactField} />
       <DictationField
         control={form.control}
         name="body"

@@ -10,7 +10,7 @@ import { CheckInCard } from '../../components/visits/CheckInCard';
 import { CheckOutCard } from '../../components/visits/CheckOutCard';
 import { NearbyContactList } from '../../components/visits/NearbyContactList';
 import { TerritoryMap } from '../../components/visits/TerritoryMap';
-import { formatCount } from '../../domain/createFormatter';
+import { formatCount } from '../../domain/formatText';
 import { getCoordinates } from '../../domain/geography';
 import { useCurrentFix } from '../../hooks/useCurrentFix';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';

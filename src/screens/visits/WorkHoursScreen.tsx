@@ -16,12 +16,9 @@ import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUserSettings } from '../../hooks/useUserSettings';
-import type { ScreenProps } from '../../types/navigation';
 import { updateUserSettings } from '../../usecases/settings/updateUserSettings';
 
-export function WorkHoursScreen({
-  navigation,
-}: ScreenProps<'WorkHours'>): ReactNode {
+export function WorkHoursScreen(): ReactNode {
   const dependencies = useDependencies();
   const form = useForm({
     resolver: zodResolver(workHoursFormSchema),
@@ -33,12 +30,11 @@ export function WorkHoursScreen({
     rules: { deps: 'end' },
   });
   const end = useController({ control: form.control, name: 'end' });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { closeForm } = useDiscardGuard(form.formState.isDirty);
   const save = useAction(
     form.handleSubmit(async workHours => {
       await updateUserSettings(dependencies, { workHours });
-      allowLeaving();
-      navigation.goBack();
+      closeForm();
     }),
   );
 

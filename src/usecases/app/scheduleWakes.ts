@@ -20,14 +20,14 @@ export async function scheduleWakes(
   function setWake(
     name: string,
     dueAt: string | null,
-    constraints: Omit<Wake, 'delayMs'>,
+    { requiresNetwork }: Pick<Wake, 'requiresNetwork'>,
   ): Promise<void> {
     if (dueAt === null || !isAppReady(dependencies)) {
       return wakeScheduler.cancelWake(name);
     }
     const remainingMs = differenceInMilliseconds(dueAt, clock.getNow());
     return wakeScheduler.scheduleWake(name, {
-      ...constraints,
+      requiresNetwork,
       delayMs: remainingMs > 0 ? remainingMs : OVERDUE_DELAY_MS,
     });
   }

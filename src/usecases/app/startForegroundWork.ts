@@ -76,28 +76,25 @@ export function startForegroundWork(
     }, DEADLINE_CHECK_INTERVAL_MS);
   }
 
-  const unsubscribeFromLifecycle = lifecycle.subscribe(() =>
-    runIfActive(handleAppOpen),
-  );
-  const unsubscribeFromNetwork = network.subscribe(isOnline => {
-    syncStore.setState({ isOnline });
-    if (isOnline) {
-      handleReconnect(dependencies).catch(reportError);
-    }
-  });
-  const unsubscribeFromAuth = authStore.subscribe(syncIfAccessChanged);
-  const stopPurchaseDelivery = startPurchaseDelivery(dependencies);
-  const stopCallObservation =
-    dependencies.platform === 'ios' ? startCallObservation(dependencies) : null;
+  const unsubscribeFunctions = [
+    lifecycle.subscribe(() => runIfActive(handleAppOpen)),
+    network.subscribe(isOnline => {
+      syncStore.setState({ isOnline });
+      if (isOnline) {
+        handleReconnect(dependencies).catch(reportError);
+      }
+    }),
+    authStore.subscribe(syncIfAccessChanged),
+    startPurchaseDelivery(dependencies),
+  ];
+  if (dependencies.platform === 'ios') {
+    unsubscribeFunctions.push(startCallObservation(dependencies));
+  }
   runIfActive(handleAppOpen);
   scheduleDeadlineCheck();
 
   return () => {
     cancelTimer();
-    unsubscribeFromLifecycle();
-    unsubscribeFromNetwork();
-    unsubscribeFromAuth();
-    stopPurchaseDelivery();
-    stopCallObservation?.();
+    unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
   };
 }

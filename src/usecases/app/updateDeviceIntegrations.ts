@@ -2,9 +2,9 @@ import { updateAddressBook } from '../addressBook/updateAddressBook';
 import type { AppDependencies } from '../AppDependencies';
 import { updateCalendarCopies } from '../calendar/updateCalendarCopies';
 import { updateCallerId } from '../callerId/updateCallerId';
-import { updateLocationTracking } from '../visits/updateLocationTracking';
 import { deleteUnusedCardImages } from '../cardScans/deleteCardImages';
 import { uploadCardImages } from '../cardScans/uploadCardImages';
+import { updateLocationTracking } from '../visits/updateLocationTracking';
 import { isAppReady } from './isAppReady';
 import { scheduleWakes } from './scheduleWakes';
 

@@ -1,5 +1,5 @@
 import { e164Schema, MAX_EXCLUDED_NUMBER_COUNT } from '@afterdial/contracts';
-import { without } from 'es-toolkit';
+import { toMerged, without } from 'es-toolkit';
 import type { AppDependencies } from '../AppDependencies';
 import { getUserSettings } from '../settings/getUserSettings';
 import { listCallCandidates } from './listCallCandidates';
@@ -8,14 +8,13 @@ function moveNumberToAccount(
   { settingsStore }: AppDependencies,
   phone: string,
 ): Promise<void> {
-  const { privateExcludedNumbers, unsentUserSettings: changes } =
+  const { privateExcludedNumbers, unsentUserSettings } =
     settingsStore.getState();
   return settingsStore.saveSettings({
     privateExcludedNumbers: without(privateExcludedNumbers, phone),
-    unsentUserSettings: {
-      ...changes,
-      isExcludedByNumber: { ...changes.isExcludedByNumber, [phone]: true },
-    },
+    unsentUserSettings: toMerged(unsentUserSettings, {
+      isExcludedByNumber: { [phone]: true },
+    }),
   });
 }
 

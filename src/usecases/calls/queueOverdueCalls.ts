@@ -1,6 +1,7 @@
 import { addMinutes } from 'date-fns';
 import type { SqlReader } from '../../database/Database';
-import { AUTO_LOG_DELAY_MINUTES, buildSubject } from '../../domain/callRules';
+import { buildSubject } from '../../domain/buildSubject';
+import { AUTO_LOG_DELAY_MINUTES } from '../../domain/callRules';
 import {
   listPendingCalls,
   saveActivities,

@@ -1,6 +1,7 @@
 import type { Account } from '@afterdial/contracts';
 import { sortBy } from 'es-toolkit';
 import { v5 as uuidv5 } from 'uuid';
+import type { SqlWriter } from '../../database/Database';
 import { getAccountState } from '../../repositories/accountStateRepository';
 import {
   findActivity,
@@ -39,42 +40,47 @@ export function ignoreCalls(
   });
 }
 
+async function storeNewCalls(
+  dependencies: AppDependencies,
+  transaction: SqlWriter,
+  calls: EndedCall[],
+): Promise<LocalActivity[]> {
+  const { account, captureEnabledAt } = await getAccountState(transaction);
+  if (!account || !captureEnabledAt) {
+    return [];
+  }
+  const pendingCalls: LocalActivity[] = [];
+  for (const call of sortBy(calls, ['startedAt'])) {
+    const id = getCallId(account, call);
+    if (
+      call.startedAt < new Date(captureEnabledAt) ||
+      (await isCallSeen(transaction, id)) ||
+      (await findActivity(transaction, id))
+    ) {
+      continue;
+    }
+    await markCallSeen(transaction, id, call.startedAt);
+    const pendingCall = await buildPendingCall(
+      dependencies,
+      transaction,
+      id,
+      call,
+    );
+    if (pendingCall) {
+      pendingCalls.push(pendingCall);
+    }
+  }
+  await saveActivities(transaction, pendingCalls);
+  return pendingCalls;
+}
+
 /** Stores each call that is new as a pending activity and prompts the user. Repeating a call has no effect. */
 export async function recordCalls(
   dependencies: AppDependencies,
   calls: EndedCall[],
 ): Promise<void> {
-  const newCalls = await dependencies.database.runTransaction(
-    async transaction => {
-      const { account, captureEnabledAt } = await getAccountState(transaction);
-      const pendingCalls: LocalActivity[] = [];
-      if (!account || !captureEnabledAt) {
-        return pendingCalls;
-      }
-      for (const call of sortBy(calls, ['startedAt']).filter(
-        ({ startedAt }) => startedAt >= new Date(captureEnabledAt),
-      )) {
-        const id = getCallId(account, call);
-        if (
-          (await isCallSeen(transaction, id)) ||
-          (await findActivity(transaction, id))
-        ) {
-          continue;
-        }
-        await markCallSeen(transaction, id, call.startedAt);
-        const pendingCall = await buildPendingCall(
-          dependencies,
-          transaction,
-          id,
-          call,
-        );
-        if (pendingCall) {
-          pendingCalls.push(pendingCall);
-        }
-      }
-      await saveActivities(transaction, pendingCalls);
-      return pendingCalls;
-    },
+  const newCalls = await dependencies.database.runTransaction(transaction =>
+    storeNewCalls(dependencies, transaction, calls),
   );
   if (newCalls.some(call => call.autoLogAt)) {
     await scheduleWakes(dependencies).catch(dependencies.reportError);

@@ -15,10 +15,9 @@ export async function removeExcludedNumber(
       phone,
     ),
   });
-  const { excludedNumbers } = getUserSettings(dependencies);
-  if (excludedNumbers.includes(phone)) {
+  if (getUserSettings(dependencies).excludedNumbers.includes(phone)) {
     await updateUserSettings(dependencies, {
-      excludedNumbers: without(excludedNumbers, phone),
+      isExcludedByNumber: { [phone]: false },
     });
   }
 }

@@ -1,10 +1,10 @@
-import type { ContactFields, ContactFormValues } from '@afterdial/contracts';
+import type { ContactFormValues } from '@afterdial/contracts';
 import { v4 as uuidv4 } from 'uuid';
-import { buildSubject } from '../../domain/callRules';
 import { applyFormValues, EMPTY_LEAD } from '../../domain/contactFormValues';
 import { findActivity } from '../../repositories/activityRepository';
 import { setCardScanLead } from '../../repositories/cardScanRepository';
 import { queueCreate, type WriteTransaction } from '../../sync/queueWrites';
+import { resolveCallContact } from '../activities/resolveCallContact';
 import { queuePendingActivity } from '../activities/submitActivity';
 import type { AppDependencies } from '../AppDependencies';
 import { commitWrites } from '../sync/commitWrites';
@@ -19,14 +19,12 @@ async function attachCall(
   transaction: WriteTransaction,
   activityId: string,
   leadId: string,
-  lead: ContactFields,
 ): Promise<void> {
   const call = await findActivity(transaction, activityId);
   if (call?.logState === 'pending' || call?.logState === 'skipped') {
     await queuePendingActivity(transaction, {
       ...call,
-      contactId: leadId,
-      subject: buildSubject('Call with', lead),
+      ...(await resolveCallContact(transaction, leadId)),
     });
   }
 }
@@ -46,7 +44,7 @@ export async function createLead(
       await setCardScanLead(transaction, cardScanId, leadId);
     }
     if (activityId) {
-      await attachCall(transaction, activityId, leadId, lead);
+      await attachCall(transaction, activityId, leadId);
     }
   });
   if (activityId) {

@@ -30,9 +30,9 @@ it('gives a new phone the same settings', async () => {
     bgLocation: true,
     callerId: false,
     workHours: { start: '06:30', end: '15:00' },
-    excludedNumbers: [phone],
   };
   await updateUserSettings(testApp.dependencies, settings);
+  await excludeNumber(testApp.dependencies, phone);
   await testApp.waitUntilSynced();
 
   const newPhone = await initializeApp(createTestDevice({}), {
@@ -40,7 +40,10 @@ it('gives a new phone the same settings', async () => {
   });
   await signIn(newPhone, { email: TEST_EMAIL, code: '000000' });
 
-  expect(getUserSettings(newPhone)).toEqual(settings);
+  expect(getUserSettings(newPhone)).toEqual({
+    ...settings,
+    excludedNumbers: [phone],
+  });
 });
 
 it('takes effect before the server has answered', async () => {

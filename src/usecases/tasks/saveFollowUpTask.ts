@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns';
 import { v4 as uuidv4 } from 'uuid';
-import { buildSubject } from '../../domain/callRules';
+import { buildSubject } from '../../domain/buildSubject';
 import { formatCalendarDate } from '../../domain/formatCalendarDate';
 import { UserError } from '../../domain/UserError';
 import { findActivity } from '../../repositories/activityRepository';

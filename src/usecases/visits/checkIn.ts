@@ -1,6 +1,6 @@
 import { v4 as uuidv4 } from 'uuid';
 import { buildActivityFields } from '../../domain/buildActivityFields';
-import { buildSubject } from '../../domain/callRules';
+import { buildSubject } from '../../domain/buildSubject';
 import type { Coordinates } from '../../domain/geography';
 import { UserError } from '../../domain/UserError';
 import { findContact } from '../../repositories/contactRepository';

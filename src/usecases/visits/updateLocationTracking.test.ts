@@ -4,9 +4,9 @@ import { getRouteSince } from '../../repositories/locationPointRepository';
 import { signOut } from '../account/signOut';
 import { refreshPermissions } from '../permissions/refreshPermissions';
 import { getUserSettings } from '../settings/getUserSettings';
+import { updateUserSettings } from '../settings/updateUserSettings';
 import { syncWithServer } from '../sync/runSyncCycle';
 import { enableBackgroundLocation } from './enableBackgroundLocation';
-import { updateUserSettings } from '../settings/updateUserSettings';
 import { updateLocationTracking } from './updateLocationTracking';
 
 const buildFix = (lat, accuracyM = 10) => ({ lat, lng: -122.4, accuracyM });

@@ -1,6 +1,6 @@
 import { createFakeClock } from '../../dev/device/createFakeClock';
 import { HOUR_MS } from '../../dev/testing/builders';
-import { createFixReader } from './createFixReader';
+import { createNativeGeolocation } from './createNativeGeolocation';
 
 const NOW_MS = Date.parse('2027-01-14T19:00:00.000Z');
 
@@ -8,6 +8,7 @@ function createTestReader(platform) {
   const clock = createFakeClock(() => NOW_MS);
   const watchers = new Set();
   const library = {
+    setRNConfiguration() {},
     watchPosition(onPosition) {
       watchers.add(onPosition);
       return onPosition;
@@ -21,7 +22,7 @@ function createTestReader(platform) {
     );
   }
   return {
-    ...createFixReader(library, clock, platform),
+    ...createNativeGeolocation(library, clock, platform),
     clock,
     watchers,
     emitPosition,

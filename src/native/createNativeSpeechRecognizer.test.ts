@@ -1,10 +1,10 @@
-import { createVoiceRecognizer } from './createVoiceRecognizer';
+import { createNativeSpeechRecognizer } from './createNativeSpeechRecognizer';
 
 /** Returns the phrases that a listener holds after iOS has reported `results` as [text, isFinal]. */
 async function listPhrases(results) {
   const voice = { start: async () => {}, destroy: async () => {} };
   const phrases = [''];
-  await createVoiceRecognizer(voice, 'ios').startSession({}, event => {
+  await createNativeSpeechRecognizer(voice, 'ios').startSession({}, event => {
     phrases[phrases.length - 1] = event.text;
     if (event.type === 'final') {
       phrases.push('');
