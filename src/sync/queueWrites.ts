@@ -1,5 +1,6 @@
 import {
   createEdit,
+  getContactId,
   getRecordTitle,
   mergeEdits,
   QUEUED_DELIVERY,
@@ -8,8 +9,9 @@ import {
   type RecordOf,
   type RecordType,
 } from '@afterdial/contracts';
-import type { SqlWriter } from '../database/Database';
+import type { SqlReader, SqlWriter } from '../database/Database';
 import { UserError } from '../domain/UserError';
+import { findCurrentContact } from '../repositories/contactRepository';
 import {
   deleteRecords,
   findRecord,
@@ -48,6 +50,15 @@ async function mergeIntoQueue(
   });
 }
 
+/** A lead can be converted, merged or discarded while a form that refers to it is open. */
+async function resolveContactId<Fields extends object>(
+  database: SqlReader,
+  fields: Fields,
+): Promise<Fields> {
+  const contact = await findCurrentContact(database, getContactId(fields));
+  return contact ? { ...fields, contactId: contact.id } : fields;
+}
+
 export async function queueCreate<Type extends RecordType>(
   transaction: WriteTransaction,
   type: Type,
@@ -55,7 +66,7 @@ export async function queueCreate<Type extends RecordType>(
   fields: FieldsByRecordType[Type],
 ): Promise<void> {
   const record: RecordOf<Type> = {
-    ...fields,
+    ...(await resolveContactId(transaction, fields)),
     ...QUEUED_DELIVERY,
     id,
     crmId: null,
@@ -87,7 +98,7 @@ export async function queueUpdate<Type extends RecordType>(
   ).toISOString();
   const edit = createEdit<FieldsByRecordType[Type]>(
     record,
-    newValues,
+    await resolveContactId(transaction, newValues),
     updatedAt,
   );
   if (!edit) {
