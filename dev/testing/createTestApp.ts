@@ -4,13 +4,15 @@ import type { Database } from '../../src/database/Database';
 import type { PermissionState } from '../../src/services/Permissions';
 import { signIn } from '../../src/usecases/account/signIn';
 import { initializeApp } from '../../src/usecases/app/initializeApp';
+import { runBackgroundTask } from '../../src/usecases/app/runBackgroundTask';
 import type { AppDependencies } from '../../src/usecases/AppDependencies';
 import { createFakeBackend, type FakeBackend } from '../api/createFakeBackend';
 import type { FakeAccount } from '../api/FakeAccount';
+import type { FakeRequest } from '../api/handleAccountRequest';
 import { createFakeClock } from '../device/createFakeClock';
 import { createFakeDevice, type FakeDevice } from '../device/createFakeDevice';
-import { createMemoryStorage } from '../device/FakeStorage';
 import { executeWasmSql } from '../device/executeWasmSql';
+import { createMemoryStorage } from '../device/FakeStorage';
 import { waitUntil } from './waitUntil';
 
 /** Set by sqliteEnvironment.cjs. */
@@ -43,6 +45,12 @@ export interface TestApp extends TestDevice {
   account: FakeAccount;
   /** Waits for the syncs that use cases have started without awaiting them. */
   waitUntilSynced(): Promise<void>;
+  /** Signs in, by default as TEST_EMAIL, and waits for the first sync. */
+  signIn(email?: string): Promise<void>;
+  /** Advances the clock, then does the work of a wake without the UI. */
+  runBackgroundTaskAfter(durationMs: number): Promise<void>;
+  /** Returns the backend's requests whose method and path start with `linePrefix`. */
+  listRequests(linePrefix: string): FakeRequest[];
   /** Starts the app again on the same device, as after the process was killed. */
   restart(): Promise<TestApp>;
 }
@@ -94,17 +102,30 @@ async function startTestApp(
   const dependencies = await initializeApp(device, {
     adapter: backend.adapter,
   });
+
+  async function waitUntilSynced(): Promise<void> {
+    await waitUntil(
+      () => dependencies.syncStore.getState().runningSyncCount === 0,
+    );
+  }
+
   return {
     ...device,
     dependencies,
     backend,
     database: dependencies.database,
     account: backend.getAccount(TEST_EMAIL),
-    async waitUntilSynced() {
-      await waitUntil(
-        () => dependencies.syncStore.getState().runningSyncCount === 0,
-      );
+    waitUntilSynced,
+    async signIn(email = TEST_EMAIL) {
+      await signIn(dependencies, { email, code: '000000' });
+      await waitUntilSynced();
     },
+    runBackgroundTaskAfter(durationMs) {
+      device.clock.advance(durationMs);
+      return runBackgroundTask(dependencies);
+    },
+    listRequests: linePrefix =>
+      backend.requests.filter(({ line }) => line.startsWith(linePrefix)),
     restart: () => startTestApp(device, backend),
   };
 }
@@ -121,11 +142,10 @@ export async function createTestApp(
   const testApp = await startTestApp(device, backend);
   contacts.forEach(contact => testApp.account.putRecord('contact', contact));
   if (isSignedIn) {
-    await signIn(testApp.dependencies, { email: TEST_EMAIL, code: '000000' });
+    await testApp.signIn();
     await testApp.dependencies.settingsStore.saveSettings({
       hasFinishedSetup: true,
     });
-    await testApp.waitUntilSynced();
     backend.requests.length = 0;
   }
   return testApp;

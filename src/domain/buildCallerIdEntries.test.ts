@@ -55,7 +55,7 @@ it.each([
 
 it('omits the numbers after the first 50,000', () => {
   const { entries, omittedCount } = buildCallerIdEntries(
-    Array.from({ length: 50_002 }, (_, index) =>
+    Array.from({ length: 50_002 }, (_description, index) =>
       buildNumber(`+${12025599999 - index}`),
     ),
   );

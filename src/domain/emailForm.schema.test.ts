@@ -20,26 +20,26 @@ it.each([
 });
 
 it.each([
-  [' , ', 'Add who this email is for.'],
+  ['Add who this email is for.', ' , '],
   [
-    `${'a'.repeat(189)}@example.com`,
     'Use addresses of at most 200 characters.',
+    `${'a'.repeat(189)}@example.com`,
   ],
   [
-    'priya@example',
     '“priya@example” isn’t an email address like name@company.com.',
+    'priya@example',
   ],
   [
-    'priya raman@example.com',
     '“priya” isn’t an email address like name@company.com.',
+    'priya raman@example.com',
   ],
   [
+    'Add at most 20 people.',
     range(21)
       .map(index => `buyer${index}@example.com`)
       .join(),
-    'Add at most 20 people.',
   ],
-])('refuses recipients, case %#', (text, expectedMessage) => {
+])('refuses recipients with the message %j', (expectedMessage, text) => {
   expect(parseRecipients(text).error.issues[0].message).toBe(expectedMessage);
 });
 

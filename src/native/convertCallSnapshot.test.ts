@@ -55,9 +55,12 @@ it.each([
     null,
     [started, connected, { ...ended, observedAtMs: 0 }],
   ],
-])('gives a call that %s the durationSec %j', (_, expectedSec, events) => {
-  expect(convertEvents(events)[0].durationSec).toBe(expectedSec);
-});
+])(
+  'gives a call that %s the durationSec %j',
+  (_description, expectedSec, events) => {
+    expect(convertEvents(events)[0].durationSec).toBe(expectedSec);
+  },
+);
 
 it('gives no start time to a call that lay entirely within a suspension', () => {
   const [call] = convertEvents([started, connected, ended].map(markDelayed));

@@ -10,14 +10,17 @@ const TILTED_CORNERS = [
 it.each([
   ['its left edge', TILTED_CORNERS, 20],
   ['its frame when it has no corners', undefined, 136],
-])('measures a line by %s', (_, lineCornerPoints, expectedHeightPx) => {
-  const line = {
-    lineText: 'Amara',
-    lineFrame: { height: 136 },
-    lineCornerPoints,
-  };
+])(
+  'measures a line by %s',
+  (_description, lineCornerPoints, expectedHeightPx) => {
+    const line = {
+      lineText: 'Amara',
+      lineFrame: { height: 136 },
+      lineCornerPoints,
+    };
 
-  expect(convertRecognizedText({ blocks: [{ lines: [line] }] })).toEqual([
-    { text: 'Amara', heightPx: expectedHeightPx },
-  ]);
-});
+    expect(convertRecognizedText({ blocks: [{ lines: [line] }] })).toEqual([
+      { text: 'Amara', heightPx: expectedHeightPx },
+    ]);
+  },
+);

@@ -1,6 +1,7 @@
+import { PLAN_IDS } from '../config/appConfig';
 import { createNativeStoreBilling } from './createNativeStoreBilling';
 
-const PLAN_ID = 'com.afterdial.app.monthly';
+const [PLAN_ID] = PLAN_IDS;
 const PRODUCT = {
   id: PLAN_ID,
   title: 'Afterdial Monthly (Afterdial)',

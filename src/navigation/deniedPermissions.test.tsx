@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildContact } from '../../dev/testing/builders';
 import { captureTestCall } from '../../dev/testing/captureTestCall';
 import { createTestApp } from '../../dev/testing/createTestApp';
-import { pressText } from '../../dev/testing/pressText';
+import { pressText } from '../../dev/testing/pressActions';
 import { renderTestApp } from '../../dev/testing/renderTestApp';
 import { createNote } from '../usecases/notes/createNote';
 

@@ -32,10 +32,7 @@ async function setUpPendingCall(options = {}) {
 beforeEach(() => setUpPendingCall());
 
 const getCall = () => findActivity(testApp.database, callId);
-const listCreateRequests = () =>
-  testApp.backend.requests.filter(request =>
-    CREATE_ACTIVITY.test(request.line),
-  );
+const listCreateRequests = () => testApp.listRequests('POST /activities');
 
 async function saveCall(changes = {}) {
   await submitActivity(testApp.dependencies, callId, changes);
@@ -43,7 +40,7 @@ async function saveCall(changes = {}) {
   return getCall();
 }
 
-async function syncAfter(durationMs) {
+async function runSyncAfter(durationMs) {
   testApp.clock.advance(durationMs);
   await runSyncCycle(testApp.dependencies);
   return getCall();
@@ -82,7 +79,7 @@ it('uses no attempt when the app is killed during a request', async () => {
   testApp = await testApp.restart();
   testApp.backend.selectFault = () => 500;
 
-  expect((await syncAfter(0)).attempts).toBe(1);
+  expect((await runSyncAfter(0)).attempts).toBe(1);
 });
 
 it.each([
@@ -110,7 +107,7 @@ it('runs a new cycle after a request has timed out', async () => {
   testApp.backend.failNext('timeout', CREATE_ACTIVITY);
   await saveCall();
 
-  expect((await syncAfter(MINUTE_MS)).logState).toBe('logged');
+  expect((await runSyncAfter(MINUTE_MS)).logState).toBe('logged');
 });
 
 it('uses no attempt for the early retries of an unstable network', async () => {
@@ -135,7 +132,7 @@ describe('while the server times out', () => {
     while (call.nextAttemptAt) {
       const delayMs = Date.parse(call.nextAttemptAt) - testApp.clock.getNow();
       delaysMinutes.push(delayMs / MINUTE_MS);
-      call = await syncAfter(delayMs);
+      call = await runSyncAfter(delayMs);
     }
     testApp.backend.selectFault = () => undefined;
   });
@@ -145,7 +142,7 @@ describe('while the server times out', () => {
   });
 
   it('stays failed after the fifth attempt', async () => {
-    expect(await syncAfter(24 * HOUR_MS)).toMatchObject({
+    expect(await runSyncAfter(24 * HOUR_MS)).toMatchObject({
       logState: 'failed',
       attempts: 5,
     });
@@ -165,7 +162,7 @@ describe('after a lost response', () => {
   });
 
   it('repeats the request with the same id', async () => {
-    await syncAfter(MINUTE_MS);
+    await runSyncAfter(MINUTE_MS);
 
     expect(listCreateRequests().map(request => request.values.id)).toEqual([
       callId,
@@ -174,7 +171,7 @@ describe('after a lost response', () => {
   });
 
   it('counts the repeated request as a success', async () => {
-    expect((await syncAfter(MINUTE_MS)).logState).toBe('logged');
+    expect((await runSyncAfter(MINUTE_MS)).logState).toBe('logged');
   });
 
   it('delivers an edit that was made before the retry', async () => {
@@ -206,9 +203,7 @@ it("stamps an edit with the server's time when the device clock is an hour fast"
 
   await saveCall({ body: 'Later note' });
 
-  const editRequest = testApp.backend.requests.find(request =>
-    request.line.startsWith('PATCH'),
-  );
+  const [editRequest] = testApp.listRequests('PATCH');
   expect(editRequest.values.editedAt).toEqual({
     body: '2027-01-14T18:03:00.000Z',
   });

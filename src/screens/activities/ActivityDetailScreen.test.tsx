@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { v4 as uuidv4 } from 'uuid';
 import { buildCallFields, buildContact } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
+import { pressText } from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 import { logCall } from '../../usecases/activities/logCall';
 
@@ -13,11 +14,6 @@ let testApp;
 beforeEach(async () => {
   testApp = await createTestApp({ contacts: [contact] });
 });
-
-async function pressText(text) {
-  const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
-}
 
 async function openLoggedActivity(fields) {
   testApp.account.putRecord('activity', {

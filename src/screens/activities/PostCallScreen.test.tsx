@@ -3,7 +3,11 @@ import { AccessibilityInfo, DeviceEventEmitter, Keyboard } from 'react-native';
 import { buildContact } from '../../../dev/testing/builders';
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
 import { createTestApp } from '../../../dev/testing/createTestApp';
-import { pressText } from '../../../dev/testing/pressText';
+import {
+  pressButton,
+  pressControl,
+  pressText,
+} from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 import { UserError } from '../../domain/UserError';
 import { recordCalls } from '../../usecases/calls/recordCalls';
@@ -44,7 +48,7 @@ function recordCall({ clock, dependencies }, call) {
 }
 
 async function pressSave(testApp) {
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   await screen.findByText('Logged');
   await act(() => testApp.waitUntilSynced());
 }
@@ -52,7 +56,7 @@ async function pressSave(testApp) {
 it('logs the call with the chosen outcome and the typed note', async () => {
   const testApp = await openPrompt(OWN_NUMBER);
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Left voicemail' }));
+  await pressControl('radio', 'Left voicemail');
   fireEvent.changeText(screen.getByLabelText('Note'), ' Call back Friday ');
   await pressSave(testApp);
 
@@ -64,7 +68,7 @@ it('logs the call with the chosen outcome and the typed note', async () => {
 it('logs a shared number on the chosen contact only', async () => {
   const testApp = await openPrompt(SHARED_NUMBER);
 
-  fireEvent.press(screen.getByRole('radio', { name: /Noor Haddad/ }));
+  await pressControl('radio', /Noor Haddad/);
   await pressSave(testApp);
 
   expect(testApp.account.listRecords('activity')).toMatchObject([
@@ -75,7 +79,7 @@ it('logs a shared number on the chosen contact only', async () => {
 it('asks for a contact before saving a shared number', async () => {
   await openPrompt(SHARED_NUMBER);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(
     await screen.findByText('Choose who this call was with.'),
@@ -86,9 +90,9 @@ it('logs the direction and duration that the phone did not report', async () => 
   const testApp = await createTestApp({ contacts });
   await recordCall(testApp, { direction: null, durationSec: null });
   await renderTestApp(testApp);
-  fireEvent.press(await screen.findByText('Review'));
+  await pressText('Review');
 
-  fireEvent.press(await screen.findByText('Incoming'));
+  await pressText('Incoming');
   fireEvent.changeText(screen.getByLabelText('Minutes'), '4');
   await pressSave(testApp);
 
@@ -100,7 +104,7 @@ it('logs the direction and duration that the phone did not report', async () => 
 it('disables Save while dictation is recording', async () => {
   await openPrompt(OWN_NUMBER);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Hold to talk' }));
+  await pressButton('Hold to talk');
 
   expect(
     await screen.findByRole('button', { name: 'Save', disabled: true }),
@@ -122,7 +126,7 @@ it('asks before closing with an unsaved note', async () => {
   await openPrompt(OWN_NUMBER);
   fireEvent.changeText(screen.getByLabelText('Note'), 'Unsaved');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -157,7 +161,7 @@ it('removes an open sheet when a notification opens the prompt', async () => {
   const testApp = await createTestApp({ contacts });
   await captureTestCall(testApp, { phone: OWN_NUMBER });
   await renderTestApp(testApp);
-  fireEvent.press(screen.getByRole('button', { name: 'Add' }));
+  await pressButton('Add');
   await screen.findByText('Scan card');
 
   await act(async () => pressCallNotification(testApp));
@@ -182,9 +186,7 @@ it('opens a sheet over an earlier message', async () => {
   await pressText('Don’t log');
   await screen.findByText('Undo');
 
-  await act(async () =>
-    fireEvent.press(screen.getByRole('button', { name: 'Add' })),
-  );
+  await pressButton('Add');
 
   expect(screen.queryByText('Undo')).toBeNull();
 });

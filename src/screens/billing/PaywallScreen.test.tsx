@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildContact, DAY_MS, HOUR_MS } from '../../../dev/testing/builders';
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
 import { createTestApp } from '../../../dev/testing/createTestApp';
-import { pressText } from '../../../dev/testing/pressText';
+import { pressText } from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 
 const phone = '+12025550142';

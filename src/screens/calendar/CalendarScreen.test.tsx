@@ -1,13 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/testing/agendaBuilders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
+import { pressButton, pressText } from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 
 async function openCalendar(event) {
   const testApp = await createTestApp();
   testApp.account.putRecord('event', event);
   await renderTestApp(testApp);
-  fireEvent.press(screen.getByText('Calendar'));
+  await pressText('Calendar');
   await screen.findByText('9 AM');
   return testApp;
 }
@@ -17,17 +18,17 @@ it('shows the same weekday of the next week', async () => {
     buildEvent({ isAllDay: true, start: '2027-01-21', end: '2027-01-21' }),
   );
 
-  fireEvent.press(screen.getByLabelText('Next week'));
+  await pressButton('Next week');
 
   expect(await screen.findByText('Contract review')).toBeOnTheScreen();
 });
 
 it('returns to today', async () => {
   await openCalendar(buildEvent());
-  fireEvent.press(screen.getByLabelText('Previous week'));
+  await pressButton('Previous week');
   await screen.findByText(/^No events/);
 
-  fireEvent.press(screen.getByLabelText('Go to today'));
+  await pressButton('Go to today');
 
   expect(await screen.findByText('Contract review')).toBeOnTheScreen();
 });
@@ -43,7 +44,7 @@ it.each([
   async (readOnlyReason, expectedText) => {
     await openCalendar(buildEvent({ readOnlyReason }));
 
-    fireEvent.press(screen.getByText('Contract review'));
+    await pressText('Contract review');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryByText(/^(Save|Delete)$/)).toBeNull();
@@ -52,15 +53,15 @@ it.each([
 
 it('shows the day that an event was moved to', async () => {
   const testApp = await openCalendar(buildEvent());
-  fireEvent.press(screen.getByText('Contract review'));
-  fireEvent.press(await screen.findByLabelText(/^Start date/));
+  await pressText('Contract review');
+  await pressButton(/^Start date/);
   fireEvent.changeText(
     screen.getByLabelText('System date picker'),
     '2027-02-02',
   );
-  fireEvent.press(screen.getByText('Done'));
+  await pressText('Done');
 
-  await act(async () => fireEvent.press(screen.getByText('Save')));
+  await pressText('Save');
   await act(() => testApp.waitUntilSynced());
 
   expect(await screen.findByLabelText('Tue, Feb 2')).toBeSelected();
@@ -68,12 +69,12 @@ it('shows the day that an event was moved to', async () => {
 
 it('refuses an end before the start', async () => {
   await openCalendar(buildEvent());
-  fireEvent.press(screen.getByText('Contract review'));
-  fireEvent.press(await screen.findByLabelText(/^End time/));
+  await pressText('Contract review');
+  await pressButton(/^End time/);
   fireEvent.changeText(screen.getByLabelText('System time picker'), '09:00');
-  fireEvent.press(screen.getByText('Done'));
+  await pressText('Done');
 
-  fireEvent.press(screen.getByText('Save'));
+  await pressText('Save');
 
   expect(
     await screen.findByText('The end can’t be before the start.'),

@@ -2,17 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildContact } from '../../../dev/testing/builders';
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
 import { createTestApp } from '../../../dev/testing/createTestApp';
+import { pressButton, pressText } from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
-
-async function pressButton(name) {
-  const button = (await screen.findAllByRole('button', { name })).at(-1);
-  await act(async () => fireEvent.press(button));
-}
 
 async function openFromContactsTab(buttonName, options) {
   const testApp = await createTestApp(options);
   await renderTestApp(testApp);
-  fireEvent.press(screen.getByText('Contacts'));
+  await pressText('Contacts');
   await pressButton(buttonName);
   return testApp;
 }

@@ -1,15 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildContact } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
+import { pressText } from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 
 const phone = '+12025550142';
 const contacts = [buildContact({ phone })];
-
-async function pressText(text) {
-  const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
-}
 
 async function openCallerId(testApp) {
   await renderTestApp(testApp);

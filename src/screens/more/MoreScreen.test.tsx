@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { createTestApp } from '../../../dev/testing/createTestApp';
-import { pressText } from '../../../dev/testing/pressText';
+import { pressText } from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
+import { PLAN_IDS } from '../../config/appConfig';
 
 let testApp;
 
@@ -38,7 +39,7 @@ it('sells the subscription during the trial', async () => {
 
 describe('with a subscription', () => {
   beforeEach(async () => {
-    await testApp.dependencies.billing.purchase('com.afterdial.app.monthly');
+    await testApp.dependencies.billing.purchase(PLAN_IDS[0]);
     await openMore();
   });
 

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTestApp } from '../../../dev/testing/createTestApp';
-import { pressText } from '../../../dev/testing/pressText';
+import { pressButton, pressText } from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 
 async function openPermissions(platform = 'android') {
@@ -43,9 +43,7 @@ it('continues with every row skipped', async () => {
 it('starts recording when background location is allowed', async () => {
   const testApp = await openPermissions();
 
-  await act(async () =>
-    fireEvent.press(screen.getByLabelText('Allow: Background location')),
-  );
+  await pressButton('Allow: Background location');
   await act(() => testApp.waitUntilSynced());
 
   expect(testApp.locationTracker.isTracking()).toBe(true);

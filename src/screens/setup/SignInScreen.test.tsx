@@ -1,24 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { createTestApp } from '../../../dev/testing/createTestApp';
+import { pressButton } from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 let testApp;
-
-const pressButton = name =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 /** Adds `text` after the field's current value, as typing and pasting do. */
 function appendText(label, text) {
   const field = screen.getByLabelText(label);
   return act(async () => fireEvent.changeText(field, field.props.value + text));
 }
-
-const listRequestValues = line =>
-  testApp.backend.requests
-    .filter(request => request.line === line)
-    .map(request => request.values);
 
 beforeEach(async () => {
   testApp = await createTestApp({ isSignedIn: false });
@@ -51,7 +44,7 @@ it.each([
 
     await appendText('Code', '123 456');
 
-    expect(listRequestValues('POST /auth/verify').at(-1)).toEqual({
+    expect(testApp.listRequests('POST /auth/verify').at(-1).values).toEqual({
       email: 'rep@example.com',
       code: '123456',
     });

@@ -2,6 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildTask } from '../../../dev/testing/agendaBuilders';
 import { buildContact } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
+import {
+  pressButton,
+  pressControl,
+  pressText,
+} from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 import { syncWithServer } from '../../usecases/sync/runSyncCycle';
 
@@ -11,14 +16,8 @@ async function openTasks(task, contacts = []) {
   testApp = await createTestApp({ contacts });
   testApp.account.putRecord('task', task);
   await renderTestApp(testApp);
-  fireEvent.press(screen.getByText('Tasks'));
+  await pressText('Tasks');
   await screen.findByText(/^Open \(/);
-}
-
-async function pressControl(role, name) {
-  const control = (await screen.findAllByRole(role, { name })).at(-1);
-  await act(async () => fireEvent.press(control));
-  await act(() => testApp.waitUntilSynced());
 }
 
 it('reopens a completed task with the Undo in its row', async () => {
@@ -26,7 +25,7 @@ it('reopens a completed task with the Undo in its row', async () => {
   await pressControl('checkbox', 'Send revised pricing');
   await screen.findByText('Open (0)');
 
-  await pressControl('button', 'Undo: Send revised pricing');
+  await pressButton('Undo: Send revised pricing');
 
   expect(await screen.findByText('Open (1)')).toBeOnTheScreen();
 });
@@ -53,20 +52,20 @@ it('shows the reason of the CRM on a failed task', async () => {
 it("opens the page of a task's contact", async () => {
   const contact = buildContact();
   await openTasks(buildTask({ contactId: contact.id }), [contact]);
-  await pressControl('button', /^Send revised pricing/);
+  await pressButton(/^Send revised pricing/);
   await screen.findByText('Change');
 
-  await pressControl('button', /Priya Raman/);
+  await pressButton(/Priya Raman/);
 
   expect(await screen.findByText('Recent activity')).toBeOnTheScreen();
 });
 
 it('sets the due date with a chip', async () => {
   await openTasks(buildTask());
-  await pressControl('button', /^Send revised pricing/);
+  await pressButton(/^Send revised pricing/);
 
   await pressControl('radio', 'Next week');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(testApp.account.listRecords('task')).toMatchObject([
     { dueDate: '2027-01-21' },
@@ -75,19 +74,19 @@ it('sets the due date with a chip', async () => {
 
 it('refuses an empty subject', async () => {
   await openTasks(buildTask());
-  await pressControl('button', 'New task');
+  await pressButton('New task');
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Enter a subject.')).toBeOnTheScreen();
 });
 
 it('edits a task whose pulled subject exceeds the input limit', async () => {
   await openTasks(buildTask({ subject: 'x'.repeat(255) }));
-  await pressControl('button', /^x{255}/);
+  await pressButton(/^x{255}/);
 
   await pressControl('radio', 'High');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(testApp.account.listRecords('task')).toMatchObject([
     { subject: 'x'.repeat(255), priority: 'high' },
@@ -97,12 +96,12 @@ it('edits a task whose pulled subject exceeds the input limit', async () => {
 it('keeps a change that is pulled while the form is open', async () => {
   const task = buildTask();
   await openTasks(task);
-  await pressControl('button', /^Send revised pricing/);
+  await pressButton(/^Send revised pricing/);
   testApp.account.putRecord('task', { id: task.id, dueDate: '2027-02-01' });
   await act(() => syncWithServer(testApp.dependencies));
 
   fireEvent.changeText(screen.getByLabelText('Subject'), 'Send final pricing');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(testApp.account.listRecords('task')).toMatchObject([
     { subject: 'Send final pricing', dueDate: '2027-02-01' },
@@ -111,11 +110,11 @@ it('keeps a change that is pulled while the form is open', async () => {
 
 it('deletes a task after saying that Salesforce loses it too', async () => {
   await openTasks(buildTask());
-  await pressControl('button', /^Send revised pricing/);
-  await pressControl('button', 'Delete');
+  await pressButton(/^Send revised pricing/);
+  await pressButton('Delete');
   await screen.findByText('This also deletes it in Salesforce.');
 
-  await pressControl('button', 'Delete');
+  await pressButton('Delete');
 
   expect(testApp.account.listRecords('task')).toMatchObject([
     { deleted: true },

@@ -2,13 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildContact } from '../../../dev/testing/builders';
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
 import { createTestApp } from '../../../dev/testing/createTestApp';
+import { pressText } from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 
-const PHONE = '+12025550142';
-const contact = buildContact({ phone: PHONE });
+const phone = '+12025550142';
+const contact = buildContact({ phone });
 
 async function saveAndListTasks(testApp) {
-  await act(async () => fireEvent.press(screen.getByText('Save')));
+  await pressText('Save');
   await act(() => testApp.waitUntilSynced());
   return testApp.account.listRecords('task');
 }
@@ -16,9 +17,9 @@ async function saveAndListTasks(testApp) {
 it('links a task to the contact on whose page it was created', async () => {
   const testApp = await createTestApp({ contacts: [contact] });
   await renderTestApp(testApp);
-  fireEvent.press(screen.getByText('Contacts'));
-  fireEvent.press(await screen.findByText('Priya Raman'));
-  fireEvent.press(await screen.findByText('Task'));
+  await pressText('Contacts');
+  await pressText('Priya Raman');
+  await pressText('Task');
 
   fireEvent.changeText(await screen.findByLabelText('Subject'), 'Send samples');
 
@@ -29,11 +30,11 @@ it('links a task to the contact on whose page it was created', async () => {
 
 it('creates a task from a follow-up chip of the post-call prompt', async () => {
   const testApp = await createTestApp({ contacts: [contact] });
-  await captureTestCall(testApp, { phone: PHONE });
+  await captureTestCall(testApp, { phone });
   await renderTestApp(testApp);
-  fireEvent.press(await screen.findByText('Add note'));
+  await pressText('Add note');
 
-  fireEvent.press(await screen.findByText('Tomorrow'));
+  await pressText('Tomorrow');
 
   expect(await saveAndListTasks(testApp)).toMatchObject([
     { subject: 'Follow up with Priya Raman', dueDate: '2027-01-15' },

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { EXAMPLE_FIXES } from '../../../dev/device/createFakeGeolocation';
 import { buildContact, MINUTE_MS } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
+import { pressText } from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 
 const HALDEN_POSITION = { lat: 37.7793, lng: -122.4071 };
@@ -20,8 +21,8 @@ async function openMap(geolocationState = {}, options = {}) {
   const testApp = await createTestApp({ contacts, ...options });
   testApp.geolocation.store.setState(geolocationState);
   await renderTestApp(testApp);
-  fireEvent.press(screen.getByText('More'));
-  fireEvent.press(await screen.findByText('Visits map'));
+  await pressText('More');
+  await pressText('Visits map');
   await screen.findByText('0 check-ins today');
   await act(() => testApp.waitUntilSynced());
   return testApp;
@@ -114,7 +115,7 @@ it('offers a colleague who shares the marker', async () => {
   });
   await openMap({}, { contacts: [...contacts, colleague] });
 
-  fireEvent.press(await screen.findByText('1 more here'));
+  await pressText('1 more here');
 
   expect(await screen.findByText('Owen Pryce')).toBeOnTheScreen();
 });

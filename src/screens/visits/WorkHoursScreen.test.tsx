@@ -1,5 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestApp } from '../../../dev/testing/createTestApp';
+import {
+  pressButton,
+  pressControl,
+  pressText,
+} from '../../../dev/testing/pressActions';
 import { renderTestApp } from '../../../dev/testing/renderTestApp';
 import { getUserSettings } from '../../usecases/settings/getUserSettings';
 
@@ -8,16 +13,16 @@ let testApp;
 beforeEach(async () => {
   testApp = await createTestApp();
   await renderTestApp(testApp);
-  fireEvent.press(screen.getByText('More'));
-  fireEvent.press(await screen.findByText('Work hours'));
+  await pressText('More');
+  await pressText('Work hours');
   await screen.findByText('Save');
 });
 
 async function saveEnd(timeOfDay) {
-  fireEvent.press(screen.getByLabelText(/^End: /));
+  await pressButton(/^End: /);
   fireEvent.changeText(screen.getByLabelText('System time picker'), timeOfDay);
-  fireEvent.press(screen.getByText('Done'));
-  await act(async () => fireEvent.press(screen.getByText('Save')));
+  await pressText('Done');
+  await pressText('Save');
   await act(() => testApp.waitUntilSynced());
 }
 
@@ -39,7 +44,7 @@ it('refuses an end that equals the start', async () => {
 });
 
 it('shows the battery warning before it starts tracking', async () => {
-  fireEvent.press(screen.getByRole('switch', { name: 'Background location' }));
+  await pressControl('switch', 'Background location');
 
   expect(
     await screen.findByText(/can drain your battery heavily/),

@@ -1,12 +1,11 @@
 import { buildContact } from '../../../dev/testing/builders';
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
-import { createTestApp, TEST_EMAIL } from '../../../dev/testing/createTestApp';
+import { createTestApp } from '../../../dev/testing/createTestApp';
 import { listActivities } from '../../repositories/activityRepository';
 import { countContacts } from '../../repositories/contactRepository';
 import { submitActivity } from '../activities/submitActivity';
 import { isAppReady } from '../app/isAppReady';
 import { runSyncCycle } from '../sync/runSyncCycle';
-import { signIn } from './signIn';
 
 const phone = '+12025550142';
 let testApp;
@@ -14,11 +13,6 @@ let testApp;
 beforeEach(async () => {
   testApp = await createTestApp({ contacts: [buildContact({ phone })] });
 });
-
-async function signInAs(email) {
-  await signIn(testApp.dependencies, { email, code: '000000' });
-  await testApp.waitUntilSynced();
-}
 
 it.each([
   ['timeout', true],
@@ -52,13 +46,13 @@ describe('after the session expired with a call queued', () => {
   });
 
   it('sends the call when the same user signs in', async () => {
-    await signInAs(TEST_EMAIL);
+    await testApp.signIn();
 
     expect(testApp.account.listRecords('activity')).toHaveLength(1);
   });
 
   it('does not send the call as another user', async () => {
-    await signInAs('other@example.com');
+    await testApp.signIn('other@example.com');
 
     expect(
       testApp.backend.getAccount('other@example.com').listRecords('activity'),
@@ -66,7 +60,7 @@ describe('after the session expired with a call queued', () => {
   });
 
   it("shows another user none of the first user's rows", async () => {
-    await signInAs('other@example.com');
+    await testApp.signIn('other@example.com');
 
     expect([
       await countContacts(testApp.database),

@@ -11,7 +11,6 @@ import { createNote } from '../notes/createNote';
 import { getUserSettings } from '../settings/getUserSettings';
 import { updateUserSettings } from '../settings/updateUserSettings';
 import { deleteAccount } from './deleteAccount';
-import { signIn } from './signIn';
 import { prepareSignOut, signOut } from './signOut';
 
 const phone = '+12025550142';
@@ -90,7 +89,7 @@ describe('on a phone that uses every feature', () => {
   it('shows a second user nothing of the first', async () => {
     await signOut(dependencies);
 
-    await signIn(dependencies, { email: 'other@example.com', code: '000000' });
+    await testApp.signIn('other@example.com');
     await runBackgroundTask(dependencies);
 
     expect(await listDataLocations()).toEqual([]);
@@ -100,7 +99,7 @@ describe('on a phone that uses every feature', () => {
     testApp.backend.failNext(401);
     await Promise.allSettled([dependencies.backend.getAccount()]);
 
-    await signIn(dependencies, { email: 'other@example.com', code: '000000' });
+    await testApp.signIn('other@example.com');
     await runBackgroundTask(dependencies);
 
     expect(await listDataLocations()).toEqual([]);

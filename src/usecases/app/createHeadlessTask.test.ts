@@ -110,11 +110,7 @@ it.each([500, 'timeout', 'dropResponse'])(
 
     await runWakesAfter(MINUTE_MS);
 
-    expect(
-      testApp.backend.requests.filter(
-        ({ line }) => line === 'POST /activities',
-      ),
-    ).toHaveLength(2);
+    expect(testApp.listRequests('POST /activities')).toHaveLength(2);
     expect(listSentCalls()).toMatchObject([{ id: call.id }]);
   },
 );

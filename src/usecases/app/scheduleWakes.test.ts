@@ -1,12 +1,10 @@
-import { v4 as uuidv4 } from 'uuid';
 import {
   buildCallFields,
   buildLeadFields,
 } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
-import { queueCreate } from '../../sync/queueWrites';
+import { createTestRecord } from '../../../dev/testing/createTestRecord';
 import { signOut } from '../account/signOut';
-import { commitWrites } from '../sync/commitWrites';
 
 let testApp;
 
@@ -17,17 +15,8 @@ beforeEach(async () => {
 const listWakeNames = () =>
   Object.keys(testApp.wakeScheduler.store.getState().wakes);
 
-async function createRecord(type, fields) {
-  const id = uuidv4();
-  await commitWrites(testApp.dependencies, transaction =>
-    queueCreate(transaction, type, id, fields),
-  );
-  await testApp.waitUntilSynced();
-  return id;
-}
-
 it('leaves only the periodic wake once a write is sent', async () => {
-  await createRecord('activity', buildCallFields());
+  await createTestRecord(testApp, 'activity', buildCallFields());
 
   expect(listWakeNames()).toEqual(['periodic']);
 });
@@ -35,23 +24,27 @@ it('leaves only the periodic wake once a write is sent', async () => {
 it('does not wake for a write that the server has rejected', async () => {
   testApp.backend.failNext(400, /activities/);
 
-  await createRecord('activity', buildCallFields());
+  await createTestRecord(testApp, 'activity', buildCallFields());
 
   expect(listWakeNames()).toEqual(['periodic']);
 });
 
 it('does not wake for a write that waits for a rejected lead', async () => {
   testApp.backend.failNext(400, /leads/);
-  const contactId = await createRecord('contact', buildLeadFields());
+  const contactId = await createTestRecord(
+    testApp,
+    'contact',
+    buildLeadFields(),
+  );
 
-  await createRecord('activity', buildCallFields({ contactId }));
+  await createTestRecord(testApp, 'activity', buildCallFields({ contactId }));
 
   expect(listWakeNames()).toEqual(['periodic']);
 });
 
 it('cancels every wake at sign-out', async () => {
   testApp.network.setOnline(false);
-  await createRecord('activity', buildCallFields());
+  await createTestRecord(testApp, 'activity', buildCallFields());
 
   await signOut(testApp.dependencies);
 

@@ -9,9 +9,7 @@ const phone = '+12025550142';
 let testApp;
 let stopForegroundWork;
 
-const countCrmPulls = () =>
-  testApp.backend.requests.filter(request => request.line === 'POST /crm/pull')
-    .length;
+const countCrmPulls = () => testApp.listRequests('POST /crm/pull').length;
 const waitForSentCall = () =>
   waitUntil(() => testApp.account.listRecords('activity')[0]);
 

@@ -1,9 +1,9 @@
-import { createTestApp, TEST_EMAIL } from '../../../dev/testing/createTestApp';
+import { createTestApp } from '../../../dev/testing/createTestApp';
 import { waitUntil } from '../../../dev/testing/waitUntil';
-import { signIn } from '../account/signIn';
+import { PLAN_IDS } from '../../config/appConfig';
 import { startPurchaseDelivery } from './startPurchaseDelivery';
 
-const PLAN_ID = 'com.afterdial.app.monthly';
+const [PLAN_ID] = PLAN_IDS;
 let testApp;
 let billing;
 
@@ -117,7 +117,7 @@ describe('startPurchaseDelivery', () => {
     testApp.storeBilling.addPurchase('unfinished');
     startPurchaseDelivery(testApp.dependencies);
 
-    await signIn(testApp.dependencies, { email: TEST_EMAIL, code: '000000' });
+    await testApp.signIn();
 
     await waitUntilFinished();
     expect(getCachedState()).toBe('active');

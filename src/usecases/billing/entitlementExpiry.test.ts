@@ -7,6 +7,7 @@ import {
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { waitUntil } from '../../../dev/testing/waitUntil';
+import { PLAN_IDS } from '../../config/appConfig';
 import { listPendingCalls } from '../../repositories/activityRepository';
 import { isAppReady } from '../app/isAppReady';
 import { runBackgroundTask } from '../app/runBackgroundTask';
@@ -15,7 +16,7 @@ import { createNote } from '../notes/createNote';
 import { updateUserSettings } from '../settings/updateUserSettings';
 import { runSyncCycle } from '../sync/runSyncCycle';
 
-const PLAN_ID = 'com.afterdial.app.monthly';
+const [PLAN_ID] = PLAN_IDS;
 const phone = '+12025550142';
 const contact = buildContact({ phone });
 let testApp;

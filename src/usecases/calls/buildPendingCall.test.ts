@@ -1,7 +1,6 @@
 import { buildContact, HOUR_MS } from '../../../dev/testing/builders';
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
 import { createTestApp } from '../../../dev/testing/createTestApp';
-import { runBackgroundTask } from '../app/runBackgroundTask';
 import { dialContact } from './dialContact';
 
 const SWITCHBOARD = '+12025550142';
@@ -92,8 +91,7 @@ describe('a number that two contacts share', () => {
     const testApp = await createTestApp({ contacts });
     await captureTestCall(testApp, { phone: SWITCHBOARD, type: 'INCOMING' });
 
-    testApp.clock.advance(HOUR_MS);
-    await runBackgroundTask(testApp.dependencies);
+    await testApp.runBackgroundTaskAfter(HOUR_MS);
 
     expect(testApp.account.listRecords('activity')).toEqual([]);
   });

@@ -4,13 +4,11 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '../../../dev/testing/builders';
-import { createTestApp, TEST_EMAIL } from '../../../dev/testing/createTestApp';
+import { createTestApp } from '../../../dev/testing/createTestApp';
 import { listPendingCalls } from '../../repositories/activityRepository';
-import { signIn } from '../account/signIn';
 import { signOut } from '../account/signOut';
 import { skipActivity } from '../activities/skipActivity';
 import { submitActivity } from '../activities/submitActivity';
-import { runBackgroundTask } from '../app/runBackgroundTask';
 import { updateUserSettings } from '../settings/updateUserSettings';
 import { retryAllWrites } from '../sync/retryWrites';
 import { excludeNumber } from './excludeNumber';
@@ -28,16 +26,11 @@ let testApp;
 /** What the user has done and expects. Each call is identified by its duration. */
 let model;
 
-async function wakeAfter(durationMs) {
-  testApp.clock.advance(durationMs);
-  await runBackgroundTask(testApp.dependencies);
-}
-
 /** Ends the faults, and lets each countdown and retry run. */
 async function sendEverything() {
   testApp.network.setOnline(true);
   testApp.backend.selectFault = () => undefined;
-  await wakeAfter(10 * MINUTE_MS);
+  await testApp.runBackgroundTaskAfter(10 * MINUTE_MS);
   await retryAllWrites(testApp.dependencies);
 }
 
@@ -63,13 +56,13 @@ const ACTIONS = {
     const startedAt = testApp.clock.getNow();
     for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
       testApp.callLog.addCall({ phone, durationSec, startedAt });
-      await wakeAfter(durationSec * 1000);
+      await testApp.runBackgroundTaskAfter(durationSec * 1000);
     }
   },
   saveCall: () =>
     answerPrompt(true, ({ id }) =>
       Promise.all([
-        wakeAfter(10 * MINUTE_MS),
+        testApp.runBackgroundTaskAfter(10 * MINUTE_MS),
         submitActivity(testApp.dependencies, id, { contactId: contacts[0].id }),
       ]),
     ),
@@ -88,7 +81,7 @@ const ACTIONS = {
     await excludeNumber(testApp.dependencies, phone);
   },
   async toggleAutoLog() {
-    await wakeAfter(10 * MINUTE_MS);
+    await testApp.runBackgroundTaskAfter(10 * MINUTE_MS);
     const autoLogCalls = !model.autoLogCalls;
     model.autoLogCalls = autoLogCalls;
     await updateUserSettings(testApp.dependencies, { autoLogCalls });
@@ -99,8 +92,8 @@ const ACTIONS = {
     testApp.account.putRecord('contact', buildContact({ phone }));
     await sendEverything();
   },
-  advanceClock: ({ durationMs }) => wakeAfter(durationMs),
-  setClockBack: ({ durationMs }) => wakeAfter(-durationMs),
+  advanceClock: ({ durationMs }) => testApp.runBackgroundTaskAfter(durationMs),
+  setClockBack: ({ durationMs }) => testApp.runBackgroundTaskAfter(-durationMs),
   goOffline: () => testApp.network.setOnline(false),
   goOnline: () => testApp.network.setOnline(true),
   dropResponse: () => testApp.backend.failNext('dropResponse', /activities/),
@@ -114,7 +107,7 @@ const ACTIONS = {
       model.excludedNumbers.delete(UNKNOWN_NUMBER);
     }
     await signOut(testApp.dependencies);
-    await signIn(testApp.dependencies, { email: TEST_EMAIL, code: '000000' });
+    await testApp.signIn();
   },
 };
 

@@ -5,14 +5,12 @@ import {
   MINUTE_MS,
 } from '../../../dev/testing/builders';
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
-import { createTestApp, TEST_EMAIL } from '../../../dev/testing/createTestApp';
+import { createTestApp } from '../../../dev/testing/createTestApp';
 import {
   listActivities,
   listPendingCalls,
 } from '../../repositories/activityRepository';
-import { signIn } from '../account/signIn';
 import { signOut } from '../account/signOut';
-import { runBackgroundTask } from '../app/runBackgroundTask';
 
 const phone = '+12025550142';
 let testApp;
@@ -21,12 +19,7 @@ beforeEach(async () => {
   testApp = await createTestApp({ contacts: [buildContact({ phone })] });
 });
 
-async function wakeAfter(durationMs) {
-  testApp.clock.advance(durationMs);
-  await runBackgroundTask(testApp.dependencies);
-}
-
-const setClockBack = durationMs => wakeAfter(-durationMs);
+const setClockBack = durationMs => testApp.runBackgroundTaskAfter(-durationMs);
 
 it('captures a call after the clock is set back to before the sign-in', async () => {
   await setClockBack(3 * HOUR_MS);
@@ -41,7 +34,7 @@ it('does not import a call from before the sign-in when the clock passes it agai
   testApp.callLog.addCall({ phone, startedAt });
   await setClockBack(3 * HOUR_MS);
 
-  await wakeAfter(4 * HOUR_MS);
+  await testApp.runBackgroundTaskAfter(4 * HOUR_MS);
 
   expect(await listPendingCalls(testApp.database)).toEqual([]);
 });
@@ -51,21 +44,20 @@ it('does not import an earlier call after a sign-in on a clock that was set back
   testApp.callLog.addCall({ phone });
   await setClockBack(HOUR_MS);
 
-  await signIn(testApp.dependencies, { email: TEST_EMAIL, code: '000000' });
-  await testApp.waitUntilSynced();
-  await wakeAfter(2 * HOUR_MS);
+  await testApp.signIn();
+  await testApp.runBackgroundTaskAfter(2 * HOUR_MS);
 
   expect(await listActivities(testApp.database, 'all', 10)).toEqual([]);
 });
 
 it('does not import a call again for an organization that was connected later', async () => {
-  await wakeAfter(HOUR_MS);
+  await testApp.runBackgroundTaskAfter(HOUR_MS);
   await captureTestCall(testApp, { phone });
   await setClockBack(10 * MINUTE_MS);
   testApp.account.connection.id = 'another-connection';
-  await wakeAfter(MINUTE_MS);
+  await testApp.runBackgroundTaskAfter(MINUTE_MS);
 
-  await wakeAfter(15 * MINUTE_MS);
+  await testApp.runBackgroundTaskAfter(15 * MINUTE_MS);
 
   expect(await listPendingCalls(testApp.database)).toEqual([]);
 });
@@ -74,7 +66,7 @@ it('logs an ignored call within 10 minutes of the clock being set back a day', a
   await captureTestCall(testApp, { phone });
   await setClockBack(DAY_MS);
 
-  await wakeAfter(10 * MINUTE_MS);
+  await testApp.runBackgroundTaskAfter(10 * MINUTE_MS);
 
   expect(testApp.account.listRecords('activity')).toHaveLength(1);
 });
@@ -82,10 +74,10 @@ it('logs an ignored call within 10 minutes of the clock being set back a day', a
 it('retries a failed call within 120 minutes of the clock being set back a day', async () => {
   await captureTestCall(testApp, { phone });
   testApp.backend.failNext(500, /activities/);
-  await wakeAfter(10 * MINUTE_MS);
+  await testApp.runBackgroundTaskAfter(10 * MINUTE_MS);
   await setClockBack(DAY_MS);
 
-  await wakeAfter(120 * MINUTE_MS);
+  await testApp.runBackgroundTaskAfter(120 * MINUTE_MS);
 
   expect(testApp.account.listRecords('activity')).toHaveLength(1);
 });

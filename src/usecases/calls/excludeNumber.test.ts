@@ -1,10 +1,8 @@
 import { buildContact, MINUTE_MS } from '../../../dev/testing/builders';
 import { captureTestCall } from '../../../dev/testing/captureTestCall';
-import { createTestApp, TEST_EMAIL } from '../../../dev/testing/createTestApp';
+import { createTestApp } from '../../../dev/testing/createTestApp';
 import { listPendingCalls } from '../../repositories/activityRepository';
-import { signIn } from '../account/signIn';
 import { signOut } from '../account/signOut';
-import { runBackgroundTask } from '../app/runBackgroundTask';
 import { runSyncCycle } from '../sync/runSyncCycle';
 import { excludeCall, excludeNumber } from './excludeNumber';
 import { excludeTypedNumbers } from './excludeTypedNumbers';
@@ -61,8 +59,7 @@ it('keeps a number excluded after a sign-out when it entered the CRM later', asy
   await runSyncCycle(testApp.dependencies);
 
   await signOut(testApp.dependencies);
-  await signIn(testApp.dependencies, { email: TEST_EMAIL, code: '000000' });
-  await testApp.waitUntilSynced();
+  await testApp.signIn();
 
   expect(
     await captureTestCall(testApp, { phone: PERSONAL_NUMBER }),
@@ -72,8 +69,7 @@ it('keeps a number excluded after a sign-out when it entered the CRM later', asy
 describe('a call that is queued while the user confirms Never log', () => {
   async function captureIgnoredCall() {
     const call = await captureTestCall(testApp, { phone: CRM_NUMBER });
-    testApp.clock.advance(10 * MINUTE_MS);
-    await runBackgroundTask(testApp.dependencies);
+    await testApp.runBackgroundTaskAfter(10 * MINUTE_MS);
     return call;
   }
 

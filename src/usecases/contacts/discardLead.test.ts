@@ -1,4 +1,3 @@
-import { v4 as uuidv4 } from 'uuid';
 import { buildTask } from '../../../dev/testing/agendaBuilders';
 import {
   buildCallFields,
@@ -7,10 +6,9 @@ import {
   buildTaskFields,
 } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
+import { createTestRecord } from '../../../dev/testing/createTestRecord';
 import { findContact } from '../../repositories/contactRepository';
-import { queueCreate } from '../../sync/queueWrites';
 import { createAgendaItem, updateAgendaItem } from '../agenda/agendaWrites';
-import { commitWrites } from '../sync/commitWrites';
 import { createLead } from './createLead';
 import { discardLead } from './discardLead';
 
@@ -28,19 +26,13 @@ async function createRefusedLead(values = {}) {
   return { testApp, leadId };
 }
 
-function addRecord(testApp, type, fields) {
-  return commitWrites(testApp.dependencies, transaction =>
-    queueCreate(transaction, type, uuidv4(), fields),
-  );
-}
-
 it.each([
   ['activity', buildCallFields],
   ['task', buildTaskFields],
   ['event', buildEventFields],
 ])("sends the lead's %s for the chosen contact", async (type, buildFields) => {
   const { testApp, leadId } = await createRefusedLead();
-  await addRecord(testApp, type, buildFields({ contactId: leadId }));
+  await createTestRecord(testApp, type, buildFields({ contactId: leadId }));
 
   await discardLead(testApp.dependencies, leadId, priya.id);
   await testApp.waitUntilSynced();
@@ -52,7 +44,7 @@ it.each([
 
 it('names the chosen contact in the subject of a moved call', async () => {
   const { testApp, leadId } = await createRefusedLead();
-  await addRecord(
+  await createTestRecord(
     testApp,
     'activity',
     buildCallFields({
@@ -127,7 +119,11 @@ it('deletes a lead without records when no contact is chosen', async () => {
 
 it('refuses to discard a lead with records when no contact is chosen', async () => {
   const { testApp, leadId } = await createRefusedLead();
-  await addRecord(testApp, 'task', buildTaskFields({ contactId: leadId }));
+  await createTestRecord(
+    testApp,
+    'task',
+    buildTaskFields({ contactId: leadId }),
+  );
 
   await expect(discardLead(testApp.dependencies, leadId, null)).rejects.toThrow(
     'Choose another contact',

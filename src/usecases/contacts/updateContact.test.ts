@@ -35,9 +35,7 @@ async function saveForm(testApp, openedContact, typedValues) {
 }
 
 function listSentChanges(testApp) {
-  return testApp.backend.requests
-    .filter(request => request.line.startsWith('PATCH'))
-    .map(request => request.values.changes);
+  return testApp.listRequests('PATCH').map(request => request.values.changes);
 }
 
 it.each([

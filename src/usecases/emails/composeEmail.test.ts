@@ -3,7 +3,6 @@ import { DAY_MS } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { listActivities } from '../../repositories/activityRepository';
-import { runBackgroundTask } from '../app/runBackgroundTask';
 import { updateUserSettings } from '../settings/updateUserSettings';
 import { composeEmail } from './composeEmail';
 
@@ -65,8 +64,7 @@ it('never logs a draft whose result is unknown', async () => {
   const testApp = await createTestApp();
   await composeAndClose(testApp, 'sent');
 
-  testApp.clock.advance(DAY_MS);
-  await runBackgroundTask(testApp.dependencies);
+  await testApp.runBackgroundTaskAfter(DAY_MS);
 
   expect(testApp.account.listRecords('activity')).toEqual([]);
 });

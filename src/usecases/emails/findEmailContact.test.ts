@@ -26,10 +26,19 @@ it.each([
     wesley.id,
     wesley.id,
   ],
-])('%s', async (_title, recipients, chosenContactId, expectedContactId) => {
-  const { database } = await createTestApp({ contacts: [priya, noor, wesley] });
+])(
+  '%s',
+  async (_description, recipients, chosenContactId, expectedContactId) => {
+    const { database } = await createTestApp({
+      contacts: [priya, noor, wesley],
+    });
 
-  const contact = await findEmailContact(database, recipients, chosenContactId);
+    const contact = await findEmailContact(
+      database,
+      recipients,
+      chosenContactId,
+    );
 
-  expect(contact?.id).toBe(expectedContactId);
-});
+    expect(contact?.id).toBe(expectedContactId);
+  },
+);

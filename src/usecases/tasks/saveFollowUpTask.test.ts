@@ -4,15 +4,15 @@ import { createTestApp } from '../../../dev/testing/createTestApp';
 import { deleteAgendaItem } from '../agenda/agendaWrites';
 import { saveFollowUpTask } from './saveFollowUpTask';
 
-const PHONE = '+12025550142';
-const contact = buildContact({ phone: PHONE });
+const phone = '+12025550142';
+const contact = buildContact({ phone });
 
 let testApp;
 let call;
 
 beforeEach(async () => {
   testApp = await createTestApp({ contacts: [contact] });
-  call = await captureTestCall(testApp, { phone: PHONE });
+  call = await captureTestCall(testApp, { phone });
 });
 
 async function saveAndListTasks(followUp) {
