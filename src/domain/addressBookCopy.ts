@@ -36,7 +36,7 @@ export function buildCopy(contact: Contact): AddressBookFields {
     title: contact.title ?? '',
     phones: contact.phones.map(({ label, e164, text, extension }) => ({
       label,
-      // A dialler pauses at a comma.
+      // A dialer pauses at a comma.
       number: compact([e164 ?? text, extension]).join(','),
     })),
     emails: contact.emails,

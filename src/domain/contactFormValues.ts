@@ -29,8 +29,8 @@ function listEditablePhones(
   phones: ContactPhone[],
   label: ContactPhone['label'],
 ): ContactPhone[] {
-  const labelledPhones = phones.filter(phone => phone.label === label);
-  return labelledPhones.filter(({ text }) => text === labelledPhones[0]?.text);
+  const labeledPhones = phones.filter(phone => phone.label === label);
+  return labeledPhones.filter(({ text }) => text === labeledPhones[0]?.text);
 }
 
 export function buildFormValues(
@@ -70,10 +70,10 @@ function applyPhoneValues(
     return phones;
   }
   return PHONE_LABELS.flatMap(label => {
-    const labelledPhones = phones.filter(phone => phone.label === label);
+    const labeledPhones = phones.filter(phone => phone.label === label);
     const typedText = values[label];
     if (typedText === undefined) {
-      return labelledPhones;
+      return labeledPhones;
     }
     const numbers = parsePhoneNumbers(typedText, regionCode);
     const text = buildPhoneFieldText(numbers);
@@ -84,7 +84,7 @@ function applyPhoneValues(
         e164,
         extension,
       })),
-      ...difference(labelledPhones, listEditablePhones(phones, label)),
+      ...difference(labeledPhones, listEditablePhones(phones, label)),
     ];
   });
 }

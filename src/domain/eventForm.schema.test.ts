@@ -1,6 +1,6 @@
 import { buildEventFields } from '../../dev/testing/builders';
 import { buildEventValues, createEventFormSchema } from './eventForm.schema';
-import { switchAllDay } from './eventPeriod';
+import { setAllDay } from './eventPeriod';
 
 function parseEdit(storedEvent, changes) {
   return createEventFormSchema('sfCloud', storedEvent).safeParse({
@@ -70,7 +70,7 @@ it('stores the local dates of an evening event that becomes all-day', () => {
 });
 
 it('keeps an event that ends at midnight on one day when it becomes all-day', () => {
-  const period = switchAllDay(
+  const period = setAllDay(
     buildPeriod(false, '2027-01-14T23:00', '2027-01-15T00:00'),
     true,
   );

@@ -50,7 +50,7 @@ export function movePeriod(period: EventPeriod, start: Date): EventPeriod {
 }
 
 /** An end at midnight moves back by a minute, because an all-day event includes the date of its end. */
-export function switchAllDay(
+export function setAllDay(
   { start, end }: EventPeriod,
   isAllDay: boolean,
 ): EventPeriod {

@@ -54,7 +54,7 @@ function assignColumns<Event>(
   sortedSpans: EventSpan<Event>[],
 ): EventBlock<Event>[] {
   const columnEndMinutes: number[] = [];
-  const placedSpans = sortedSpans.map(span => {
+  const positionedSpans = sortedSpans.map(span => {
     const freeIndex = columnEndMinutes.findIndex(
       endMinute => endMinute <= span.startMinute,
     );
@@ -62,7 +62,7 @@ function assignColumns<Event>(
     columnEndMinutes[columnIndex] = span.endMinute;
     return { ...span, columnIndex };
   });
-  return placedSpans.map(span => ({
+  return positionedSpans.map(span => ({
     ...span,
     columnCount: columnEndMinutes.length,
   }));

@@ -3,7 +3,7 @@ import { difference } from 'es-toolkit';
 import type { OcrLine } from '../types/OcrLine';
 import {
   findCardEmail,
-  getMailbox,
+  getLocalPart,
   listCardDomains,
 } from './businessCard/findCardEmail';
 import { findCardName } from './businessCard/findCardName';
@@ -115,7 +115,7 @@ export function parseBusinessCard(
   const domainNames = listDomainNames(lines);
 
   const items = listTextItems(ocrLines, domainNames);
-  const name = findCardName(items, getMailbox(email), domainNames);
+  const name = findCardName(items, getLocalPart(email), domainNames);
   const nameItems = name?.items ?? [];
   const otherItems = difference(items, nameItems);
   const title = findTitle(otherItems, nameItems, domainNames);

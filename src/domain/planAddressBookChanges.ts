@@ -41,7 +41,7 @@ function hasSharedNumberOrEmail(
 }
 
 /** Returns those of `contacts` for whom the user has no entry of their own. */
-function listUnsavedContacts(
+function listContactsToCopy(
   contacts: Contact[],
   personalEntries: AddressBookEntry[],
   regionCode: CountryCode,
@@ -69,7 +69,7 @@ export function planAddressBookChanges(
   const copiesByContactId = new Map(
     copies.map(copy => [findCopiedContactId(copy), copy]),
   );
-  const unsavedContacts = listUnsavedContacts(
+  const contactsToCopy = listContactsToCopy(
     contacts,
     personalEntries,
     regionCode,
@@ -77,7 +77,7 @@ export function planAddressBookChanges(
   const obsoleteCopies = new Set(copies);
   const writes: AddressBookChange[] = [];
 
-  for (const contact of unsavedContacts) {
+  for (const contact of contactsToCopy) {
     const fields = buildCopy(contact);
     const copy = copiesByContactId.get(contact.id);
     if (!copy) {

@@ -18,14 +18,14 @@ export function useAccountDeletion(): Action<[]> {
     const { unsentCount, pendingCount } = await countUnsentItems(
       dependencies.database,
     );
-    const lostCount = unsentCount + pendingCount;
+    const discardedCount = unsentCount + pendingCount;
     const isConfirmed = await askConfirmation({
       icon: 'trash-outline',
       title: 'Delete your account?',
       message: compact([
         `Your data is deleted from Afterdial for good, and there is no second free trial. What is already in ${crmName} stays there.`,
-        lostCount > 0 &&
-          `${formatCount(lostCount, 'unsent item')} will be deleted.`,
+        discardedCount > 0 &&
+          `${formatCount(discardedCount, 'unsent item')} will be deleted.`,
         willRenew &&
           'You keep paying until you cancel your subscription in the store where you bought it.',
       ]).join('\n\n'),

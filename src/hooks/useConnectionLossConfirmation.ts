@@ -15,10 +15,10 @@ export function useConnectionLossConfirmation(): (
 
   return async (title, confirmLabel) => {
     const { unsentCount, pendingCount } = await countUnsentItems(database);
-    const lostCount = unsentCount + pendingCount;
+    const discardedCount = unsentCount + pendingCount;
     const consequence =
-      lostCount > 0
-        ? `${formatCount(lostCount, 'unsent item')} will be deleted.`
+      discardedCount > 0
+        ? `${formatCount(discardedCount, 'unsent item')} will be deleted.`
         : 'Its records are removed from this phone.';
     return askConfirmation({
       icon: 'unlink-outline',

@@ -16,10 +16,10 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const navigation = useAppNavigation();
   const { askConfirmation } = useFeedback();
   const { reportError } = useDependencies();
-  const isLeavingAllowed = useRef(false);
+  const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
-    if (isLeavingAllowed.current) {
+    if (isLeavingAllowedRef.current) {
       navigation.dispatch(action);
       return;
     }
@@ -35,7 +35,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   });
 
   function allowLeaving(): void {
-    isLeavingAllowed.current = true;
+    isLeavingAllowedRef.current = true;
   }
 
   function closeForm(): void {

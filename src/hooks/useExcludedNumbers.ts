@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useDependencies } from './useDependencies';
 import { useUserSettings } from './useUserSettings';
 
-/** Returns the never-logged numbers of the account and of this phone. */
+/** Returns the excluded numbers of the account and of this phone. */
 export function useExcludedNumbers(): string[] {
   const { privateExcludedNumbers } = useStore(useDependencies().settingsStore);
   return union(

@@ -14,9 +14,9 @@ export interface SyncAlert {
   action: { label: string; routeName: 'ReconnectCrm' | 'SyncStatus' };
 }
 
-export type SyncSummary = SyncAlert | { tone: 'quiet'; text: string };
+export type SyncSummary = SyncAlert | { tone: 'neutral'; text: string };
 
-/** Returns the one thing about syncing that the user most needs to know. */
+/** Returns the sync status with the highest priority. */
 export function useSyncSummary(): SyncSummary {
   const { syncStore } = useDependencies();
   const isOffline = useStore(
@@ -26,18 +26,18 @@ export function useSyncSummary(): SyncSummary {
   const hasFailed = useStore(syncStore, ({ failure }) => failure === 'error');
   const connection = useAccount()?.connection;
   const crmName = useCrmName();
-  const { unsentCount = 0, stoppedCount = 0 } =
+  const { unsentCount = 0, permanentFailureCount = 0 } =
     useDatabaseQuery(countUnsentItems).data ?? {};
   const lastSyncedAt = useDatabaseQuery(getAccountState).data?.lastSyncedAt;
   const { formatAge } = useFormatter();
   const now = useNow();
-  const showDetails = { label: 'Details', routeName: 'SyncStatus' } as const;
+  const detailsAction = { label: 'Details', routeName: 'SyncStatus' } as const;
 
   if (isOffline) {
     return {
       tone: 'warning',
       text: unsentCount > 0 ? `Offline — ${unsentCount} pending` : 'Offline',
-      action: showDetails,
+      action: detailsAction,
     };
   }
   if (connection?.status === 'needsReauth') {
@@ -48,24 +48,24 @@ export function useSyncSummary(): SyncSummary {
     };
   }
   if (connection?.status === 'error') {
-    return { tone: 'error', text: 'Logging is paused', action: showDetails };
+    return { tone: 'error', text: 'Logging is paused', action: detailsAction };
   }
-  if (stoppedCount > 0) {
+  if (permanentFailureCount > 0) {
     return {
       tone: 'error',
-      text: `${formatCount(stoppedCount, 'item')} didn’t reach ${crmName}`,
-      action: showDetails,
+      text: `${formatCount(permanentFailureCount, 'item')} didn’t reach ${crmName}`,
+      action: detailsAction,
     };
   }
   if (hasFailed || connection?.error) {
     return {
       tone: 'error',
       text: 'The last sync didn’t finish',
-      action: showDetails,
+      action: detailsAction,
     };
   }
   return {
-    tone: 'quiet',
+    tone: 'neutral',
     text: lastSyncedAt
       ? `Synced ${formatAge(lastSyncedAt, now)}`
       : `Syncing ${crmName}…`,

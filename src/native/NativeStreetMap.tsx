@@ -50,16 +50,16 @@ function GoogleMap({
 }: StreetMapProps): ReactNode {
   const { reportError } = useDependencies();
   const { isDark, tones } = useAppTheme();
-  const mapView = useRef<MapView>(null);
+  const mapViewRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
     if (isReady) {
-      mapView.current?.animateCamera({ center: convertCoordinates(center) });
+      mapViewRef.current?.animateCamera({ center: convertCoordinates(center) });
     }
   }, [center, isReady]);
 
   function reportBounds(): void {
-    mapView.current
+    mapViewRef.current
       ?.getMapBoundaries()
       .then(({ southWest, northEast }) =>
         onBoundsChange({
@@ -74,7 +74,7 @@ function GoogleMap({
 
   return (
     <MapView
-      ref={mapView}
+      ref={mapViewRef}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
@@ -111,7 +111,7 @@ function GoogleMap({
   );
 }
 
-/** The map's colour scheme and its markers are fixed when they mount, so a new theme mounts a new map. */
+/** The map's color scheme and its markers are fixed when they mount, so a new theme mounts a new map. */
 export function NativeStreetMap(props: StreetMapProps): ReactNode {
   return <GoogleMap key={String(useAppTheme().isDark)} {...props} />;
 }

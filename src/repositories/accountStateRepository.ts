@@ -3,7 +3,7 @@ import { max } from 'date-fns';
 import { snakeCase } from 'es-toolkit';
 import type { SqlReader, SqlWriter } from '../database/Database';
 
-/** The one row that says whose data the database holds and how current it is. */
+/** The single row of `account_state`: the data's owner, the sync cursor and the limits of call capture. */
 export interface AccountState {
   account: Account | null;
   clockOffsetMs: number;

@@ -25,7 +25,7 @@ export function listEventCopies(database: SqlReader): Promise<EventCopy[]> {
 }
 
 /** Returns the copies of deleted events, and each copy after an event's first. */
-export function listSurplusEventCopies(
+export function listObsoleteEventCopies(
   database: SqlReader,
 ): Promise<EventCopy[]> {
   return database.query(

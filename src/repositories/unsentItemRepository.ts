@@ -32,7 +32,7 @@ export interface UnsentCounts {
   /** Queued and failed writes. */
   unsentCount: number;
   /** Failed writes that wait for the user. */
-  stoppedCount: number;
+  permanentFailureCount: number;
   /** Activities that the user has neither saved nor skipped. */
   pendingCount: number;
 }
@@ -46,7 +46,9 @@ export async function countUnsentItems(
             (SELECT count(*) FROM activities WHERE log_state = 'pending') AS pending_count
      FROM (${UNSENT_ITEMS})`,
   );
-  return counts ?? { unsentCount: 0, stoppedCount: 0, pendingCount: 0 };
+  return (
+    counts ?? { unsentCount: 0, permanentFailureCount: 0, pendingCount: 0 }
+  );
 }
 
 /** Counts the queued writes and pending activities, of which the server has no copy. */

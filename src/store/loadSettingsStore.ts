@@ -10,7 +10,7 @@ const localSettingsSchema = z.object({
   hasFinishedSetup: z.boolean().default(false),
   copyContactsToPhone: z.boolean().default(false),
   copyEventsToCalendar: z.boolean().default(false),
-  /** Never-logged numbers that are not in the CRM. They are personal and never leave the phone. */
+  /** Excluded numbers that are not in the CRM. They are personal and never leave the phone. */
   privateExcludedNumbers: z.array(z.string()).default([]),
   /** Prefills the form for reconnecting. The password is never stored on the phone. */
   onPremisesAccount: z

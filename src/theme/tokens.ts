@@ -31,7 +31,7 @@ export const RADIUS = { xs: 4, sm: 8, md: 12, lg: 16, full: 999 };
 export const SIZE = {
   inlineButton: 32,
   chip: 36,
-  target: 44,
+  touchTarget: 44,
   input: 48,
   button: 52,
   floatingButton: 56,

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalActivity } from '../../types/LocalActivity';
 import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Stack';
 import { describeActivity } from './activityAppearance';
 
 const DIRECTION_ICONS = { in: 'arrow-down', out: 'arrow-up' } as const;

@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Column } from '../ui/Stack';
+import { Column } from '../ui/Flex';
 
 export function DayTotalsCard(): ReactNode {
   const styles = useStyles();

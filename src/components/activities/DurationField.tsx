@@ -6,8 +6,8 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { AppTextInput } from '../ui/AppTextInput';
 import { Field } from '../ui/Field';
+import { Column, Row } from '../ui/Flex';
 import { InputFrame } from '../ui/InputFrame';
-import { Column, Row } from '../ui/Stack';
 
 const UNITS = [
   { name: 'minutes', label: 'Minutes', symbol: 'min' },

@@ -13,7 +13,7 @@ import {
   unskipActivity,
 } from '../../usecases/activities/skipActivity';
 import { excludeCall } from '../../usecases/calls/excludeNumber';
-import { Row } from '../ui/Stack';
+import { Row } from '../ui/Flex';
 import { TextButton } from '../ui/TextButton';
 
 export function SkipCallActions({

@@ -9,7 +9,7 @@ import {
 } from '../../hooks/useFeedback';
 import { FONTS, RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { AppDialog } from '../ui/AppDialog';
-import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
+import { FLOATING_BUTTON_INSET } from '../ui/FloatingButton';
 import { OverlayHost } from '../ui/OverlayHost';
 
 const MESSAGE_DURATION_MS = 5000;
@@ -92,7 +92,7 @@ export function FeedbackProvider({
 
 const styles = StyleSheet.create({
   // Above the tab bar, the floating button and any screen's footer.
-  snackbarWrapper: { bottom: SIZE.button + FLOATING_BUTTON_CLEARANCE },
+  snackbarWrapper: { bottom: SIZE.button + FLOATING_BUTTON_INSET },
   snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.md },
   actionLabel: { fontFamily: FONTS.bold },
 });

@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { SIZE, SPACING, type ContentColor } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Row } from '../ui/Stack';
+import { Row } from '../ui/Flex';
 import { Touchable } from '../ui/Touchable';
 
 interface FooterLinkProps {
@@ -55,8 +55,8 @@ const styles = StyleSheet.create({
   },
   link: {
     flexGrow: 1,
-    minWidth: SIZE.target,
-    minHeight: SIZE.target,
+    minWidth: SIZE.touchTarget,
+    minHeight: SIZE.touchTarget,
     justifyContent: 'center',
   },
 });

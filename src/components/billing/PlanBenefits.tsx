@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
-import { Column, Row } from '../ui/Stack';
 
 const BENEFITS = [
   'Automatic call and email logging',

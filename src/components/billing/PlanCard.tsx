@@ -5,8 +5,8 @@ import type { Plan } from '../../services/StoreBilling';
 import { AdaptiveRow } from '../ui/AdaptiveRow';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
 import { RadioMark } from '../ui/RadioMark';
-import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { PlanBenefits } from './PlanBenefits';
 

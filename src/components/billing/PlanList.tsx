@@ -5,13 +5,13 @@ import { AppText } from '../ui/AppText';
 import { Section } from '../ui/Section';
 import { PlanBenefitsSection } from './PlanBenefits';
 import { PlanCard } from './PlanCard';
-import type { Checkout } from './useCheckout';
+import type { PlanPurchase } from './usePlanPurchase';
 
 export function PlanList({
   plans,
   selectedPlan,
   selectPlan,
-}: Checkout): ReactNode {
+}: PlanPurchase): ReactNode {
   const storeTitle = STORE_TITLES[useDependencies().platform];
   if (!plans || !selectedPlan) {
     return <PlanBenefitsSection />;

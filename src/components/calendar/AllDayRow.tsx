@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SIZE, SPACING } from '../../theme/tokens';
-import { Row } from '../ui/Stack';
+import { Row } from '../ui/Flex';
 import { EventTile } from './EventTile';
 import { GutterLabel } from './GutterLabel';
 

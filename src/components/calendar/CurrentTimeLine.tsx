@@ -5,7 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Row } from '../ui/Stack';
+import { Row } from '../ui/Flex';
 import { MAX_GRID_FONT_SCALE, MINUTE_HEIGHT } from './gridMetrics';
 
 const ROW_HEIGHT = SPACING.xl;

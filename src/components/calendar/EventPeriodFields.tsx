@@ -2,7 +2,7 @@ import { isSameDay } from 'date-fns';
 import type { ReactNode } from 'react';
 import {
   movePeriod,
-  switchAllDay,
+  setAllDay,
   type EventPeriod,
 } from '../../domain/eventPeriod';
 import type { FormFieldProps } from '../../hooks/useFormField';
@@ -28,7 +28,7 @@ export function EventPeriodFields({
           icon="sunny-outline"
           title="All day"
           isOn={isAllDay}
-          onChange={isOn => onChange(switchAllDay(period, isOn))}
+          onChange={isOn => onChange(setAllDay(period, isOn))}
         />
       </Card>
       <FieldRow>

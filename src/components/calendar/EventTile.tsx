@@ -14,12 +14,12 @@ import { RADIUS, SPACING, type ToneName } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import type { IconName } from '../../types/IconName';
 import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 
-const UNSENT_MARKS: Partial<
+const UNSENT_INDICATORS: Partial<
   Record<LogState, { icon: IconName; label: string }>
 > = {
   queued: { icon: 'cloud-upload-outline', label: 'Queued' },
@@ -57,13 +57,13 @@ export function EventTile({
   const formatter = useFormatter();
   const tone = getTone(event, now);
   const { accent, tint } = useAppTheme().tones[tone];
-  const unsentMark = UNSENT_MARKS[event.logState];
+  const unsentIndicator = UNSENT_INDICATORS[event.logState];
   const details = compact([
     formatTimeRange(event, formatter, now),
     event.error ?? event.location,
   ]);
-  const hasSpareLine = detailLineCount > details.length;
-  const detailLines = hasSpareLine ? details : [joinDetails(details)];
+  const hasExtraLine = detailLineCount > details.length;
+  const detailLines = hasExtraLine ? details : [joinDetails(details)];
 
   return (
     <Touchable
@@ -71,7 +71,7 @@ export function EventTile({
         event.title,
         formatEventTimes(event, formatter, now),
         event.location,
-        unsentMark?.label,
+        unsentIndicator?.label,
       ])}
       hitSlop={detailLineCount === 0 ? SHORT_TILE_HIT_SLOP : undefined}
       onPress={() => navigation.navigate('EventForm', { eventId: event.id })}
@@ -88,11 +88,13 @@ export function EventTile({
         ]}
       >
         <Row gap="xs">
-          {unsentMark && <Icon name={unsentMark.icon} size={14} color={tone} />}
+          {unsentIndicator && (
+            <Icon name={unsentIndicator.icon} size={14} color={tone} />
+          )}
           <AppText
             variant="detailStrong"
             color={tone}
-            numberOfLines={hasSpareLine ? 2 : 1}
+            numberOfLines={hasExtraLine ? 2 : 1}
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
             style={styles.title}
           >

@@ -6,8 +6,8 @@ import type { DayLayout, EventBlock } from '../../domain/layOutDay';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
-import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
-import { Row } from '../ui/Stack';
+import { Row } from '../ui/Flex';
+import { FLOATING_BUTTON_INSET } from '../ui/FloatingButton';
 import { Touchable } from '../ui/Touchable';
 import { useSyncRefreshControl } from '../ui/useSyncRefreshControl';
 import { CurrentTimeLine } from './CurrentTimeLine';
@@ -23,7 +23,7 @@ import { GutterLabel } from './GutterLabel';
 const MORNING_MINUTE = 8 * 60;
 const HOURS_SHOWN_BEFORE_NOW = 2;
 /** The current time covers an hour label that is closer than this. */
-const LABEL_CLEARANCE_MINUTES = 15;
+const MIN_LABEL_DISTANCE_MINUTES = 15;
 
 interface HourGridProps {
   layout: DayLayout<CalendarEvent>;
@@ -42,19 +42,19 @@ export function HourGrid({
   const { formatHour } = useFormatter();
   const { fontScale } = useWindowDimensions();
   const refreshControl = useSyncRefreshControl();
-  const scrollView = useRef<ScrollView>(null);
-  const hasScrolled = useRef(false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
   const isToday = isSameDay(dayStart, now);
   const currentMinute = differenceInMinutes(now, dayStart);
 
   function scrollToInitialMinute(): void {
-    if (!hasScrolled.current) {
-      hasScrolled.current = true;
+    if (!hasScrolledRef.current) {
+      hasScrolledRef.current = true;
       const minute = isToday
         ? Math.max(Math.floor(currentMinute / 60) - HOURS_SHOWN_BEFORE_NOW, 0) *
           60
         : (blocks[0]?.startMinute ?? MORNING_MINUTE);
-      scrollView.current?.scrollTo({
+      scrollViewRef.current?.scrollTo({
         y: minute * MINUTE_HEIGHT,
         animated: false,
       });
@@ -64,7 +64,8 @@ export function HourGrid({
   function renderHour(hourStart: Date): ReactNode {
     const isLabelCovered =
       isToday &&
-      Math.abs(differenceInMinutes(hourStart, now)) < LABEL_CLEARANCE_MINUTES;
+      Math.abs(differenceInMinutes(hourStart, now)) <
+        MIN_LABEL_DISTANCE_MINUTES;
     return (
       <Touchable
         key={hourStart.getTime()}
@@ -114,7 +115,7 @@ export function HourGrid({
 
   return (
     <ScrollView
-      ref={scrollView}
+      ref={scrollViewRef}
       refreshControl={refreshControl}
       onContentSizeChange={scrollToInitialMinute}
       contentContainerStyle={styles.content}
@@ -130,7 +131,7 @@ export function HourGrid({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { paddingTop: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { paddingTop: SPACING.lg, paddingBottom: FLOATING_BUTTON_INSET },
   hour: { height: HOUR_HEIGHT, paddingRight: SPACING.lg },
   hourMark: { height: SPACING.xl, marginTop: -SPACING.xl / 2 },
   hourLine: { flex: 1, height: 1, backgroundColor: colors.border },

@@ -8,10 +8,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { InlineButton } from '../ui/InlineButton';
-import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 import { WeekStripDay } from './WeekStripDay';
@@ -107,7 +107,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   month: {
     flex: 1,
-    minHeight: SIZE.target,
+    minHeight: SIZE.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

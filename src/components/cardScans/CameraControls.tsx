@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
 const SHUTTER_SIZE = 62;
@@ -95,7 +95,7 @@ export function CameraControls({
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   controls: { justifyContent: 'space-between', pointerEvents: 'box-none' },
   titleBar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  title: { flex: 1, marginRight: SIZE.target },
+  title: { flex: 1, marginRight: SIZE.touchTarget },
   roundButton: {
     borderRadius: RADIUS.full,
     backgroundColor: colors.cameraControl,

@@ -15,7 +15,7 @@ const CORNER_POSITIONS = [
   { bottom: CORNER_OFFSET, left: CORNER_OFFSET },
 ];
 
-/** Dims the camera preview around a card-shaped window in its centre. */
+/** Dims the camera preview around a card-shaped window in its center. */
 export function EdgeGuide({ hint }: { hint: string }): ReactNode {
   const styles = useStyles();
   return (

@@ -4,8 +4,8 @@ import type { CardScan } from '../../repositories/cardScanRepository';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Stack';
 import { CardImage } from './CardImage';
 
 export function ScannedCardSummary({

@@ -1,12 +1,12 @@
-import { CRM_NAMES, crmTypeSchema, type CrmType } from '@afterdial/contracts';
+import { crmTypeSchema, CRM_NAMES, type CrmType } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Flex';
 import { IconText } from '../ui/IconText';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-import { Column, Row } from '../ui/Stack';
 import { AdministratorButton } from './AdministratorButton';
 import { CRM_APPEARANCE } from './crmAppearance';
 import { CrmTypeCard } from './CrmTypeCard';

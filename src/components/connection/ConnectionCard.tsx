@@ -11,9 +11,9 @@ import { AdaptiveRow } from '../ui/AdaptiveRow';
 import { AppText } from '../ui/AppText';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
 import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
-import { Column, Row } from '../ui/Stack';
 import { TextButton } from '../ui/TextButton';
 import { CRM_APPEARANCE } from './crmAppearance';
 

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Column } from '../ui/Flex';
 import { IconTile } from '../ui/IconTile';
 import { RadioMark } from '../ui/RadioMark';
-import { Column } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { CRM_APPEARANCE } from './crmAppearance';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
-import { Column } from '../ui/Stack';
+import { Column } from '../ui/Flex';
 
 /** The area for form fields at the bottom of a CrmTypeCard. */
 export function CrmTypeFields({

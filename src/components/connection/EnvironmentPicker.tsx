@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Field } from '../ui/Field';
+import { Column, Row } from '../ui/Flex';
 import { RadioMark } from '../ui/RadioMark';
-import { Column, Row } from '../ui/Stack';
 import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
 import { CrmTypeFields } from './CrmTypeFields';
@@ -56,7 +56,7 @@ export function EnvironmentPicker({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: SIZE.target,
+    minHeight: SIZE.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

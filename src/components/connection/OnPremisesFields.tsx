@@ -1,8 +1,8 @@
 import type { OnPremisesLogin } from '@afterdial/contracts';
 import { useState, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { Column, Row } from '../ui/Flex';
 import { FormTextField } from '../ui/FormTextField';
-import { Column, Row } from '../ui/Stack';
 import { TextButton } from '../ui/TextButton';
 import { AdministratorButton } from './AdministratorButton';
 import { CrmTypeFields } from './CrmTypeFields';

@@ -1,7 +1,7 @@
-import { salesforceLoginHostSchema } from '@afterdial/contracts';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { z } from 'zod';
+import { salesforceHostFormSchema } from '../../domain/salesforceHostForm.schema';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -16,21 +16,6 @@ const HOST_KIND_OPTIONS = [
   { value: 'sandbox', label: 'Sandbox' },
   { value: 'custom', label: 'Custom domain' },
 ] as const;
-
-const STANDARD_HOSTS = {
-  production: 'login.salesforce.com',
-  sandbox: 'test.salesforce.com',
-};
-
-export const salesforceHostFormSchema = z
-  .object({
-    hostKind: z.enum(['production', 'sandbox', 'custom']),
-    loginHost: z.string(),
-  })
-  .transform(({ hostKind, loginHost }) => ({
-    loginHost: hostKind === 'custom' ? loginHost : STANDARD_HOSTS[hostKind],
-  }))
-  .pipe(z.object({ loginHost: salesforceLoginHostSchema }));
 
 export type HostFormControl = Control<
   z.input<typeof salesforceHostFormSchema>,
@@ -89,7 +74,7 @@ export function SalesforceHostFields({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   link: {
-    minHeight: SIZE.target,
+    minHeight: SIZE.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     marginLeft: SPACING.lg + SPACING.xxl + SPACING.md,

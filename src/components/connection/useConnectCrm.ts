@@ -12,16 +12,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { salesforceHostFormSchema } from '../../domain/salesforceHostForm.schema';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useConnectionLossConfirmation } from '../../hooks/useConnectionLossConfirmation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { authorizeCrm, connectCrm } from '../../usecases/connection/connectCrm';
-import {
-  salesforceHostFormSchema,
-  type HostFormControl,
-} from './SalesforceHostFields';
+import type { HostFormControl } from './SalesforceHostFields';
 
 /** A finished Microsoft sign-in that waits for the user to choose an environment. */
 interface EnvironmentChoice {

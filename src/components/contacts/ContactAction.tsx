@@ -58,5 +58,5 @@ const useStyles = createThemedStyles(({ tones }) => ({
     backgroundColor: tones.primary.tint,
   },
   primaryTile: { backgroundColor: tones.primary.accent },
-  label: { minWidth: SIZE.target },
+  label: { minWidth: SIZE.touchTarget },
 }));

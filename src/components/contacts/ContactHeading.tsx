@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
+import { Column, Row } from '../ui/Flex';
 import { IconText } from '../ui/IconText';
-import { Column, Row } from '../ui/Stack';
 
 export function ContactHeading({ contact }: { contact: Contact }): ReactNode {
   const name = getFullName(contact);

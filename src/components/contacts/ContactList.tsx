@@ -10,9 +10,9 @@ import {
   type ContactFilter,
 } from '../../repositories/contactRepository';
 import type { EmptyStateProps } from '../ui/EmptyState';
+import { Row } from '../ui/Flex';
 import { PagedList } from '../ui/PagedList';
 import { SectionTitle } from '../ui/Section';
-import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { ContactRow } from './ContactRow';
 import { PersonDivider } from './PersonRow';

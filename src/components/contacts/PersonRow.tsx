@@ -5,7 +5,7 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
-import { Column, Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Flex';
 
 export interface PersonRowProps {
   name: string;

@@ -11,8 +11,8 @@ import {
 } from '../activities/activityAppearance';
 import { ActivityCard } from '../activities/ActivityCard';
 import { AppText } from '../ui/AppText';
+import { Column } from '../ui/Flex';
 import { Section } from '../ui/Section';
-import { Column } from '../ui/Stack';
 
 const RECENT_ACTIVITY_COUNT = 10;
 

@@ -16,8 +16,8 @@ import { SIZE, SPACING } from '../../theme/tokens';
 import { ensurePermission } from '../../usecases/app/ensurePermission';
 import type { DictationFailure } from '../../usecases/notes/createDictation';
 import { PermissionNotice } from '../permissions/PermissionNotice';
+import { Column } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
-import { Column } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
 import { InlineTalkButton } from './InlineTalkButton';
 import { LargeTalkButton } from './LargeTalkButton';
@@ -34,7 +34,7 @@ const FAILURE_MESSAGES: Record<DictationFailure, string> = {
   full: 'This note is full, so dictation stopped.',
 };
 
-const INLINE_BUTTON_HEIGHT = SIZE.target + SPACING.md;
+const INLINE_BUTTON_HEIGHT = SIZE.touchTarget + SPACING.md;
 
 export interface DictationLayout {
   /** "inline" has a small talk button inside the field, and "large" a round one below it. */

@@ -33,7 +33,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
   button: {
     alignSelf: 'flex-end',
     justifyContent: 'center',
-    minHeight: SIZE.target,
+    minHeight: SIZE.touchTarget,
     marginHorizontal: SPACING.md,
     marginBottom: SPACING.md,
     paddingHorizontal: SPACING.lg,

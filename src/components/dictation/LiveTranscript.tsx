@@ -17,7 +17,7 @@ export function LiveTranscript({
   bottomInset,
 }: LiveTranscriptProps): ReactNode {
   const styles = useStyles();
-  const scrollView = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   return (
     <View
       style={[
@@ -27,11 +27,11 @@ export function LiveTranscript({
       ]}
     >
       <ScrollView
-        ref={scrollView}
+        ref={scrollViewRef}
         nestedScrollEnabled
         contentContainerStyle={styles.content}
         onContentSizeChange={() =>
-          scrollView.current?.scrollToEnd({ animated: false })
+          scrollViewRef.current?.scrollToEnd({ animated: false })
         }
       >
         <AppText>

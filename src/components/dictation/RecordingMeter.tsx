@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import type { Dictation } from '../../usecases/notes/createDictation';
 import { AppText } from '../ui/AppText';
-import { Row } from '../ui/Stack';
+import { Row } from '../ui/Flex';
 
 const SAMPLE_INTERVAL_MS = 100;
 const SILENT_LEVELS = Array.from({ length: 25 }, () => 0);

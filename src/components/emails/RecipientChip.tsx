@@ -21,7 +21,7 @@ export function RecipientChip({
   return (
     <Touchable
       aria-label={`Remove ${address}`}
-      hitSlop={(SIZE.target - SIZE.inlineButton) / 2}
+      hitSlop={(SIZE.touchTarget - SIZE.inlineButton) / 2}
       onPress={onRemove}
       style={styles.chip}
     >

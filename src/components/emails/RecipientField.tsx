@@ -8,8 +8,8 @@ import {
 import { SIZE, SPACING } from '../../theme/tokens';
 import { AppTextInput } from '../ui/AppTextInput';
 import { Field } from '../ui/Field';
+import { Column, Row } from '../ui/Flex';
 import { InputFrame } from '../ui/InputFrame';
-import { Column, Row } from '../ui/Stack';
 import { RecipientChip } from './RecipientChip';
 import { RecipientSuggestions } from './RecipientSuggestions';
 

@@ -10,8 +10,8 @@ import {
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
+import { Column } from '../ui/Flex';
 import { RowGroup } from '../ui/RowGroup';
-import { Column } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
 const MAX_SUGGESTION_COUNT = 4;

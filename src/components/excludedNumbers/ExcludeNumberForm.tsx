@@ -4,7 +4,7 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { excludeTypedNumbers } from '../../usecases/calls/excludeTypedNumbers';
 import { Button } from '../ui/Button';
-import { Column } from '../ui/Stack';
+import { Column } from '../ui/Flex';
 import { TextField } from '../ui/TextField';
 
 const MAX_TEXT_LENGTH = 200;

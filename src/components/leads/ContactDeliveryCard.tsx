@@ -15,9 +15,9 @@ import { ContactRow } from '../contacts/ContactRow';
 import { AlertText } from '../ui/AlertText';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
 import { InlineButton } from '../ui/InlineButton';
 import { SectionTitle } from '../ui/Section';
-import { Column, Row } from '../ui/Stack';
 import { useLeadDiscard } from './useLeadDiscard';
 
 const MAX_SUGGESTION_COUNT = 3;

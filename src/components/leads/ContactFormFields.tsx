@@ -12,8 +12,8 @@ import { useCrmName } from '../../hooks/useAccount';
 import { useDependencies } from '../../hooks/useDependencies';
 import { PHONE_APPEARANCE } from '../contacts/phoneAppearance';
 import { FieldRow } from '../ui/FieldRow';
+import { Column } from '../ui/Flex';
 import { FormTextField } from '../ui/FormTextField';
-import { Column } from '../ui/Stack';
 import { KnownContactNotice } from './KnownContactNotice';
 import type { ContactForm } from './useContactForm';
 

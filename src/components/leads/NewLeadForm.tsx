@@ -9,7 +9,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { CardScan } from '../../repositories/cardScanRepository';
 import type { LocalActivity } from '../../types/LocalActivity';
 import { createLead } from '../../usecases/contacts/createLead';
-import { FromPhoneContactsButton } from '../addressBook/FromPhoneContactsButton';
+import { AddressBookButton } from '../addressBook/AddressBookButton';
 import { ScannedCardSummary } from '../cardScans/ScannedCardSummary';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -50,17 +50,17 @@ export function NewLeadForm({ scan, call }: NewLeadFormProps): ReactNode {
     form.formState.isDirty || scan !== null,
   );
 
-  const phoneContactValues = useRef<Partial<ContactFormValues>>({});
+  const entryValuesRef = useRef<Partial<ContactFormValues>>({});
 
-  /** Keeps the text that the phone contact has no value for, unless it came from another phone contact. */
-  function fillFromPhoneContact(values: Partial<ContactFormValues>): void {
+  /** Keeps the text that the address book entry has no value for, unless it came from another entry. */
+  function applyEntryValues(values: Partial<ContactFormValues>): void {
     const currentValues = form.getValues();
     const newValues = pickBy(
       formatPhones(values),
       (text, name) =>
-        text !== '' || currentValues[name] === phoneContactValues.current[name],
+        text !== '' || currentValues[name] === entryValuesRef.current[name],
     );
-    phoneContactValues.current = newValues;
+    entryValuesRef.current = newValues;
     form.reset({ ...currentValues, ...newValues }, { keepDefaultValues: true });
   }
 
@@ -91,7 +91,7 @@ export function NewLeadForm({ scan, call }: NewLeadFormProps): ReactNode {
     <PushedScreen
       title="New lead"
       isModal
-      action={<FromPhoneContactsButton onSelect={fillFromPhoneContact} />}
+      action={<AddressBookButton onSelect={applyEntryValues} />}
       footer={
         <Button
           label="Save lead"

@@ -16,7 +16,7 @@ interface LeadDiscard {
   replacementPicker: ReactNode;
 }
 
-/** The questions that lead to discarding a refused lead. */
+/** The confirmations and the contact picker for discarding a lead that the CRM has refused. */
 export function useLeadDiscard(leadId: string): LeadDiscard {
   const dependencies = useDependencies();
   const navigation = useAppNavigation();

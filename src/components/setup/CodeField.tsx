@@ -5,8 +5,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Field } from '../ui/Field';
+import { Column, Row } from '../ui/Flex';
 import { InputFrame } from '../ui/InputFrame';
-import { Column, Row } from '../ui/Stack';
 
 interface CodeFieldProps {
   code: string;

@@ -12,9 +12,9 @@ import { signIn } from '../../usecases/account/signIn';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Row } from '../ui/Flex';
 import { LogoHeading } from '../ui/LogoHeading';
 import { Screen } from '../ui/Screen';
-import { Row } from '../ui/Stack';
 import { TextButton } from '../ui/TextButton';
 import { CodeField } from './CodeField';
 

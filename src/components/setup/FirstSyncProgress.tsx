@@ -10,8 +10,8 @@ import { RADIUS } from '../../theme/tokens';
 import { AdaptiveRow } from '../ui/AdaptiveRow';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Stack';
 
 export function FirstSyncProgress(): ReactNode {
   const styles = useStyles();

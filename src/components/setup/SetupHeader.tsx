@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Column, Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Flex';
 
 const STEP_NUMBERS = [1, 2];
 
@@ -26,7 +26,7 @@ export function SetupHeader({
             key={number}
             style={[
               styles.segment,
-              number <= stepNumber && styles.reachedSegment,
+              number <= stepNumber && styles.activeSegment,
             ]}
           />
         ))}
@@ -51,5 +51,5 @@ const useStyles = createThemedStyles(({ tones }) => ({
     borderRadius: RADIUS.full,
     backgroundColor: tones.neutral.border,
   },
-  reachedSegment: { backgroundColor: tones.primary.accent },
+  activeSegment: { backgroundColor: tones.primary.accent },
 }));

@@ -6,9 +6,9 @@ import type { IconName } from '../../types/IconName';
 import { AppText } from '../ui/AppText';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
-import { Column, Row } from '../ui/Stack';
 
 const RING_DIAMETERS = [148, 264, 380];
 

@@ -49,7 +49,7 @@ export function SyncBanner({ alert }: { alert: SyncAlert }): ReactNode {
 
 const styles = StyleSheet.create({
   banner: {
-    minHeight: SIZE.target,
+    minHeight: SIZE.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

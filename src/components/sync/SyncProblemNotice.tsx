@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { Notice } from '../ui/Notice';
 
-/** Names the first thing between the phone and the CRM that does not work. */
+/** Shows the first failure among the network, the server, the CRM connection and the last sync. */
 export function SyncProblemNotice(): ReactNode {
   const { isOnline, failure } = useStore(useDependencies().syncStore);
   const navigation = useAppNavigation();

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { Column, Row } from '../ui/Flex';
 import { IconText } from '../ui/IconText';
 import { Screen, type ScreenLayoutProps } from '../ui/Screen';
-import { Column, Row } from '../ui/Stack';
 import { RecordNoticeBar } from './RecordNoticeBar';
 import { SyncBanner } from './SyncBanner';
 
@@ -27,7 +27,7 @@ function TabHeader({ title, actions, toolbar }: TabHeaderProps): ReactNode {
             <AppText role="heading" variant="title">
               {title}
             </AppText>
-            {summary.tone === 'quiet' && (
+            {summary.tone === 'neutral' && (
               <IconText
                 icon="cloud-done-outline"
                 variant="caption"
@@ -40,7 +40,7 @@ function TabHeader({ title, actions, toolbar }: TabHeaderProps): ReactNode {
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         <RecordNoticeBar />
       </View>
-      {summary.tone !== 'quiet' && <SyncBanner alert={summary} />}
+      {summary.tone !== 'neutral' && <SyncBanner alert={summary} />}
     </>
   );
 }

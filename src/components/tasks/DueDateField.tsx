@@ -5,7 +5,7 @@ import type { FormFieldProps } from '../../hooks/useFormField';
 import { useNow } from '../../hooks/useNow';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { DateTimeField } from '../ui/DateTimeField';
-import { Column } from '../ui/Stack';
+import { Column } from '../ui/Flex';
 
 const SHORTCUTS = [
   { label: 'Today', dayCount: 0 },

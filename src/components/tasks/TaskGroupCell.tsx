@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
+import { Column } from '../ui/Flex';
 import type { GroupPosition } from '../ui/PagedList';
 import { SectionTitle } from '../ui/Section';
-import { Column } from '../ui/Stack';
 
 /** One row's part of its group's card. The list is virtualized, so no view spans a whole group. */
 export function TaskGroupCell({

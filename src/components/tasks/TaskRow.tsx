@@ -11,8 +11,8 @@ import { SIZE, SPACING } from '../../theme/tokens';
 import { RetryFooter } from '../sync/RetryFooter';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
+import { Column, Row } from '../ui/Flex';
 import { IconText } from '../ui/IconText';
-import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { CheckCircle } from './CheckCircle';
 import { PRIORITY_BADGES } from './priorityAppearance';
@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
   contactName: { flexShrink: 1 },
   doneSubject: { textDecorationLine: 'line-through' },
   undo: {
-    minHeight: SIZE.target,
+    minHeight: SIZE.touchTarget,
     justifyContent: 'center',
     paddingLeft: SPACING.sm,
   },

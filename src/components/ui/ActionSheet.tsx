@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import type { IconName } from '../../types/IconName';
 import { AppText } from './AppText';
+import { Column } from './Flex';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
 import { SectionTitle } from './Section';
-import { Column } from './Stack';
 import { Touchable } from './Touchable';
 
 export interface SheetAction {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { Column, Row } from './Stack';
+import { Column, Row } from './Flex';
 
 interface AdaptiveRowProps {
   children: ReactNode;

@@ -5,9 +5,9 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { Column } from './Flex';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
-import { Column } from './Stack';
 
 interface AppDialogProps extends ConfirmationRequest {
   onConfirm: () => void;

@@ -12,8 +12,8 @@ import {
 import { useAppTheme } from '../../theme/useAppTheme';
 import type { IconName } from '../../types/IconName';
 import { AppText } from './AppText';
+import { Row } from './Flex';
 import { Icon } from './Icon';
-import { Row } from './Stack';
 
 type ButtonVariant = 'primary' | 'tonal' | 'outlined' | 'destructive';
 

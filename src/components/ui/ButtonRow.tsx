@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from './Stack';
+import { Row } from './Flex';
 
 /** Buttons side by side while their labels fit. Otherwise the last, which is the main one, is on top. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {

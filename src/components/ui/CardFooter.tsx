@@ -21,7 +21,7 @@ export function CardFooter({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   footer: {
-    minHeight: SIZE.target,
+    minHeight: SIZE.touchTarget,
     paddingVertical: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,

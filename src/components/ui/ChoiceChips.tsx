@@ -5,8 +5,8 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './ChoiceProps';
+import { Column, Row } from './Flex';
 import { Icon } from './Icon';
-import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 
 /** A form's single choice, as chips. With large text, each has a row of its own. */

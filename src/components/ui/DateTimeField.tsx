@@ -6,10 +6,10 @@ import { useNow } from '../../hooks/useNow';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Field } from './Field';
+import { Row } from './Flex';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputFrame } from './InputFrame';
-import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
 interface DateTimeFieldProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { AlertText } from './AlertText';
 import { AppText } from './AppText';
-import { Column, Row } from './Stack';
+import { Column, Row } from './Flex';
 
 export interface FieldProps {
   label: string;

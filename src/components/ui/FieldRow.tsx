@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { Column, Row } from './Stack';
+import { Column, Row } from './Flex';
 
 /** Form fields of equal width side by side, or one below the other with large text. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {

@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** The space that a list leaves under its last row, so that the button covers nothing. */
-export const FLOATING_BUTTON_CLEARANCE = SIZE.floatingButton + 2 * SPACING.lg;
+export const FLOATING_BUTTON_INSET = SIZE.floatingButton + 2 * SPACING.lg;
 
 export function FloatingButton({
   accessibilityLabel,

@@ -34,8 +34,8 @@ export function IconButton({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
-    width: SIZE.target,
-    height: SIZE.target,
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },

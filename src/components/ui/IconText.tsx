@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import type { ContentColor, TYPOGRAPHY } from '../../theme/tokens';
 import type { IconName } from '../../types/IconName';
 import { AppText } from './AppText';
+import { Row } from './Flex';
 import { Icon } from './Icon';
-import { Row } from './Stack';
 
 interface IconTextProps {
   icon: IconName;

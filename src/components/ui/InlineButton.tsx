@@ -28,7 +28,7 @@ export function InlineButton({
       aria-label={accessibilityLabel}
       onPress={onPress}
       disabled={isDisabled}
-      hitSlop={(SIZE.target - SIZE.inlineButton) / 2}
+      hitSlop={(SIZE.touchTarget - SIZE.inlineButton) / 2}
       style={styles.button}
     >
       {icon && <Icon name={icon} size={16} color="primary" />}

@@ -5,8 +5,8 @@ import { SIZE, SPACING, type ContentColor } from '../../theme/tokens';
 import type { IconName } from '../../types/IconName';
 import { AdaptiveRow } from './AdaptiveRow';
 import { AppText } from './AppText';
+import { Row } from './Flex';
 import { Icon } from './Icon';
-import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -19,7 +19,7 @@ export interface ListRowProps {
   value?: string;
   valueColor?: ContentColor;
   color?: ContentColor;
-  /** A labelled button in place of `value`. */
+  /** A labeled button in place of `value`. */
   action?: ReactNode;
   /** Replaces the chevron that a pressable row has by default. */
   trailing?: ReactNode;

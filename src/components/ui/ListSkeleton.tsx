@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { Card } from './Card';
-import { Column, Row } from './Stack';
+import { Column, Row } from './Flex';
 
 const TITLE_WIDTHS = ['60%', '45%', '70%'] as const;
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { LIGHT_THEME } from '../../theme/tokens';
 
-// The mark has the same colours in both themes.
+// The mark has the same colors in both themes.
 const { colors, tones } = LIGHT_THEME;
 
 export function Logo({ size }: { size: number }): ReactNode {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { Column } from './Flex';
 import { Logo } from './Logo';
-import { Column } from './Stack';
 
 // In a shorter window the logo would push the first field under the keyboard.
 const MIN_HEIGHT_FOR_LOGO = 720;

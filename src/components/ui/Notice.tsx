@@ -5,8 +5,8 @@ import { useAppTheme } from '../../theme/useAppTheme';
 import type { IconName } from '../../types/IconName';
 import { AdaptiveRow } from './AdaptiveRow';
 import { AlertText } from './AlertText';
+import { Row } from './Flex';
 import { Icon } from './Icon';
-import { Row } from './Stack';
 import { TextButton } from './TextButton';
 
 interface NoticeProps {

@@ -1,6 +1,6 @@
 import { createContext, useReducer, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
-import { Column } from './Stack';
+import { Column } from './Flex';
 
 /** Adds its argument to the count of open overlays. */
 export const OverlayCountContext = createContext<(change: number) => void>(

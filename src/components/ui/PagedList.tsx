@@ -4,7 +4,7 @@ import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import type { PagedQueryResult } from '../../hooks/usePagedQuery';
 import { SPACING } from '../../theme/tokens';
 import { EmptyState, ErrorState, type EmptyStateProps } from './EmptyState';
-import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { FLOATING_BUTTON_INSET } from './FloatingButton';
 import { ListSkeleton } from './ListSkeleton';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+    paddingBottom: FLOATING_BUTTON_INSET,
   },
   header: { marginBottom: SPACING.md },
 });

@@ -6,8 +6,8 @@ import { AdaptiveRow } from './AdaptiveRow';
 import { AppText } from './AppText';
 import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
+import { Column } from './Flex';
 import { IconTile } from './IconTile';
-import { Column } from './Stack';
 import { Touchable } from './Touchable';
 
 export interface RecordCardProps {

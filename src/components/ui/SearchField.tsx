@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { AppTextInput } from './AppTextInput';
+import { Row } from './Flex';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Row } from './Stack';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -56,5 +56,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.background,
   },
-  input: { flex: 1, minHeight: SIZE.target, padding: SPACING.sm },
+  input: { flex: 1, minHeight: SIZE.touchTarget, padding: SPACING.sm },
 }));

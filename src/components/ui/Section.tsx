@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ContentColor } from '../../theme/tokens';
 import { AppText } from './AppText';
-import { Column } from './Stack';
+import { Column } from './Flex';
 
 export function SectionTitle({
   title,

@@ -3,7 +3,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './ChoiceProps';
-import { Row } from './Stack';
+import { Row } from './Flex';
 import { Touchable } from './Touchable';
 
 /** Switches between a few views of one screen. */

@@ -3,8 +3,8 @@ import type { ToneName } from '../../theme/tokens';
 import type { IconName } from '../../types/IconName';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { Column, Row } from './Flex';
 import { IconTile } from './IconTile';
-import { Column, Row } from './Stack';
 
 export interface StatusCardProps {
   icon: IconName;

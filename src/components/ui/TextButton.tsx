@@ -28,8 +28,8 @@ export function TextButton({
 
 const styles = StyleSheet.create({
   button: {
-    minWidth: SIZE.target,
-    minHeight: SIZE.target,
+    minWidth: SIZE.touchTarget,
+    minHeight: SIZE.touchTarget,
     flexShrink: 1,
     justifyContent: 'center',
   },

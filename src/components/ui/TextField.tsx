@@ -21,7 +21,7 @@ export function TextField({
   error,
   hint,
   counter,
-  minHeight = SIZE.target,
+  minHeight = SIZE.touchTarget,
   footer,
   onFocus,
   onBlur,

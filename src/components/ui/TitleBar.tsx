@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { Row } from './Flex';
 import { IconButton } from './IconButton';
-import { Row } from './Stack';
 
 export interface TitleBarProps {
   title: string;

@@ -122,7 +122,10 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     backgroundColor: colors.textSecondary,
     boxShadow: SHADOW.card,
   },
-  selectedPin: { width: SIZE.target, backgroundColor: tones.primary.accent },
+  selectedPin: {
+    width: SIZE.touchTarget,
+    backgroundColor: tones.primary.accent,
+  },
   visitPin: { backgroundColor: tones.success.accent },
   visitedSelectedPin: { backgroundColor: tones.success.text },
   userHalo: {

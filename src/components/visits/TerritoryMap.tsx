@@ -9,9 +9,9 @@ import type { NamedVisit } from '../../repositories/visitRepository';
 import type { StreetMapProps } from '../../services/StreetMapProps';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { Column, Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
-import { Column, Row } from '../ui/Stack';
 import { buildMarkers } from './buildMarkers';
 
 const MAX_CONTACT_MARKER_COUNT = 100;

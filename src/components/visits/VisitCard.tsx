@@ -8,7 +8,7 @@ import { RADIUS, SHADOW, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Flex';
 import { Touchable } from '../ui/Touchable';
 import { SiteAddress } from './SiteAddress';
 

@@ -13,7 +13,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { findOpenVisit } from '../../repositories/visitRepository';
 import { ensurePermission } from '../../usecases/app/ensurePermission';
 import { checkIn } from '../../usecases/visits/checkIn';
-import { hasVisitJustChanged } from '../../usecases/visits/hasVisitJustChanged';
+import { hasRecentVisitChange } from '../../usecases/visits/hasRecentVisitChange';
 import { PERMISSION_DESCRIPTIONS } from '../permissions/permissionDescriptions';
 import { getSiteName } from './getSiteName';
 
@@ -41,7 +41,7 @@ export function useCheckIn(): Action<[contact: Contact]> {
   }
 
   return useAction(async contact => {
-    if (await hasVisitJustChanged(dependencies)) {
+    if (await hasRecentVisitChange(dependencies)) {
       return;
     }
     if (!(await ensurePermission(dependencies, 'location'))) {

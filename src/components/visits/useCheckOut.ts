@@ -3,7 +3,7 @@ import { useAction, type Action } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFeedback } from '../../hooks/useFeedback';
 import { checkOut, type CheckOutResult } from '../../usecases/visits/checkOut';
-import { hasVisitJustChanged } from '../../usecases/visits/hasVisitJustChanged';
+import { hasRecentVisitChange } from '../../usecases/visits/hasRecentVisitChange';
 
 function describeResult(result: CheckOutResult): string {
   switch (result.status) {
@@ -20,7 +20,7 @@ export function useCheckOut(): Action<[]> {
   const dependencies = useDependencies();
   const { showMessage } = useFeedback();
   return useAction(async () => {
-    if (!(await hasVisitJustChanged(dependencies))) {
+    if (!(await hasRecentVisitChange(dependencies))) {
       showMessage(describeResult(await checkOut(dependencies)));
     }
   });

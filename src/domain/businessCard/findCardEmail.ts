@@ -1,6 +1,6 @@
 import { emailSchema } from '@afterdial/contracts';
 import { compact, uniq } from 'es-toolkit';
-import { SHARED_MAILBOXES } from './vocabulary';
+import { SHARED_LOCAL_PARTS } from './vocabulary';
 import { foldText, ITEM_SEPARATOR, joinWords, listWords } from './words';
 
 const EMAIL_LABEL =
@@ -20,18 +20,18 @@ function parseDomain(text: string): string {
   return match?.index === 0 ? match[0] : '';
 }
 
-function parseMailbox(text: string, cardWords: string[]): string {
+function parseLocalPart(text: string, cardWords: string[]): string {
   const repairedText = text.replace(/ ?([._-]) ?/g, '$1');
   if (/^[a-z]\S*$/.test(repairedText)) {
     return repairedText;
   }
   // In "robin sample@…" the dot is lost. "sample@…" would be plausible and wrong.
-  const [mailbox = '', previousWord = ''] = repairedText
+  const [localPart = '', previousWord = ''] = repairedText
     .split(/[\s:<(]+/)
     .reverse();
   const isTruncated =
     previousWord.length > 2 && cardWords.includes(previousWord);
-  return isTruncated ? '' : mailbox;
+  return isTruncated ? '' : localPart;
 }
 
 export function findWebsite(text: string): string | undefined {
@@ -63,7 +63,7 @@ function listEmails(lines: string[]): string[] {
   const websiteDomains = listWebsiteDomains(lines);
   return compact(
     items.map(item => {
-      const [mailboxText = '', domainText = ''] = item
+      const [localPartText = '', domainText = ''] = item
         .trim()
         .replace(EMAIL_LABEL, '')
         .split('@');
@@ -74,13 +74,13 @@ function listEmails(lines: string[]): string[] {
           website => joinWords(website) === joinWords(domainText),
         );
       return emailSchema.safeParse(
-        `${parseMailbox(mailboxText.trim(), cardWords)}@${domain ?? ''}`,
+        `${parseLocalPart(localPartText.trim(), cardWords)}@${domain ?? ''}`,
       ).data;
     }),
   );
 }
 
-export function getMailbox(email: string): string {
+export function getLocalPart(email: string): string {
   return email.split('@')[0] ?? '';
 }
 
@@ -88,7 +88,7 @@ export function getMailbox(email: string): string {
 export function findCardEmail(lines: string[]): string {
   const emails = listEmails(lines);
   return (
-    emails.find(email => !SHARED_MAILBOXES.has(getMailbox(email))) ??
+    emails.find(email => !SHARED_LOCAL_PARTS.has(getLocalPart(email))) ??
     emails[0] ??
     ''
   );

@@ -18,7 +18,7 @@ import {
   ADDRESS_WORDS,
   DEPARTMENT_WORDS,
   ORGANIZATION_WORDS,
-  SHARED_MAILBOXES,
+  SHARED_LOCAL_PARTS,
 } from './vocabulary';
 import { hasWordFrom, joinWords, listWords } from './words';
 
@@ -29,29 +29,29 @@ interface NameCandidate extends PersonName {
   items: TextItem[];
 }
 
-/** Returns 1 when the mailbox has both parts of the name, less for one part or the initials, else 0. */
-function scoreMailboxMatch(
+/** Returns 1 when the email address's `localPart` has both parts of the name, less for one part or the initials, else 0. */
+function scoreLocalPartMatch(
   { firstName, lastName }: PersonName,
-  mailbox: string,
+  localPart: string,
 ): number {
-  if (SHARED_MAILBOXES.has(mailbox)) {
+  if (SHARED_LOCAL_PARTS.has(localPart)) {
     return 0;
   }
   // An address spells "Müller" as "mueller" or as "muller".
   const removeUmlautSpelling = (text: string): string =>
     text.replace(/([aou])e/g, '$1');
-  const letters = removeUmlautSpelling(joinWords(mailbox));
+  const letters = removeUmlautSpelling(joinWords(localPart));
   const matchCount = [firstName, lastName].filter(part =>
     listWords(part).some(word =>
       word.length > 2
         ? letters.includes(removeUmlautSpelling(word))
-        : listWords(mailbox).includes(word),
+        : listWords(localPart).includes(word),
     ),
   ).length;
   if (matchCount > 0) {
     return matchCount === 2 ? 1 : 0.7;
   }
-  return joinWords(mailbox) === joinWords(`${firstName[0]}${lastName[0]}`)
+  return joinWords(localPart) === joinWords(`${firstName[0]}${lastName[0]}`)
     ? 0.5
     : 0;
 }
@@ -61,35 +61,35 @@ function isSingleName({ text }: TextItem): boolean {
 }
 
 /** A name is on one line, or its given name and surname each have a line. */
-function listCandidates(items: TextItem[], mailbox: string): NameCandidate[] {
+function listCandidates(items: TextItem[], localPart: string): NameCandidate[] {
   const itemGroups = [
     ...items.map(item => [item]),
     ...windowed(items, 2).filter(pair => pair.every(isSingleName)),
   ];
   return itemGroups.flatMap(group => {
     const text = group.map(item => item.text).join(' ');
-    const name = parsePersonName(text, mailbox);
+    const name = parsePersonName(text, localPart);
     return name ? [{ ...name, text, items: group }] : [];
   });
 }
 
 export function findCardName(
   items: TextItem[],
-  mailbox: string,
+  localPart: string,
   domainNames: string[],
 ): NameCandidate | undefined {
   const hasCompany = items.some(({ text }) =>
     hasCompanyEvidence(text, domainNames),
   );
   return findBestCandidate(
-    listCandidates(items, mailbox),
+    listCandidates(items, localPart),
     MIN_NAME_SCORE,
     candidate => {
       const { text } = candidate;
       const nextItem =
         items[Math.max(...candidate.items.map(item => item.index)) + 1];
       return [
-        [7, scoreMailboxMatch(candidate, mailbox)],
+        [7, scoreLocalPartMatch(candidate, localPart)],
         [3, candidate.hasAffix],
         [3, hasWordFrom(candidate.firstName, GIVEN_NAMES)],
         [2, nextItem !== undefined && hasRole(nextItem.text)],

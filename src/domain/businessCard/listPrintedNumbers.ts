@@ -40,7 +40,7 @@ const NUMBER_WORDS = createWordSet('no nr number');
 const MAX_LABEL_LENGTH = 7;
 const NUMBER_PATTERN = /((?:\(?\+ ?)?\(?\d[\d ()./-]{5,}\d)/;
 
-interface LabelledNumber {
+interface LabeledNumber {
   text: string;
   label: string;
 }
@@ -91,13 +91,13 @@ function startsWithAddressWord(text: string): boolean {
 }
 
 /** Returns the numbers of one line, each with the text that labels it or "". */
-function listLineNumbers(line: string): LabelledNumber[] {
+function listLineNumbers(line: string): LabeledNumber[] {
   // Text and numbers alternate, beginning and ending with text.
   const parts = repairDigits(line).split(NUMBER_PATTERN);
   const hasTrailingLabels =
     !hasWordFrom(parts[0] ?? '', LABELS) &&
     (parts.at(-1) ?? '').split(ITEM_SEPARATOR).some(isLabel);
-  const numbers: LabelledNumber[] = [];
+  const numbers: LabeledNumber[] = [];
   for (let index = 1; index < parts.length; index += 2) {
     const nextText = parts[index + 1] ?? '';
     if (startsWithAddressWord(nextText)) {
@@ -113,9 +113,9 @@ function listLineNumbers(line: string): LabelledNumber[] {
 
 /** A column of labels is recognized as lines of its own, before or after its numbers. They pair up in order. */
 export function listPrintedNumbers(lines: string[]): PrintedNumber[] {
-  const numbers: LabelledNumber[] = [];
+  const numbers: LabeledNumber[] = [];
   let columnLabels: string[] = [];
-  let columnNumbers: LabelledNumber[] = [];
+  let columnNumbers: LabeledNumber[] = [];
   for (const line of lines) {
     const lineNumbers = listLineNumbers(line);
     numbers.push(...lineNumbers);

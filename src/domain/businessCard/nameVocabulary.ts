@@ -5,7 +5,7 @@ export const HONORIFICS = createWordSet(`
   sr sra srta dra lic eng engr arq dott ssa avv arch ir drs mgr inz adv
 `);
 
-/** Degrees, licences and generations that follow a name. */
+/** Degrees, licenses and generations that follow a name. */
 export const NAME_SUFFIXES = createWordSet(`
   jr sr ii iii iv phd md mba msc bsc beng meng cpa cfa cfp esq pe peng ceng pmp rn dds dmd dvm jd
   llm llb aia cissp acca fca mrics pharmd mph facs cpcu clu ing

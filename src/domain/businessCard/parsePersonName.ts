@@ -92,7 +92,7 @@ function countLeadingSurnameTokens(tokens: string[]): number {
     : 0;
 }
 
-function findSurnameIndex(tokens: string[], mailbox: string): number {
+function findSurnameIndex(tokens: string[], localPart: string): number {
   const lastIndex = tokens.length - 1;
   const lastWord = joinWords(tokens[lastIndex] ?? '');
   const index = tokens.findIndex((token, tokenIndex) => {
@@ -100,14 +100,14 @@ function findSurnameIndex(tokens: string[], mailbox: string): number {
     if (tokenIndex === 0 || isInitial(token) || GIVEN_NAMES.has(word)) {
       return false;
     }
-    const isSurnameInMailbox =
-      (mailbox.endsWith(word) && !mailbox.includes(lastWord)) ||
-      mailbox.replace('-', '').endsWith(`.${word}${lastWord}`);
+    const isSurnameInLocalPart =
+      (localPart.endsWith(word) && !localPart.includes(lastWord)) ||
+      localPart.replace('-', '').endsWith(`.${word}${lastWord}`);
     return (
       isParticle(token) ||
       IBERIAN_SURNAMES.has(word) ||
       word.endsWith('ez') ||
-      isSurnameInMailbox
+      isSurnameInLocalPart
     );
   });
   return index >= 0 ? index : lastIndex;
@@ -137,7 +137,7 @@ function removeAffixes(tokens: string[]): string[] {
 /** Splits `text` into given name and surname, or returns null when it does not have the shape of a name. */
 export function parsePersonName(
   text: string,
-  mailbox: string,
+  localPart: string,
 ): PersonName | null {
   // Nicknames and pronouns are in quotes or brackets.
   const printedTokens = text
@@ -162,7 +162,7 @@ export function parsePersonName(
   }
 
   const leadingCount = countLeadingSurnameTokens(punctuatedTokens);
-  const surnameIndex = findSurnameIndex(tokens, mailbox);
+  const surnameIndex = findSurnameIndex(tokens, localPart);
   const [givenTokens, surnameTokens] =
     leadingCount > 0
       ? [tokens.slice(leadingCount), tokens.slice(0, leadingCount)]

@@ -7,7 +7,7 @@ import {
   DEPARTMENT_WORDS,
   LEGAL_FORMS,
   ORGANIZATION_WORDS,
-  PLACE_WORDS,
+  GEOGRAPHIC_WORDS,
 } from './vocabulary';
 import {
   hasOnlyWordsFrom,
@@ -130,7 +130,7 @@ export function listTextItems(
         isContinuation(previousItem.text, text, domainNames)
       ) {
         previousItem.text += ` ${text}`;
-      } else if (!hasOnlyWordsFrom(text, PLACE_WORDS)) {
+      } else if (!hasOnlyWordsFrom(text, GEOGRAPHIC_WORDS)) {
         const relativeHeight =
           heightRangePx > 0 ? (heightPx - minHeightPx) / heightRangePx : 0;
         items.push({ text, index: items.length, relativeHeight });

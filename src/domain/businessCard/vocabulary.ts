@@ -61,7 +61,7 @@ export const ADDRESS_WORDS = createWordSet(`
   plaza square tower highway parkway strasse str platz postfach rue cedex calle avenida rua via piazza
 `);
 
-export const PLACE_WORDS = createWordSet(`
+export const GEOGRAPHIC_WORDS = createWordSet(`
   usa us uk uae united states kingdom canada mexico brazil brasil germany deutschland france spain
   espana italy italia netherlands sweden switzerland austria ireland australia india japan china
   singapore europe asia pacific america africa emea apac north south east west new zealand york los
@@ -69,7 +69,7 @@ export const PLACE_WORDS = createWordSet(`
   amsterdam zurich dubai mumbai delhi tokyo hong kong shanghai sydney melbourne sao paulo cape town
 `);
 
-export const SHARED_MAILBOXES = createWordSet(`
+export const SHARED_LOCAL_PARTS = createWordSet(`
   info sales contact contacto contato kontakt office hello hi mail admin support service team
   enquiries inquiries orders reception studio ventas post bookings
 `);

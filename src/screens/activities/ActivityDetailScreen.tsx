@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityActions } from '../../components/activities/ActivityActions';
 import { getKindTitle } from '../../components/activities/activityAppearance';
-import { ActivityFacts } from '../../components/activities/ActivityFacts';
-import { DeliveryCard } from '../../components/activities/DeliveryCard';
+import { ActivityDeliveryCard } from '../../components/activities/ActivityDeliveryCard';
+import { ActivityDetails } from '../../components/activities/ActivityDetails';
 import { ContactRow } from '../../components/contacts/ContactRow';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
@@ -72,7 +72,7 @@ export function ActivityDetailScreen({
       }
       footer={<ActivityActions activity={activity} contact={contact ?? null} />}
     >
-      <DeliveryCard activity={activity} />
+      <ActivityDeliveryCard activity={activity} />
       {contact && (
         <Card>
           <Touchable
@@ -90,7 +90,7 @@ export function ActivityDetailScreen({
           </Touchable>
         </Card>
       )}
-      <ActivityFacts activity={activity} />
+      <ActivityDetails activity={activity} />
       {activity.body ? (
         <Section title={activity.kind === 'email' ? 'Message' : 'Note'}>
           <Card isPadded>

@@ -8,9 +8,9 @@ import { PermissionNotice } from '../../components/permissions/PermissionNotice'
 import { TabScreen } from '../../components/sync/TabScreen';
 import type { EmptyStateProps } from '../../components/ui/EmptyState';
 import { FilterChips } from '../../components/ui/FilterChips';
+import { Column } from '../../components/ui/Flex';
 import { PagedList } from '../../components/ui/PagedList';
 import { SectionTitle } from '../../components/ui/Section';
-import { Column } from '../../components/ui/Stack';
 import { formatCalendarDate } from '../../domain/formatCalendarDate';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';

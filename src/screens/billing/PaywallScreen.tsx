@@ -1,11 +1,11 @@
 import { TRIAL_PLAN_ID } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { CheckoutButtons } from '../../components/billing/CheckoutButtons';
-import { KeptItemsCard } from '../../components/billing/KeptItemsCard';
 import { PaywallLayout } from '../../components/billing/PaywallLayout';
+import { PhoneOnlyItemsCard } from '../../components/billing/PhoneOnlyItemsCard';
 import { PlanList } from '../../components/billing/PlanList';
-import { useCheckout } from '../../components/billing/useCheckout';
+import { PurchaseButtons } from '../../components/billing/PurchaseButtons';
+import { usePlanPurchase } from '../../components/billing/usePlanPurchase';
 import { Button } from '../../components/ui/Button';
 import { LogoHeading } from '../../components/ui/LogoHeading';
 import { Notice } from '../../components/ui/Notice';
@@ -20,10 +20,10 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { syncWithServer } from '../../usecases/sync/runSyncCycle';
 
 function ExpiredPaywall({ planId }: { planId: string }): ReactNode {
-  const checkout = useCheckout();
+  const planPurchase = usePlanPurchase();
   const crmName = useCrmName();
   return (
-    <PaywallLayout actions={<CheckoutButtons {...checkout} />}>
+    <PaywallLayout actions={<PurchaseButtons {...planPurchase} />}>
       <LogoHeading
         title={
           planId === TRIAL_PLAN_ID
@@ -33,8 +33,8 @@ function ExpiredPaywall({ planId }: { planId: string }): ReactNode {
       >
         Subscribe to keep your calls and emails logging themselves to {crmName}.
       </LogoHeading>
-      <KeptItemsCard description="Logging resumes once you subscribe." />
-      <PlanList {...checkout} />
+      <PhoneOnlyItemsCard description="Logging resumes once you subscribe." />
+      <PlanList {...planPurchase} />
     </PaywallLayout>
   );
 }
@@ -55,7 +55,7 @@ function OfflinePaywall(): ReactNode {
         Afterdial works offline for {ENTITLEMENT_CACHE_HOURS} hours. Now it
         needs a moment online to check your subscription.
       </LogoHeading>
-      <KeptItemsCard description="Logging resumes once you’re online." />
+      <PhoneOnlyItemsCard description="Logging resumes once you’re online." />
       {!isChecking && (
         <Notice
           icon="cloud-offline-outline"

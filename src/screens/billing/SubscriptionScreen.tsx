@@ -1,10 +1,10 @@
 import type { Entitlement } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
-import { CheckoutButtons } from '../../components/billing/CheckoutButtons';
 import { FooterLinks } from '../../components/billing/FooterLinks';
 import { PlanBenefitsSection } from '../../components/billing/PlanBenefits';
 import { PlanList } from '../../components/billing/PlanList';
-import { useCheckout } from '../../components/billing/useCheckout';
+import { PurchaseButtons } from '../../components/billing/PurchaseButtons';
+import { usePlanPurchase } from '../../components/billing/usePlanPurchase';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
@@ -19,18 +19,18 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServerNow } from '../../hooks/useServerNow';
 
 function TrialSubscription(entitlement: Entitlement): ReactNode {
-  const checkout = useCheckout();
+  const planPurchase = usePlanPurchase();
   const crmName = useCrmName();
   const dayCount = getTrialDaysLeft(entitlement, useServerNow());
   return (
     <PushedScreen
       title="Subscription"
-      footer={<CheckoutButtons {...checkout} />}
+      footer={<PurchaseButtons {...planPurchase} />}
     >
       <LogoHeading title={`${formatCount(dayCount, 'day')} left in your trial`}>
         Subscribe to keep your calls and emails logging themselves to {crmName}.
       </LogoHeading>
-      <PlanList {...checkout} />
+      <PlanList {...planPurchase} />
       <FooterLinks />
     </PushedScreen>
   );

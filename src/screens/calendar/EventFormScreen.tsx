@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EventEditor } from '../../components/calendar/EventEditor';
+import { EventForm } from '../../components/calendar/EventForm';
 import { ReadOnlyEvent } from '../../components/calendar/ReadOnlyEvent';
 import { RecordPlaceholder } from '../../components/ui/RecordPlaceholder';
 import { useAccount } from '../../hooks/useAccount';
@@ -32,7 +32,7 @@ export function EventFormScreen({
     return <ReadOnlyEvent event={event} />;
   }
   return (
-    <EventEditor
+    <EventForm
       key={event?.id}
       event={event}
       defaultStart={start ? new Date(start) : clock.getNow()}

@@ -14,11 +14,11 @@ import {
 } from '../../components/contacts/useContactCall';
 import { ContactDeliveryCard } from '../../components/leads/ContactDeliveryCard';
 import { LeadNotesAndCard } from '../../components/leads/LeadNotesAndCard';
+import { Row } from '../../components/ui/Flex';
 import { ListRow } from '../../components/ui/ListRow';
 import { PushedScreen } from '../../components/ui/PushedScreen';
 import { RecordPlaceholder } from '../../components/ui/RecordPlaceholder';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { Row } from '../../components/ui/Stack';
 import { CheckInAction } from '../../components/visits/CheckInAction';
 import { useCrmName } from '../../hooks/useAccount';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';

@@ -28,7 +28,7 @@ export function ScanCardScreen({
     setHasCameraFailed(true);
   }
 
-  function renderCause(): ReactNode {
+  function renderPlaceholder(): ReactNode {
     if (hasCameraFailed) {
       return (
         <ErrorState
@@ -72,7 +72,7 @@ export function ScanCardScreen({
         />
       }
     >
-      {renderCause()}
+      {renderPlaceholder()}
     </PushedScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { UserSettings } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CopyContactsRow } from '../../components/addressBook/CopyContactsRow';
+import { AddressBookCopyRow } from '../../components/addressBook/AddressBookCopyRow';
 import { SubscriptionRow } from '../../components/billing/SubscriptionRow';
 import { CalendarCopyRow } from '../../components/calendar/CalendarCopyRow';
 import { CallerIdRow } from '../../components/callerId/CallerIdRow';
@@ -12,9 +12,9 @@ import { TabScreen } from '../../components/sync/TabScreen';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
+import { Column, Row } from '../../components/ui/Flex';
 import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { Column, Row } from '../../components/ui/Stack';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { TextButton } from '../../components/ui/TextButton';
 import { BackgroundLocationRow } from '../../components/visits/BackgroundLocationRow';
@@ -83,7 +83,7 @@ export function MoreScreen(): ReactNode {
         <BackgroundLocationRow />
       </RowGroup>
       <RowGroup>
-        <CopyContactsRow />
+        <AddressBookCopyRow />
         <CalendarCopyRow />
       </RowGroup>
       <RowGroup>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { TaskEditor } from '../../components/tasks/TaskEditor';
+import { TaskForm } from '../../components/tasks/TaskForm';
 import { RecordPlaceholder } from '../../components/ui/RecordPlaceholder';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { findTask } from '../../repositories/crmTaskRepository';
@@ -18,7 +18,7 @@ export function TaskFormScreen({ route }: ScreenProps<'TaskForm'>): ReactNode {
     );
   }
   return (
-    <TaskEditor
+    <TaskForm
       key={query.data?.id}
       task={query.data ?? null}
       defaultContactId={contactId}

@@ -28,9 +28,8 @@ async function openMap(geolocationState = {}, options = {}) {
   return testApp;
 }
 
-async function pressButton(testApp, label) {
-  const button = await screen.findByText(label);
-  await act(async () => fireEvent.press(button));
+async function pressTextAndSync(testApp, text) {
+  await pressText(text);
   await act(() => testApp.waitUntilSynced());
 }
 
@@ -38,7 +37,7 @@ it('checks in with the nearest contact without asking within 300 m', async () =>
   const testApp = await openMap();
   await screen.findByText('390 ft');
 
-  await pressButton(testApp, 'Check in');
+  await pressTextAndSync(testApp, 'Check in');
 
   expect(testApp.account.listRecords('activity')).toMatchObject([
     { subject: 'Visit with Priya Raman' },
@@ -48,8 +47,8 @@ it('checks in with the nearest contact without asking within 300 m', async () =>
 it('stays checked in after a double tap on Check in', async () => {
   const testApp = await openMap();
 
-  await pressButton(testApp, 'Check in');
-  await pressButton(testApp, 'Check out');
+  await pressTextAndSync(testApp, 'Check in');
+  await pressTextAndSync(testApp, 'Check out');
 
   expect(testApp.account.listRecords('activity')).toMatchObject([
     { durationSec: null },
@@ -58,11 +57,11 @@ it('stays checked in after a double tap on Check in', async () => {
 
 it('logs no second visit after a double tap on Check out', async () => {
   const testApp = await openMap();
-  await pressButton(testApp, 'Check in');
+  await pressTextAndSync(testApp, 'Check in');
   await act(async () => testApp.clock.advance(MINUTE_MS));
 
-  await pressButton(testApp, 'Check out');
-  await pressButton(testApp, 'Check in');
+  await pressTextAndSync(testApp, 'Check out');
+  await pressTextAndSync(testApp, 'Check in');
 
   expect(testApp.account.listRecords('activity')).toMatchObject([
     { durationSec: 60 },
@@ -72,7 +71,7 @@ it('logs no second visit after a double tap on Check out', async () => {
 it('states the accuracy of a poor fix', async () => {
   const testApp = await openMap({ fix: EXAMPLE_FIXES['Poor fix'] });
 
-  await pressButton(testApp, 'Check in');
+  await pressTextAndSync(testApp, 'Check in');
 
   expect(
     await screen.findByText(/^Your location is only accurate to 0.9 mi/),
@@ -89,9 +88,9 @@ it('offers no contact as the nearest without a fix', async () => {
 
 it('says that a visit without a fix gets no coordinates', async () => {
   const testApp = await openMap({ fix: null, hasMapsApiKey: false });
-  await pressButton(testApp, 'Priya Raman');
+  await pressTextAndSync(testApp, 'Priya Raman');
 
-  await pressButton(testApp, 'Check in');
+  await pressTextAndSync(testApp, 'Check in');
 
   expect(
     await screen.findByText(/so the visit will be logged without it/),
@@ -100,9 +99,9 @@ it('says that a visit without a fix gets no coordinates', async () => {
 
 it('logs nothing when the confirmation is cancelled', async () => {
   const testApp = await openMap({ fix: EXAMPLE_FIXES['Poor fix'] });
-  await pressButton(testApp, 'Check in');
+  await pressTextAndSync(testApp, 'Check in');
 
-  await pressButton(testApp, 'Cancel');
+  await pressTextAndSync(testApp, 'Cancel');
 
   expect(testApp.account.listRecords('activity')).toEqual([]);
 });

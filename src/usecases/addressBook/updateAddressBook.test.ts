@@ -4,7 +4,7 @@ import { buildCallFields, buildContact } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { createLead } from '../contacts/createLead';
 import { syncWithServer } from '../sync/runSyncCycle';
-import { setContactCopying } from './setContactCopying';
+import { setAddressBookCopying } from './setAddressBookCopying';
 import { updateAddressBook } from './updateAddressBook';
 
 const PERSONAL_NAMES = ['Navarro', 'Whitlock'];
@@ -18,8 +18,8 @@ const noor = buildContact({
   phone: '+12025550110',
 });
 
-async function setCopying(testApp, isOn) {
-  await setContactCopying(testApp.dependencies, isOn);
+async function setCopying(testApp, isEnabled) {
+  await setAddressBookCopying(testApp.dependencies, isEnabled);
   await updateAddressBook(testApp.dependencies);
 }
 
@@ -214,7 +214,7 @@ describe('while the first write has not returned', () => {
           return new Promise(() => {});
         });
     });
-    await setContactCopying(testApp.dependencies, true);
+    await setAddressBookCopying(testApp.dependencies, true);
     await firstWrite;
   });
 
@@ -241,7 +241,7 @@ it('continues after a failed write and repeats it at the next sync', async () =>
   jest
     .spyOn(testApp.addressBook, 'addEntry')
     .mockRejectedValueOnce(new Error('Storage is full'));
-  await setContactCopying(testApp.dependencies, true);
+  await setAddressBookCopying(testApp.dependencies, true);
 
   await syncAndCopy(testApp);
 

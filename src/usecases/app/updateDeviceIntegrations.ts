@@ -8,7 +8,7 @@ import { updateLocationTracking } from '../visits/updateLocationTracking';
 import { isAppReady } from './isAppReady';
 import { scheduleWakes } from './scheduleWakes';
 
-async function clearUnreachableNotifications(
+async function cancelNotificationsUnlessReady(
   dependencies: AppDependencies,
 ): Promise<void> {
   if (!isAppReady(dependencies)) {
@@ -25,7 +25,7 @@ async function startSlowUpdaters(dependencies: AppDependencies): Promise<void> {
 /** Each is idempotent and cheap when nothing has changed, and undoes its work when its feature is off. */
 const INTEGRATION_UPDATERS = [
   scheduleWakes,
-  clearUnreachableNotifications,
+  cancelNotificationsUnlessReady,
   updateLocationTracking,
   updateCalendarCopies,
   updateCallerId,

@@ -9,7 +9,7 @@ import {
 import {
   deleteEventCopy,
   listEventCopies,
-  listSurplusEventCopies,
+  listObsoleteEventCopies,
   listUncopiedEvents,
   saveEventCopies,
 } from '../../repositories/eventCopyRepository';
@@ -131,7 +131,7 @@ export async function updateCalendarCopies(
     return saveCalendarScanKey(database, scanKey);
   }
 
-  await removeCopies(dependencies, await listSurplusEventCopies(database));
+  await removeCopies(dependencies, await listObsoleteEventCopies(database));
   const eventCount = await saveUncopiedEvents(dependencies);
   // An empty scan can be a failed read, in which case the next scan finds duplicates.
   const mayHaveDuplicates = isScanEmpty && eventCount > 0;

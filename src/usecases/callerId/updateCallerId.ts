@@ -15,10 +15,10 @@ export async function updateCallerId(
   dependencies: AppDependencies,
 ): Promise<void> {
   const { callDirectory, database } = dependencies;
-  const isOn =
+  const isEnabled =
     isAppReady(dependencies) && getUserSettings(dependencies).callerId;
   const { contactRevision, writtenRevision } = await getCallerIdState(database);
-  const revision = isOn ? contactRevision : EMPTY_DIRECTORY_REVISION;
+  const revision = isEnabled ? contactRevision : EMPTY_DIRECTORY_REVISION;
   if (revision === writtenRevision) {
     return;
   }
@@ -26,7 +26,7 @@ export async function updateCallerId(
   // A write that fails or is interrupted leaves no revision, so the next run repeats it.
   await clearWrittenRevision(database);
   const { entries, omittedCount } = buildCallerIdEntries(
-    isOn ? await listContactNumbers(database) : [],
+    isEnabled ? await listContactNumbers(database) : [],
   );
   const errorCode = await callDirectory.replaceEntries(entries);
   await saveCallerIdWrite(database, {

@@ -31,8 +31,8 @@ export interface EndedCall extends Omit<CallLogEntry, 'durationSec'> {
   needsReview?: boolean;
 }
 
-/** Returns the contact that the call certainly was with, or null when the user must say. */
-async function resolveCertainContactId(
+/** Returns null when the user must choose the call's contact. */
+async function findUnambiguousContactId(
   transaction: SqlWriter,
   call: EndedCall,
   phone: string | null,
@@ -81,7 +81,7 @@ export async function buildPendingCall(
 
   const now = dependencies.clock.getNow();
   const phoneExtension = parsedNumber?.extension ?? null;
-  const contactId = await resolveCertainContactId(
+  const contactId = await findUnambiguousContactId(
     transaction,
     call,
     phone,

@@ -27,7 +27,7 @@ let testApp;
 let model;
 
 /** Ends the faults, and lets each countdown and retry run. */
-async function sendEverything() {
+async function flushWrites() {
   testApp.network.setOnline(true);
   testApp.backend.selectFault = () => undefined;
   await testApp.runBackgroundTaskAfter(10 * MINUTE_MS);
@@ -90,7 +90,7 @@ const ACTIONS = {
     const phone = UNKNOWN_NUMBER;
     model.crmNumbers.push(phone);
     testApp.account.putRecord('contact', buildContact({ phone }));
-    await sendEverything();
+    await flushWrites();
   },
   advanceClock: ({ durationMs }) => testApp.runBackgroundTaskAfter(durationMs),
   setClockBack: ({ durationMs }) => testApp.runBackgroundTaskAfter(-durationMs),
@@ -101,8 +101,8 @@ const ACTIONS = {
     testApp = await testApp.restart();
   },
   async signOutAndIn() {
-    await sendEverything();
-    // The account saves only the never-logged numbers that the CRM has.
+    await flushWrites();
+    // The account saves only the excluded numbers that the CRM has.
     if (!model.crmNumbers.includes(UNKNOWN_NUMBER)) {
       model.excludedNumbers.delete(UNKNOWN_NUMBER);
     }
@@ -141,7 +141,7 @@ async function runSteps(steps) {
     await ACTIONS[step.actionName](step);
     await testApp.waitUntilSynced();
   }
-  await sendEverything();
+  await flushWrites();
 }
 
 it('logs each work call once and no other call, in any order of events', async () => {

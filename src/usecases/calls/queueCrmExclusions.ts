@@ -19,7 +19,7 @@ function moveNumberToAccount(
 }
 
 /**
- * Moves this phone's never-logged numbers to the account's settings once the CRM has them, so that
+ * Moves this phone's excluded numbers to the account's settings once the CRM has them, so that
  * they survive a reinstall. The server learns no other number. Returns whether any was moved.
  */
 export async function queueCrmExclusions(

@@ -15,7 +15,7 @@ import type { LocalActivity } from '../../types/LocalActivity';
 import { scheduleWakes } from '../app/scheduleWakes';
 import type { AppDependencies } from '../AppDependencies';
 import { buildPendingCall, type EndedCall } from './buildPendingCall';
-import { notifyAboutCalls } from './notifyAboutCalls';
+import { showCallNotification } from './showCallNotification';
 
 function getCallId(
   { user }: Account,
@@ -86,6 +86,6 @@ export async function recordCalls(
     await scheduleWakes(dependencies).catch(dependencies.reportError);
   }
   if (dependencies.permissionStore.getState().notifications === 'granted') {
-    await notifyAboutCalls(dependencies, newCalls);
+    await showCallNotification(dependencies, newCalls);
   }
 }

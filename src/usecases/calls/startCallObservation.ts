@@ -25,7 +25,7 @@ async function sendIfInBackground(
 }
 
 /** A suspended app does not see the call end. `captureObservedCalls` cancels the reminder. */
-async function remindAboutActiveCall(
+async function showActiveCallReminder(
   dependencies: AppDependencies,
 ): Promise<void> {
   const { notifications, permissionStore } = dependencies;
@@ -70,7 +70,7 @@ export function startCallObservation(
   const unsubscribeFromLifecycle = lifecycle.subscribe(state => {
     if (state === 'background') {
       runWork(sendIfInBackground);
-      runWork(remindAboutActiveCall);
+      runWork(showActiveCallReminder);
     }
   });
   // The previous process may have died during a call.

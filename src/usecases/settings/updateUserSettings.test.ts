@@ -56,7 +56,7 @@ it('takes effect before the server has answered', async () => {
   ).toBe(true);
 });
 
-describe('with never-logged numbers that another device has added since the last sync', () => {
+describe('with excluded numbers that another device has added since the last sync', () => {
   function setServerNumbers(excludedNumbers) {
     const { user } = testApp.account;
     user.settings = { ...user.settings, excludedNumbers };

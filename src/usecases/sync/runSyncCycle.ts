@@ -15,15 +15,15 @@ import { rematchPendingCalls } from '../calls/rematchPendingCalls';
 const FIRST_POLL_DELAY_MS = 250;
 const MAX_POLL_DELAY_MS = 8000;
 
-type Progress = Pick<SyncPage, 'hasMore' | 'isCrmBusy'>;
-const NO_MORE_WORK: Progress = { hasMore: false, isCrmBusy: false };
+type PullProgress = Pick<SyncPage, 'hasMore' | 'isCrmBusy'>;
+const IDLE_PROGRESS: PullProgress = { hasMore: false, isCrmBusy: false };
 
 async function pushThenPullPage(
   dependencies: AppDependencies,
-): Promise<Progress> {
+): Promise<PullProgress> {
   const { authStore, backend, syncStore } = dependencies;
   if (!authStore.getState().token) {
-    return NO_MORE_WORK;
+    return IDLE_PROGRESS;
   }
   try {
     const connection = authStore.getState().account?.connection;

@@ -25,7 +25,7 @@ function getHeading(
 }
 
 /** Says whether the CRM has an activity, and if not, why and what happens next. */
-export function DeliveryCard({
+export function ActivityDeliveryCard({
   activity,
 }: {
   activity: LocalActivity;

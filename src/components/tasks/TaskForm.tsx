@@ -32,16 +32,13 @@ const NEW_TASK: TaskFields = {
   contactId: null,
 };
 
-interface TaskEditorProps {
+interface TaskFormProps {
   /** Null for a new task. */
   task: Task | null;
   defaultContactId: string | null;
 }
 
-export function TaskEditor({
-  task,
-  defaultContactId,
-}: TaskEditorProps): ReactNode {
+export function TaskForm({ task, defaultContactId }: TaskFormProps): ReactNode {
   const [initialTask] = useState(task);
   const form = useForm({
     resolver: zodResolver(

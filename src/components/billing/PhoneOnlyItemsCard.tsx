@@ -4,11 +4,11 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { countPhoneOnlyItems } from '../../repositories/unsentItemRepository';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
 import { IconTile } from '../ui/IconTile';
-import { Column, Row } from '../ui/Stack';
 
 /** Counts the work that waits on this phone. Renders nothing when there is none. */
-export function KeptItemsCard({
+export function PhoneOnlyItemsCard({
   description,
 }: {
   description: string;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 
-interface StackProps extends ViewProps {
+interface FlexProps extends ViewProps {
   gap?: keyof typeof SPACING;
   /** Takes the space that its siblings leave. */
   isFlexible?: boolean;
@@ -13,7 +13,7 @@ export function Column({
   isFlexible,
   style,
   ...viewProps
-}: StackProps): ReactNode {
+}: FlexProps): ReactNode {
   return (
     <View
       {...viewProps}
@@ -26,8 +26,8 @@ export function Column({
   );
 }
 
-export function Row({ style, ...stackProps }: StackProps): ReactNode {
-  return <Column {...stackProps} style={[styles.row, style]} />;
+export function Row({ style, ...flexProps }: FlexProps): ReactNode {
+  return <Column {...flexProps} style={[styles.row, style]} />;
 }
 
 const styles = StyleSheet.create({

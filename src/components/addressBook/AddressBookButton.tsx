@@ -9,7 +9,7 @@ import { listPersonalEntries } from '../../usecases/addressBook/listPersonalEntr
 import { TextButton } from '../ui/TextButton';
 import { AddressBookPicker } from './AddressBookPicker';
 
-export function FromPhoneContactsButton({
+export function AddressBookButton({
   onSelect,
 }: {
   onSelect: (values: Partial<ContactFormValues>) => void;

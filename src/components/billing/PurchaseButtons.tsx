@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { Button } from '../ui/Button';
+import { Column } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
-import { Column } from '../ui/Stack';
 import { TextButton } from '../ui/TextButton';
-import type { Checkout } from './useCheckout';
+import type { PlanPurchase } from './usePlanPurchase';
 
-export function CheckoutButtons({
+export function PurchaseButtons({
   notice,
   plans,
   reloadPlans,
   restore,
   selectedPlan,
   subscribe,
-}: Checkout): ReactNode {
+}: PlanPurchase): ReactNode {
   return (
     <>
       <Column gap="md">

@@ -5,7 +5,7 @@ import type { LocalActivity } from '../../types/LocalActivity';
 import type { AppDependencies } from '../AppDependencies';
 
 /** Shows the prompt's notification for one call, and a single summary for a backlog. */
-export async function notifyAboutCalls(
+export async function showCallNotification(
   { database, notifications, platform }: AppDependencies,
   newCalls: LocalActivity[],
 ): Promise<void> {

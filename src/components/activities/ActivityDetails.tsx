@@ -6,7 +6,7 @@ import type { LocalActivity } from '../../types/LocalActivity';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 
-export function ActivityFacts({
+export function ActivityDetails({
   activity,
 }: {
   activity: LocalActivity;

@@ -5,12 +5,12 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePermission } from '../../hooks/usePermission';
-import { setContactCopying } from '../../usecases/addressBook/setContactCopying';
+import { setAddressBookCopying } from '../../usecases/addressBook/setAddressBookCopying';
 import { MAX_COPIED_CONTACT_COUNT } from '../../usecases/addressBook/updateAddressBook';
 import { PERMISSION_DESCRIPTIONS } from '../permissions/permissionDescriptions';
 import { SwitchRow } from '../ui/SwitchRow';
 
-export function CopyContactsRow(): ReactNode {
+export function AddressBookCopyRow(): ReactNode {
   const dependencies = useDependencies();
   const { askConfirmation } = useFeedback();
   const { formatNumber } = useFormatter();
@@ -32,7 +32,7 @@ export function CopyContactsRow(): ReactNode {
 
   const changeSetting = useAction(async (shouldCopy: boolean) => {
     if (!shouldCopy || (await confirmCopying())) {
-      await setContactCopying(dependencies, shouldCopy);
+      await setAddressBookCopying(dependencies, shouldCopy);
     }
   });
 

@@ -4,13 +4,15 @@ import { requestPermission } from '../permissions/requestPermission';
 import { updateAddressBook } from './updateAddressBook';
 
 /** Saves the setting, then starts copying or removing without waiting for it. */
-export async function setContactCopying(
+export async function setAddressBookCopying(
   dependencies: AppDependencies,
-  isOn: boolean,
+  isEnabled: boolean,
 ): Promise<void> {
-  if (isOn && !(await requestPermission(dependencies, 'contacts'))) {
+  if (isEnabled && !(await requestPermission(dependencies, 'contacts'))) {
     throw new UserError('Allow access to your contacts to turn this on.');
   }
-  await dependencies.settingsStore.saveSettings({ copyContactsToPhone: isOn });
+  await dependencies.settingsStore.saveSettings({
+    copyContactsToPhone: isEnabled,
+  });
   updateAddressBook(dependencies).catch(dependencies.reportError);
 }

@@ -17,7 +17,7 @@ const RESULT_TEXTS: Record<PurchaseResult | RestoreResult, string> = {
     'There is no subscription to restore. Check that this phone uses the store account you subscribed with.',
 };
 
-export interface Checkout {
+export interface PlanPurchase {
   /** Undefined while they load, and empty when the store gave none. */
   plans: Plan[] | undefined;
   reloadPlans: () => void;
@@ -29,12 +29,12 @@ export interface Checkout {
   notice: { text: string; tone: ToneName } | undefined;
 }
 
-export function useCheckout(): Checkout {
+export function usePlanPurchase(): PlanPurchase {
   const { billing, platform, reportError, storeBilling } = useDependencies();
   const { showMessage } = useFeedback();
   const [plans, setPlans] = useState<Plan[]>();
   const [chosenPlan, setChosenPlan] = useState<Plan>();
-  const [notice, setNotice] = useState<Checkout['notice']>();
+  const [notice, setNotice] = useState<PlanPurchase['notice']>();
 
   useEffect(() => {
     if (!plans) {
@@ -64,7 +64,7 @@ export function useCheckout(): Checkout {
   );
   const restore = useAction(() => showResult(billing.restore()), showError);
 
-  const noPlansNotice: Checkout['notice'] = {
+  const noPlansNotice: PlanPurchase['notice'] = {
     text: `Prices didn’t load. Check that you’re online and signed in to ${STORE_TITLES[platform]}.`,
     tone: 'error',
   };

@@ -5,7 +5,7 @@ import type { AppDependencies } from '../AppDependencies';
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** Check in and Check out replace each other on the screen, so the second tap of a double tap would hit the other. */
-export async function hasVisitJustChanged({
+export async function hasRecentVisitChange({
   clock,
   database,
 }: AppDependencies): Promise<boolean> {

@@ -18,18 +18,18 @@ import { FormTextField } from '../ui/FormTextField';
 import { buildCalendarParams } from './buildCalendarParams';
 import { EventPeriodFields } from './EventPeriodFields';
 
-interface EventEditorProps {
+interface EventFormProps {
   /** Null for a new event. */
   event: CalendarEvent | null;
   defaultStart: Date;
   crmType: CrmType;
 }
 
-export function EventEditor({
+export function EventForm({
   event,
   defaultStart,
   crmType,
-}: EventEditorProps): ReactNode {
+}: EventFormProps): ReactNode {
   const navigation = useAppNavigation();
   const { clock } = useDependencies();
   const [initialEvent] = useState(event);
