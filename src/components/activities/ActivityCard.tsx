@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useOpenActivity } from '../../hooks/useOpenActivity';
 import type { LocalActivity } from '../../types/LocalActivity';
 import { RecordCard, type RecordCardProps } from '../ui/RecordCard';
 import { getActivityBadge, KIND_APPEARANCE } from './activityAppearance';
+import { useOpenActivity } from './useOpenActivity';
 
 interface ActivityCardProps extends Pick<
   RecordCardProps,

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useCrmName } from '../../hooks/useAccount';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useOpenActivity } from '../../hooks/useOpenActivity';
 import type { LocalActivity } from '../../types/LocalActivity';
 import { listCallCandidates } from '../../usecases/calls/listCallCandidates';
 import { CardFooter } from '../ui/CardFooter';
 import { IconText } from '../ui/IconText';
 import { InlineButton } from '../ui/InlineButton';
 import { AutoLogCountdown } from './AutoLogCountdown';
+import { useOpenActivity } from './useOpenActivity';
 
 function describeReviewReason(
   call: LocalActivity,

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { formatCount } from '../../domain/formatText';
 import { getTrialDaysLeft } from '../../domain/getTrialDaysLeft';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useServerNow } from '../../hooks/useServerNow';
 import { ListRow } from '../ui/ListRow';
+import { useServerNow } from './useServerNow';
 
 export function SubscriptionRow({
   entitlement,

@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import {
-  useCallerIdStatus,
-  type CallerIdStatus,
-} from '../../hooks/useCallerIdStatus';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { useCallerIdStatus, type CallerIdStatus } from './useCallerIdStatus';
 
 const STATUS_VALUES: Record<
   CallerIdStatus,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useCrmName } from '../../hooks/useAccount';
-import type { CallerIdStatus } from '../../hooks/useCallerIdStatus';
 import { useFormatter } from '../../hooks/useFormatter';
 import { StatusCard, type StatusCardProps } from '../ui/StatusCard';
+import type { CallerIdStatus } from './useCallerIdStatus';
 
 interface CallerIdStatusCardProps {
   status: CallerIdStatus;

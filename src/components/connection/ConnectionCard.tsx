@@ -2,7 +2,6 @@ import { CRM_NAMES, type CrmConnection } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useConnectionLossConfirmation } from '../../hooks/useConnectionLossConfirmation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
@@ -16,6 +15,7 @@ import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { TextButton } from '../ui/TextButton';
 import { CRM_APPEARANCE } from './crmAppearance';
+import { useConnectionLossConfirmation } from './useConnectionLossConfirmation';
 
 const STATUS_BADGES: Record<CrmConnection['status'], BadgeProps> = {
   connected: { label: 'Connected', tone: 'success' },

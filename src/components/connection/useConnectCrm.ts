@@ -15,11 +15,11 @@ import { Keyboard } from 'react-native';
 import { salesforceHostFormSchema } from '../../domain/salesforceHostForm.schema';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction, type Action } from '../../hooks/useAction';
-import { useConnectionLossConfirmation } from '../../hooks/useConnectionLossConfirmation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { authorizeCrm, connectCrm } from '../../usecases/connection/connectCrm';
 import type { HostFormControl } from './SalesforceHostFields';
+import { useConnectionLossConfirmation } from './useConnectionLossConfirmation';
 
 /** A finished Microsoft sign-in that waits for the user to choose an environment. */
 interface EnvironmentChoice {

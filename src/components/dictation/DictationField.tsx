@@ -10,11 +10,10 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
-import { useDictation } from '../../hooks/useDictation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SIZE, SPACING } from '../../theme/tokens';
-import { ensurePermission } from '../../usecases/app/ensurePermission';
 import type { DictationFailure } from '../../usecases/notes/createDictation';
+import { ensurePermission } from '../../usecases/permissions/ensurePermission';
 import { PermissionNotice } from '../permissions/PermissionNotice';
 import { Column } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
@@ -23,6 +22,7 @@ import { InlineTalkButton } from './InlineTalkButton';
 import { LargeTalkButton } from './LargeTalkButton';
 import { LiveTranscript } from './LiveTranscript';
 import { RecordingMeter } from './RecordingMeter';
+import { useDictation } from './useDictation';
 import { useTalkGesture } from './useTalkGesture';
 
 const FAILURE_MESSAGES: Record<DictationFailure, string> = {

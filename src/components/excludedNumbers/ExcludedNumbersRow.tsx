@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useExcludedNumbers } from '../../hooks/useExcludedNumbers';
 import { ListRow } from '../ui/ListRow';
+import { useExcludedNumbers } from './useExcludedNumbers';
 
 export function ExcludedNumbersRow(): ReactNode {
   const navigation = useAppNavigation();

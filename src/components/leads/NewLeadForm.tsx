@@ -11,11 +11,11 @@ import type { LocalActivity } from '../../types/LocalActivity';
 import { createLead } from '../../usecases/contacts/createLead';
 import { AddressBookButton } from '../addressBook/AddressBookButton';
 import { ScannedCardSummary } from '../cardScans/ScannedCardSummary';
+import { ContactFormFields } from '../contacts/ContactFormFields';
+import { useContactForm } from '../contacts/useContactForm';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { PushedScreen } from '../ui/PushedScreen';
-import { ContactFormFields } from './ContactFormFields';
-import { useContactForm } from './useContactForm';
 
 export interface NewLeadFormProps {
   scan: CardScan | null;

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { SyncAlert } from '../../hooks/useSyncSummary';
 import { COMPACT_FONT_SCALE, SIZE, SPACING } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { AdaptiveRow } from '../ui/AdaptiveRow';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import type { SyncAlert } from './useSyncSummary';
 
 export function SyncBanner({ alert }: { alert: SyncAlert }): ReactNode {
   const { tone, text, action } = alert;

@@ -11,7 +11,7 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findOpenVisit } from '../../repositories/visitRepository';
-import { ensurePermission } from '../../usecases/app/ensurePermission';
+import { ensurePermission } from '../../usecases/permissions/ensurePermission';
 import { checkIn } from '../../usecases/visits/checkIn';
 import { hasRecentVisitChange } from '../../usecases/visits/hasRecentVisitChange';
 import { PERMISSION_DESCRIPTIONS } from '../permissions/permissionDescriptions';

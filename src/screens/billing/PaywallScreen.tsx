@@ -6,6 +6,7 @@ import { PhoneOnlyItemsCard } from '../../components/billing/PhoneOnlyItemsCard'
 import { PlanList } from '../../components/billing/PlanList';
 import { PurchaseButtons } from '../../components/billing/PurchaseButtons';
 import { usePlanPurchase } from '../../components/billing/usePlanPurchase';
+import { useServerNow } from '../../components/billing/useServerNow';
 import { Button } from '../../components/ui/Button';
 import { LogoHeading } from '../../components/ui/LogoHeading';
 import { Notice } from '../../components/ui/Notice';
@@ -16,7 +17,6 @@ import {
 import { useAccount, useCrmName } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
-import { useServerNow } from '../../hooks/useServerNow';
 import { syncWithServer } from '../../usecases/sync/runSyncCycle';
 
 function ExpiredPaywall({ planId }: { planId: string }): ReactNode {

@@ -5,6 +5,7 @@ import { PlanBenefitsSection } from '../../components/billing/PlanBenefits';
 import { PlanList } from '../../components/billing/PlanList';
 import { PurchaseButtons } from '../../components/billing/PurchaseButtons';
 import { usePlanPurchase } from '../../components/billing/usePlanPurchase';
+import { useServerNow } from '../../components/billing/useServerNow';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
@@ -16,7 +17,6 @@ import { useAccount, useCrmName } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useServerNow } from '../../hooks/useServerNow';
 
 function TrialSubscription(entitlement: Entitlement): ReactNode {
   const planPurchase = usePlanPurchase();

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ContactAction } from '../../components/contacts/ContactAction';
+import { ContactDeliveryCard } from '../../components/contacts/ContactDeliveryCard';
 import { ContactHeading } from '../../components/contacts/ContactHeading';
 import { ContactMenu } from '../../components/contacts/ContactMenu';
 import {
@@ -12,7 +13,6 @@ import {
   listDialablePhones,
   useContactCall,
 } from '../../components/contacts/useContactCall';
-import { ContactDeliveryCard } from '../../components/leads/ContactDeliveryCard';
 import { LeadNotesAndCard } from '../../components/leads/LeadNotesAndCard';
 import { Row } from '../../components/ui/Flex';
 import { ListRow } from '../../components/ui/ListRow';

@@ -1,14 +1,14 @@
 import { getFullName, type Contact } from '@afterdial/contracts';
 import { useState, type ReactNode } from 'react';
+import { TabScreen } from '../../components/app/TabScreen';
 import {
-  CONTACT_SEARCH_PLACEHOLDER,
   ContactList,
+  CONTACT_SEARCH_PLACEHOLDER,
 } from '../../components/contacts/ContactList';
 import {
   listDialablePhones,
   useContactCall,
 } from '../../components/contacts/useContactCall';
-import { TabScreen } from '../../components/sync/TabScreen';
 import { FilterChips } from '../../components/ui/FilterChips';
 import { IconButton } from '../../components/ui/IconButton';
 import { SearchField } from '../../components/ui/SearchField';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EditContactForm } from '../../components/leads/EditContactForm';
+import { EditContactForm } from '../../components/contacts/EditContactForm';
 import { RecordPlaceholder } from '../../components/ui/RecordPlaceholder';
 import { useCrmName } from '../../hooks/useAccount';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';

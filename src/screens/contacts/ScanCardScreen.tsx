@@ -8,7 +8,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { usePermission } from '../../hooks/usePermission';
 import type { ScreenProps } from '../../types/navigation';
-import { ensurePermission } from '../../usecases/app/ensurePermission';
+import { ensurePermission } from '../../usecases/permissions/ensurePermission';
 import { requestPermission } from '../../usecases/permissions/requestPermission';
 
 export function ScanCardScreen({

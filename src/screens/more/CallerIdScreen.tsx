@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
 import { CallerIdStatusCard } from '../../components/callerId/CallerIdStatusCard';
+import {
+  useCallerIdStatus,
+  type CallerIdStatus,
+} from '../../components/callerId/useCallerIdStatus';
 import { PermissionRow } from '../../components/permissions/PermissionRow';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -11,10 +15,6 @@ import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { MAX_CALLER_ID_ENTRY_COUNT } from '../../domain/buildCallerIdEntries';
 import { useAction } from '../../hooks/useAction';
-import {
-  useCallerIdStatus,
-  type CallerIdStatus,
-} from '../../hooks/useCallerIdStatus';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useUserSettings } from '../../hooks/useUserSettings';

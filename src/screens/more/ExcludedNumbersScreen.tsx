@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { ExcludedNumberCard } from '../../components/excludedNumbers/ExcludedNumberCard';
 import { ExcludeNumberForm } from '../../components/excludedNumbers/ExcludeNumberForm';
+import { useExcludedNumbers } from '../../components/excludedNumbers/useExcludedNumbers';
 import { AppText } from '../../components/ui/AppText';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PushedScreen } from '../../components/ui/PushedScreen';
 import { useCrmName } from '../../hooks/useAccount';
-import { useExcludedNumbers } from '../../hooks/useExcludedNumbers';
 import { SPACING } from '../../theme/tokens';
 
 export function ExcludedNumbersScreen(): ReactNode {

@@ -1,7 +1,7 @@
 import type { TaskFields } from '@afterdial/contracts';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TabScreen } from '../../components/sync/TabScreen';
+import { TabScreen } from '../../components/app/TabScreen';
 import { CompletedTaskList } from '../../components/tasks/CompletedTaskList';
 import { OpenTaskList } from '../../components/tasks/OpenTaskList';
 import { FloatingButton } from '../../components/ui/FloatingButton';

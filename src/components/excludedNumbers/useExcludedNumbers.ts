@@ -1,7 +1,7 @@
 import { union } from 'es-toolkit';
 import { useStore } from 'zustand';
-import { useDependencies } from './useDependencies';
-import { useUserSettings } from './useUserSettings';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useUserSettings } from '../../hooks/useUserSettings';
 
 /** Returns the excluded numbers of the account and of this phone. */
 export function useExcludedNumbers(): string[] {

@@ -10,11 +10,11 @@ import { useWatch } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { useCrmName } from '../../hooks/useAccount';
 import { useDependencies } from '../../hooks/useDependencies';
-import { PHONE_APPEARANCE } from '../contacts/phoneAppearance';
 import { FieldRow } from '../ui/FieldRow';
 import { Column } from '../ui/Flex';
 import { FormTextField } from '../ui/FormTextField';
 import { KnownContactNotice } from './KnownContactNotice';
+import { PHONE_APPEARANCE } from './phoneAppearance';
 import type { ContactForm } from './useContactForm';
 
 // Autofill would offer the user's own details, and autocorrection would change names.

@@ -10,15 +10,15 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { listMatchingContacts } from '../../repositories/contactRepository';
 import { SPACING } from '../../theme/tokens';
 import { retryWrite } from '../../usecases/sync/retryWrites';
-import { UnsentNotice } from '../agenda/UnsentNotice';
-import { ContactRow } from '../contacts/ContactRow';
+import { useLeadDiscard } from '../leads/useLeadDiscard';
+import { UnsentNotice } from '../sync/UnsentNotice';
 import { AlertText } from '../ui/AlertText';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { InlineButton } from '../ui/InlineButton';
 import { SectionTitle } from '../ui/Section';
-import { useLeadDiscard } from './useLeadDiscard';
+import { ContactRow } from './ContactRow';
 
 const MAX_SUGGESTION_COUNT = 3;
 

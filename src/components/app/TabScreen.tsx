@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { SPACING } from '../../theme/tokens';
+import { RecordNoticeBar } from '../sync/RecordNoticeBar';
+import { SyncBanner } from '../sync/SyncBanner';
+import { useSyncSummary } from '../sync/useSyncSummary';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Flex';
 import { IconText } from '../ui/IconText';
 import { Screen, type ScreenLayoutProps } from '../ui/Screen';
-import { RecordNoticeBar } from './RecordNoticeBar';
-import { SyncBanner } from './SyncBanner';
 
 interface TabHeaderProps {
   title: string;

@@ -1,8 +1,8 @@
-import { formatCount } from '../domain/formatText';
-import { countUnsentItems } from '../repositories/unsentItemRepository';
-import { useCrmName } from './useAccount';
-import { useDependencies } from './useDependencies';
-import { useFeedback } from './useFeedback';
+import { formatCount } from '../../domain/formatText';
+import { useCrmName } from '../../hooks/useAccount';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useFeedback } from '../../hooks/useFeedback';
+import { countUnsentItems } from '../../repositories/unsentItemRepository';
 
 /** Returns a function that says what ending the current CRM connection discards, and asks to confirm. */
 export function useConnectionLossConfirmation(): (

@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { getTranscriptText } from '../domain/transcript';
+import { getTranscriptText } from '../../domain/transcript';
+import { useDependencies } from '../../hooks/useDependencies';
 import {
   createDictation,
   type Dictation,
-} from '../usecases/notes/createDictation';
-import { useDependencies } from './useDependencies';
+} from '../../usecases/notes/createDictation';
 
 /** Passes the whole text to `onChangeText` after every result. Recording ends when the user leaves the screen or the app. */
 export function useDictation(onChangeText: (text: string) => void): Dictation {

@@ -1,12 +1,12 @@
 import { useStore } from 'zustand';
-import { formatCount } from '../domain/formatText';
-import { getAccountState } from '../repositories/accountStateRepository';
-import { countUnsentItems } from '../repositories/unsentItemRepository';
-import { useAccount, useCrmName } from './useAccount';
-import { useDatabaseQuery } from './useDatabaseQuery';
-import { useDependencies } from './useDependencies';
-import { useFormatter } from './useFormatter';
-import { useNow } from './useNow';
+import { formatCount } from '../../domain/formatText';
+import { useAccount, useCrmName } from '../../hooks/useAccount';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
+import { getAccountState } from '../../repositories/accountStateRepository';
+import { countUnsentItems } from '../../repositories/unsentItemRepository';
 
 export interface SyncAlert {
   tone: 'warning' | 'error';

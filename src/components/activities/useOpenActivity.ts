@@ -1,6 +1,6 @@
-import { isEmailDraft } from '../domain/isEmailDraft';
-import type { LocalActivity } from '../types/LocalActivity';
-import { useAppNavigation } from './useAppNavigation';
+import { isEmailDraft } from '../../domain/isEmailDraft';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { LocalActivity } from '../../types/LocalActivity';
 
 /** Returns a function that opens a pending activity's prompt, or any other activity's details. */
 export function useOpenActivity(): (activity: LocalActivity) => void {

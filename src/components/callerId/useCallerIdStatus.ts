@@ -1,12 +1,12 @@
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useSystemSetting } from '../../hooks/useSystemSetting';
+import { useUserSettings } from '../../hooks/useUserSettings';
 import {
   EMPTY_DIRECTORY_REVISION,
   getCallerIdState,
   type CallerIdState,
-} from '../repositories/callerIdRepository';
-import { useDatabaseQuery } from './useDatabaseQuery';
-import { useDependencies } from './useDependencies';
-import { useSystemSetting } from './useSystemSetting';
-import { useUserSettings } from './useUserSettings';
+} from '../../repositories/callerIdRepository';
 
 export type CallerIdStatus =
   'on' | 'off' | 'updating' | 'needsSetup' | 'failed';

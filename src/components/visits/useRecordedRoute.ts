@@ -1,11 +1,11 @@
 import { startOfMinute } from 'date-fns';
 import { useEffect } from 'react';
-import type { Coordinates } from '../domain/geography';
-import { getRouteSince } from '../repositories/locationPointRepository';
-import { updateLocationTracking } from '../usecases/visits/updateLocationTracking';
-import { useDatabaseQuery } from './useDatabaseQuery';
-import { useDependencies } from './useDependencies';
-import { useNow } from './useNow';
+import type { Coordinates } from '../../domain/geography';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useNow } from '../../hooks/useNow';
+import { getRouteSince } from '../../repositories/locationPointRepository';
+import { updateLocationTracking } from '../../usecases/visits/updateLocationTracking';
 
 /** Returns the route since `startTime`. It imports the tracker's new points every minute, without waiting for a sync. */
 export function useRecordedRoute(startTime: string): Coordinates[] {

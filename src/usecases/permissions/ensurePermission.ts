@@ -1,6 +1,6 @@
 import type { PermissionName } from '../../services/Permissions';
 import type { AppDependencies } from '../AppDependencies';
-import { requestPermission } from '../permissions/requestPermission';
+import { requestPermission } from './requestPermission';
 
 /** Returns whether the permission is granted, after asking where the system allows it. It never opens system settings. */
 export async function ensurePermission(

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { LocationFix } from '../domain/geography';
-import { waitForDelay } from '../usecases/app/waitForDelay';
-import { useDependencies } from './useDependencies';
-import { usePermission } from './usePermission';
+import type { LocationFix } from '../../domain/geography';
+import { useDependencies } from '../../hooks/useDependencies';
+import { usePermission } from '../../hooks/usePermission';
+import { waitForDelay } from '../../usecases/app/waitForDelay';
 
 const REFRESH_INTERVAL_MS = 5000;
 
