@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand';
-import type { CallerIdEntry } from '../../src/domain/buildCallerIdEntries';
+import type { CallerIdEntry } from '../../src/domain/contacts/buildCallerIdEntries';
 import type { CallDirectory } from '../../src/services/CallDirectory';
 import type { DeviceServices } from '../../src/services/DeviceServices';
 import { createPersistedStore } from './createPersistedStore';

@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand';
-import type { LocationFix } from '../../src/domain/geography';
+import type { LocationFix } from '../../src/domain/visits/geography';
 import type { Geolocation } from '../../src/services/Geolocation';
 import type { FakePermissions } from './createFakePermissions';
 import { createPersistedStore } from './createPersistedStore';

@@ -1,6 +1,6 @@
 import { format } from 'date-fns';
 import { v4 as uuidv4 } from 'uuid';
-import { getDistanceM } from '../../src/domain/geography';
+import { getDistanceM } from '../../src/domain/visits/geography';
 import {
   createScheduledTracker,
   POINT_DISTANCE_M,

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { formatCount } from '../domain/formatText';
+import { formatCount } from '../domain/formatting/formatText';
 import { countUnsentItems } from '../repositories/unsentItemRepository';
 import { deleteAccount } from '../usecases/account/deleteAccount';
 import { useAccount, useCrmName } from './useAccount';

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import type { Formatter } from '../domain/createFormatter';
+import type { Formatter } from '../domain/formatting/createFormatter';
 import { useRequiredContext } from './useRequiredContext';
 
 export const FormatterContext = createContext<Formatter | null>(null);

@@ -1,4 +1,4 @@
-import { formatCount } from '../domain/formatText';
+import { formatCount } from '../domain/formatting/formatText';
 import { prepareSignOut, signOut } from '../usecases/account/signOut';
 import { useAction, type Action } from './useAction';
 import { useDependencies } from './useDependencies';

@@ -6,7 +6,7 @@ import MapView, {
   PROVIDER_GOOGLE,
   type LatLng,
 } from 'react-native-maps';
-import type { Coordinates } from '../domain/geography';
+import type { Coordinates } from '../domain/visits/geography';
 import { useDependencies } from '../hooks/useDependencies';
 import type { MapMarker, StreetMapProps } from '../services/StreetMapProps';
 import { useAppTheme } from '../theme/useAppTheme';

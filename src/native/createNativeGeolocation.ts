@@ -1,6 +1,6 @@
 import type NativeGeolocation from '@react-native-community/geolocation';
 import type { GeolocationResponse } from '@react-native-community/geolocation';
-import type { LocationFix } from '../domain/geography';
+import type { LocationFix } from '../domain/visits/geography';
 import type { Clock } from '../services/Clock';
 import type { PlatformName } from '../services/DeviceServices';
 import type { Geolocation } from '../services/Geolocation';

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import type { Config, State } from 'react-native-background-geolocation';
 import { z } from 'zod';
-import type { WorkHours } from '../domain/isWithinWorkHours';
+import type { WorkHours } from '../domain/visits/isWithinWorkHours';
 import {
   LOCATION_RETENTION_DAYS,
   type LocationTracker,

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { FeedbackProvider } from '../components/app/FeedbackProvider';
 import { RenderFailureBoundary } from '../components/app/RenderFailureBoundary';
-import { getAccessState } from '../domain/getAccessState';
+import { getAccessState } from '../domain/account/getAccessState';
 import { useDependencies } from '../hooks/useDependencies';
 import { useNow } from '../hooks/useNow';
 import { PaywallScreen } from '../screens/billing/PaywallScreen';

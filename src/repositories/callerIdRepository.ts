@@ -1,5 +1,5 @@
 import type { SqlReader, SqlWriter } from '../database/Database';
-import type { ContactNumber } from '../domain/buildCallerIdEntries';
+import type { ContactNumber } from '../domain/contacts/buildCallerIdEntries';
 
 /** The `writtenRevision` of a directory that was emptied because caller ID is off. */
 export const EMPTY_DIRECTORY_REVISION = -1;

@@ -9,7 +9,7 @@ import {
   getDistanceM,
   type Bounds,
   type Coordinates,
-} from '../domain/geography';
+} from '../domain/visits/geography';
 import type { SqlValue } from '../services/Sqlite';
 import { selectContacts } from './contactRepository';
 

@@ -10,7 +10,7 @@ import {
   buildSearchText,
   buildSortKey,
   parseSearchTerms,
-} from '../domain/contactSearch';
+} from '../domain/contacts/contactSearch';
 import type { SqlValue } from '../services/Sqlite';
 import { METADATA_PROPERTIES } from './metadataProperties';
 

@@ -2,7 +2,7 @@ import type { CalendarEvent } from '@afterdial/contracts';
 import { addDays, parseISO, startOfDay } from 'date-fns';
 import type { SqlReader, SqlWriter } from '../database/Database';
 import { upsertRows } from '../database/upsertRows';
-import { formatCalendarDate } from '../domain/formatCalendarDate';
+import { formatCalendarDate } from '../domain/formatting/formatCalendarDate';
 import { METADATA_PROPERTIES } from './metadataProperties';
 
 const PROPERTIES = [

@@ -1,6 +1,6 @@
 import type { SqlReader, SqlWriter } from '../database/Database';
 import { upsertRows } from '../database/upsertRows';
-import type { Coordinates } from '../domain/geography';
+import type { Coordinates } from '../domain/visits/geography';
 import type { LocationPoint } from '../services/LocationTracker';
 
 /** A position from a cell tower would draw a detour that the user never made. */

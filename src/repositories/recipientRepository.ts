@@ -1,7 +1,7 @@
 import { emailSchema, type Contact } from '@afterdial/contracts';
 import { unionBy, uniq } from 'es-toolkit';
 import type { SqlReader } from '../database/Database';
-import { parseSearchTerms } from '../domain/contactSearch';
+import { parseSearchTerms } from '../domain/contacts/contactSearch';
 import { selectContacts } from './contactRepository';
 
 export interface RecipientSuggestion {

@@ -1,4 +1,4 @@
-import type { CallerIdEntry } from '../domain/buildCallerIdEntries';
+import type { CallerIdEntry } from '../domain/contacts/buildCallerIdEntries';
 
 /** The numbers for which the system's incoming-call screen shows a label. */
 export interface CallDirectory {

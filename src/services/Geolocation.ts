@@ -1,4 +1,4 @@
-import type { LocationFix } from '../domain/geography';
+import type { LocationFix } from '../domain/visits/geography';
 
 export interface Geolocation {
   /** Resolves null when location services are off or find no recent position in time. */

@@ -1,5 +1,5 @@
-import type { LocationFix } from '../domain/geography';
-import type { WorkHours } from '../domain/isWithinWorkHours';
+import type { LocationFix } from '../domain/visits/geography';
+import type { WorkHours } from '../domain/visits/isWithinWorkHours';
 
 export const LOCATION_RETENTION_DAYS = 30;
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Bounds, Coordinates } from '../domain/geography';
+import type { Bounds, Coordinates } from '../domain/visits/geography';
 
 export interface MapMarker {
   /** A map rasterizes `content` once, so different content needs a different key. */

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { AuthState } from '../domain/getAccessState';
+import type { AuthState } from '../domain/account/getAccessState';
 
 export type AuthStore = StoreApi<AuthState>;
 

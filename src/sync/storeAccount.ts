@@ -1,7 +1,7 @@
 import type { Account } from '@afterdial/contracts';
 import { addMilliseconds, max } from 'date-fns';
 import { clearDatabase } from '../database/clearDatabase';
-import { hasEntitlementEnded } from '../domain/getAccessState';
+import { hasEntitlementEnded } from '../domain/account/getAccessState';
 import { updateAccountState } from '../repositories/accountStateRepository';
 import { findLastCallStart } from '../repositories/seenCallRepository';
 import type { SyncDependencies } from './SyncDependencies';

@@ -3,7 +3,10 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { PanResponder, Pressable, StyleSheet, View } from 'react-native';
 import Svg, { G, Polyline } from 'react-native-svg';
 import { IconButton } from '../../../src/components/ui/IconButton';
-import { wrapLongitude, type Coordinates } from '../../../src/domain/geography';
+import {
+  wrapLongitude,
+  type Coordinates,
+} from '../../../src/domain/visits/geography';
 import type { StreetMapProps } from '../../../src/services/StreetMapProps';
 import { useAppTheme } from '../../../src/theme/useAppTheme';
 import { projectCoordinates, unprojectPoint, type Point } from './mercator';

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { G, Rect } from 'react-native-svg';
-import { convertToRadians } from '../../../src/domain/geography';
+import { convertToRadians } from '../../../src/domain/visits/geography';
 import { useAppTheme } from '../../../src/theme/useAppTheme';
 import type { Point } from './mercator';
 

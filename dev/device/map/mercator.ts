@@ -1,7 +1,7 @@
 import {
   convertToRadians,
   type Coordinates,
-} from '../../../src/domain/geography';
+} from '../../../src/domain/visits/geography';
 
 export interface Point {
   x: number;

@@ -1,7 +1,7 @@
 import { getFullName } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { isAppCopy } from '../../../src/domain/addressBookCopy';
+import { isAppCopy } from '../../../src/domain/contacts/addressBookCopy';
 import type { PreviewEnvironment } from '../createPreviewEnvironment';
 import { PanelSection } from './controls';
 

@@ -1,6 +1,6 @@
 import type { Contact } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
-import { buildActivityUrl } from '../../domain/buildActivityUrl';
+import { buildActivityUrl } from '../../domain/activities/buildActivityUrl';
 import { useAccount, useCrmName } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

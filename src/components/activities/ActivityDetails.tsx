@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { formatDuration } from '../../domain/formatText';
+import { formatDuration } from '../../domain/formatting/formatText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import type { LocalActivity } from '../../types/LocalActivity';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { DurationInput } from '../../domain/duration.schema';
+import type { DurationInput } from '../../domain/activities/duration.schema';
 import type { FormFieldProps } from '../../hooks/useFormField';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

@@ -1,7 +1,7 @@
 import { getFullName } from '@afterdial/contracts';
 import { memo, type ReactNode } from 'react';
-import type { Formatter } from '../../domain/createFormatter';
-import { joinDetails } from '../../domain/formatText';
+import type { Formatter } from '../../domain/formatting/createFormatter';
+import { joinDetails } from '../../domain/formatting/formatText';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { FeedActivity } from '../../types/LocalActivity';

@@ -1,6 +1,9 @@
 import type { ActivityKind, LogState } from '@afterdial/contracts';
-import { formatDuration, joinDetails } from '../../domain/formatText';
-import { isEmailDraft } from '../../domain/isEmailDraft';
+import { isEmailDraft } from '../../domain/activities/isEmailDraft';
+import {
+  formatDuration,
+  joinDetails,
+} from '../../domain/formatting/formatText';
 import type { IconName } from '../../types/IconName';
 import type { LocalActivity } from '../../types/LocalActivity';
 import type { BadgeProps } from '../ui/Badge';

@@ -1,4 +1,4 @@
-import { isEmailDraft } from '../../domain/isEmailDraft';
+import { isEmailDraft } from '../../domain/activities/isEmailDraft';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LocalActivity } from '../../types/LocalActivity';
 

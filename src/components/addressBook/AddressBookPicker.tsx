@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
-import { parseSearchTerms } from '../../domain/contactSearch';
-import { joinDetails } from '../../domain/formatText';
+import {
+  buildSearchText,
+  parseSearchTerms,
+} from '../../domain/contacts/contactSearch';
+import { joinDetails } from '../../domain/formatting/formatText';
 import { SPACING } from '../../theme/tokens';
 import type { AddressBookEntry } from '../../types/AddressBookEntry';
 import { getEntryName } from '../../usecases/addressBook/listPersonalEntries';
@@ -17,21 +20,17 @@ interface AddressBookPickerProps {
   onClose: () => void;
 }
 
-function buildSearchText(entry: AddressBookEntry): string {
-  const numbers = entry.phones.map(({ number }) => number.replace(/\D/g, ''));
-  const words = parseSearchTerms(
-    [getEntryName(entry), entry.company, ...numbers].join(' '),
-  );
-  // The search term for an initial begins with a space.
-  return ` ${words.join(' ')}`;
-}
-
 export function AddressBookPicker({
   entries,
   onSelect,
   onClose,
 }: AddressBookPickerProps): ReactNode {
-  const searchTexts = entries.map(buildSearchText);
+  const searchTexts = entries.map(entry =>
+    buildSearchText({
+      ...entry,
+      phones: entry.phones.map(({ number }) => ({ e164: null, text: number })),
+    }),
+  );
 
   function renderResults(searchQuery: string): ReactNode {
     const terms = parseSearchTerms(searchQuery);

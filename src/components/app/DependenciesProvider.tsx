@@ -1,5 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { createFormatter, type Formatter } from '../../domain/createFormatter';
+import {
+  createFormatter,
+  type Formatter,
+} from '../../domain/formatting/createFormatter';
 import { DependenciesContext } from '../../hooks/useDependencies';
 import { FormatterContext } from '../../hooks/useFormatter';
 import type { DeviceLocale } from '../../services/DeviceLocale';

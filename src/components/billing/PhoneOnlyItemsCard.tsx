@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { formatCount } from '../../domain/formatText';
+import { formatCount } from '../../domain/formatting/formatText';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { countPhoneOnlyItems } from '../../repositories/unsentItemRepository';
 import { AppText } from '../ui/AppText';

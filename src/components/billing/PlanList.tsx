@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { STORE_TITLES } from '../../domain/storeTitles';
+import { STORE_TITLES } from '../../domain/account/storeTitles';
 import { useDependencies } from '../../hooks/useDependencies';
 import { AppText } from '../ui/AppText';
 import { Section } from '../ui/Section';

@@ -1,7 +1,7 @@
 import type { Entitlement } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
-import { formatCount } from '../../domain/formatText';
-import { getTrialDaysLeft } from '../../domain/getTrialDaysLeft';
+import { getTrialDaysLeft } from '../../domain/account/getTrialDaysLeft';
+import { formatCount } from '../../domain/formatting/formatText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ListRow } from '../ui/ListRow';
 import { useServerNow } from './useServerNow';

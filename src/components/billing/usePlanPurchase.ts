@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { STORE_TITLES } from '../../domain/storeTitles';
+import { STORE_TITLES } from '../../domain/account/storeTitles';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFeedback } from '../../hooks/useFeedback';

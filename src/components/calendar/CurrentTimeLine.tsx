@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { removeDayPeriod } from '../../domain/formatEventTimes';
+import { removeDayPeriod } from '../../domain/formatting/formatEventTimes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';

@@ -7,7 +7,7 @@ import {
   buildEventValues,
   buildNewEventValues,
   createEventFormSchema,
-} from '../../domain/eventForm.schema';
+} from '../../domain/agenda/eventForm.schema';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFormField } from '../../hooks/useFormField';

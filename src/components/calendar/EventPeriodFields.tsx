@@ -4,7 +4,7 @@ import {
   movePeriod,
   setAllDay,
   type EventPeriod,
-} from '../../domain/eventPeriod';
+} from '../../domain/agenda/eventPeriod';
 import type { FormFieldProps } from '../../hooks/useFormField';
 import { Card } from '../ui/Card';
 import { DateTimeField } from '../ui/DateTimeField';

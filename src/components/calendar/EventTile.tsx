@@ -5,8 +5,8 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   formatEventTimes,
   formatTimeRange,
-} from '../../domain/formatEventTimes';
-import { joinDetails } from '../../domain/formatText';
+} from '../../domain/formatting/formatEventTimes';
+import { joinDetails } from '../../domain/formatting/formatText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createThemedStyles } from '../../theme/createThemedStyles';

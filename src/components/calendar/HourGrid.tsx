@@ -2,7 +2,7 @@ import type { CalendarEvent } from '@afterdial/contracts';
 import { differenceInMinutes, isSameDay } from 'date-fns';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import type { DayLayout, EventBlock } from '../../domain/layOutDay';
+import type { DayLayout, EventBlock } from '../../domain/agenda/layOutDay';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';

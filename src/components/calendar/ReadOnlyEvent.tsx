@@ -1,6 +1,6 @@
 import { getFullName, type CalendarEvent } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
-import { formatEventTimes } from '../../domain/formatEventTimes';
+import { formatEventTimes } from '../../domain/formatting/formatEventTimes';
 import { useCrmName } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';

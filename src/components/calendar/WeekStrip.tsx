@@ -1,7 +1,7 @@
 import { addWeeks, isSameDay, parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { listWeekDays } from '../../domain/listWeekDays';
+import { listWeekDays } from '../../domain/agenda/listWeekDays';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDeviceComponents } from '../../hooks/useDeviceComponents';
 import { useFormatter } from '../../hooks/useFormatter';

@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns';
-import { formatCalendarDate } from '../../domain/formatCalendarDate';
+import { formatCalendarDate } from '../../domain/formatting/formatCalendarDate';
 import type { TabRoutes } from '../../types/navigation';
 
 export function buildCalendarParams(

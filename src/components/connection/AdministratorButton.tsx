@@ -1,6 +1,6 @@
 import type { CrmType } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
-import { buildAdministratorMessage } from '../../domain/buildAdministratorMessage';
+import { buildAdministratorMessage } from '../../domain/connection/buildAdministratorMessage';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { TextButton } from '../ui/TextButton';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { z } from 'zod';
-import { salesforceHostFormSchema } from '../../domain/salesforceHostForm.schema';
+import { salesforceHostFormSchema } from '../../domain/connection/salesforceHostForm.schema';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

@@ -12,7 +12,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { salesforceHostFormSchema } from '../../domain/salesforceHostForm.schema';
+import { salesforceHostFormSchema } from '../../domain/connection/salesforceHostForm.schema';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';

@@ -1,4 +1,4 @@
-import { formatCount } from '../../domain/formatText';
+import { formatCount } from '../../domain/formatting/formatText';
 import { useCrmName } from '../../hooks/useAccount';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFeedback } from '../../hooks/useFeedback';

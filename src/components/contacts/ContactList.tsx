@@ -2,7 +2,7 @@ import type { Contact } from '@afterdial/contracts';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { getSortInitial } from '../../domain/contactSearch';
+import { getSortInitial } from '../../domain/contacts/contactSearch';
 import { useCrmName } from '../../hooks/useAccount';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import {

@@ -1,6 +1,6 @@
 import { getFullName, type Contact } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
-import { joinDetails } from '../../domain/formatText';
+import { joinDetails } from '../../domain/formatting/formatText';
 import { Badge } from '../ui/Badge';
 import { PersonRow, type PersonRowProps } from './PersonRow';
 

@@ -1,6 +1,6 @@
 import { getFullName } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
-import { formatCount } from '../../domain/formatText';
+import { formatCount } from '../../domain/formatting/formatText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import {

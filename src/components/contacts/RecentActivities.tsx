@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import { formatDuration, joinDetails } from '../../domain/formatText';
+import {
+  formatDuration,
+  joinDetails,
+} from '../../domain/formatting/formatText';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';

@@ -1,5 +1,5 @@
 import type { ContactPhone } from '@afterdial/contracts';
-import type { Formatter } from '../../domain/createFormatter';
+import type { Formatter } from '../../domain/formatting/createFormatter';
 import type { IconName } from '../../types/IconName';
 
 export const PHONE_APPEARANCE: Record<

@@ -7,7 +7,10 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { buildFormValues, EMPTY_LEAD } from '../../domain/contactFormValues';
+import {
+  buildFormValues,
+  EMPTY_LEAD,
+} from '../../domain/contacts/contactFormValues';
 import { useAccount } from '../../hooks/useAccount';
 import { useDependencies } from '../../hooks/useDependencies';
 

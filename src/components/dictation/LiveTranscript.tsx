@@ -1,6 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { getTranscriptText, type Transcript } from '../../domain/transcript';
+import {
+  getTranscriptText,
+  type Transcript,
+} from '../../domain/activities/transcript';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

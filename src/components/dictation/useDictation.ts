@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { getTranscriptText } from '../../domain/transcript';
+import { getTranscriptText } from '../../domain/activities/transcript';
 import { useDependencies } from '../../hooks/useDependencies';
 import {
   createDictation,

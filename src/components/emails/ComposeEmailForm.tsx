@@ -5,7 +5,7 @@ import { v4 as uuidv4 } from 'uuid';
 import {
   emailFormSchema,
   type EmailFormInput,
-} from '../../domain/emailForm.schema';
+} from '../../domain/activities/emailForm.schema';
 import { useAction } from '../../hooks/useAction';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDependencies } from '../../hooks/useDependencies';

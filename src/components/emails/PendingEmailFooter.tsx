@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { isEmailDraft } from '../../domain/isEmailDraft';
+import { isEmailDraft } from '../../domain/activities/isEmailDraft';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import type { LocalActivity } from '../../types/LocalActivity';

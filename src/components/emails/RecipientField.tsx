@@ -4,7 +4,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import {
   acceptTypedAddresses,
   type RecipientInput,
-} from '../../domain/emailForm.schema';
+} from '../../domain/activities/emailForm.schema';
 import { SIZE, SPACING } from '../../theme/tokens';
 import { AppTextInput } from '../ui/AppTextInput';
 import { Field } from '../ui/Field';

@@ -1,7 +1,7 @@
 import { getFullName } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { RecipientInput } from '../../domain/emailForm.schema';
+import type { RecipientInput } from '../../domain/activities/emailForm.schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import {
   listRecipientSuggestions,

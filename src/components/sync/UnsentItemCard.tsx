@@ -1,6 +1,6 @@
 import type { RecordType } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
-import { formatCount, joinDetails } from '../../domain/formatText';
+import { formatCount, joinDetails } from '../../domain/formatting/formatText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { UnsentItem } from '../../repositories/unsentItemRepository';

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { formatCount } from '../../domain/formatText';
+import { formatCount } from '../../domain/formatting/formatText';
 import { useAccount, useCrmName } from '../../hooks/useAccount';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDependencies } from '../../hooks/useDependencies';

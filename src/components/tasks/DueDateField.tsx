@@ -1,6 +1,6 @@
 import { addDays, parseISO } from 'date-fns';
 import type { ReactNode } from 'react';
-import { formatCalendarDate } from '../../domain/formatCalendarDate';
+import { formatCalendarDate } from '../../domain/formatting/formatCalendarDate';
 import type { FormFieldProps } from '../../hooks/useFormField';
 import { useNow } from '../../hooks/useNow';
 import { ChoiceChips } from '../ui/ChoiceChips';

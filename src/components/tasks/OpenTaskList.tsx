@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
-import { getDueGroup } from '../../domain/getDueGroup';
+import { getDueGroup } from '../../domain/agenda/getDueGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useNow } from '../../hooks/useNow';

@@ -6,7 +6,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { allowStoredText } from '../../domain/allowStoredText';
+import { allowStoredText } from '../../domain/agenda/allowStoredText';
 import { useFormField } from '../../hooks/useFormField';
 import { AgendaItemForm, TITLE_INPUT } from '../agenda/AgendaItemForm';
 import { ContactField } from '../contacts/ContactField';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getDueGroup } from '../../domain/getDueGroup';
+import { getDueGroup } from '../../domain/agenda/getDueGroup';
 import { useCrmName } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

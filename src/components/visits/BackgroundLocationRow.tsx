@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { formatWorkHours } from '../../domain/visits/workHoursText';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -9,7 +10,6 @@ import { LOCATION_RETENTION_DAYS } from '../../services/LocationTracker';
 import { updateUserSettings } from '../../usecases/settings/updateUserSettings';
 import { enableBackgroundLocation } from '../../usecases/visits/enableBackgroundLocation';
 import { SwitchRow } from '../ui/SwitchRow';
-import { formatWorkHours } from './workHoursText';
 
 export function BackgroundLocationRow(): ReactNode {
   const dependencies = useDependencies();

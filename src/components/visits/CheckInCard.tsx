@@ -4,7 +4,7 @@ import {
   getCoordinates,
   getDistanceM,
   type Coordinates,
-} from '../../domain/geography';
+} from '../../domain/visits/geography';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Button } from '../ui/Button';
 import { useCheckIn } from './useCheckIn';

@@ -1,6 +1,6 @@
 import { differenceInMinutes } from 'date-fns';
 import type { ReactNode } from 'react';
-import { formatDuration } from '../../domain/formatText';
+import { formatDuration } from '../../domain/formatting/formatText';
 import { useNow } from '../../hooks/useNow';
 import type { NamedVisit } from '../../repositories/visitRepository';
 import { Button } from '../ui/Button';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { getDistanceM, type Coordinates } from '../../domain/geography';
+import { getDistanceM, type Coordinates } from '../../domain/visits/geography';
 import { useCrmName } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';

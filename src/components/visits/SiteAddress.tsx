@@ -1,6 +1,6 @@
 import { getFullName, type Contact } from '@afterdial/contracts';
 import { useState, type ReactNode } from 'react';
-import { getCoordinates } from '../../domain/geography';
+import { getCoordinates } from '../../domain/visits/geography';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { listContactsAtPosition } from '../../repositories/contactPositionRepository';
 import { ActionSheet } from '../ui/ActionSheet';

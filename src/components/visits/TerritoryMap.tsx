@@ -1,7 +1,7 @@
 import type { Contact } from '@afterdial/contracts';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Bounds, Coordinates } from '../../domain/geography';
+import type { Bounds, Coordinates } from '../../domain/visits/geography';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
 import { listContactsInBounds } from '../../repositories/contactPositionRepository';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { formatWorkHours } from '../../domain/visits/workHoursText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useUserSettings } from '../../hooks/useUserSettings';
 import { ListRow } from '../ui/ListRow';
-import { formatWorkHours } from './workHoursText';
 
 export function WorkHoursRow(): ReactNode {
   const navigation = useAppNavigation();

@@ -1,16 +1,16 @@
 import { getFullName, type Contact } from '@afterdial/contracts';
 import { compact, isEqual, uniqBy } from 'es-toolkit';
-import { joinDetails } from '../../domain/formatText';
+import { joinDetails } from '../../domain/formatting/formatText';
 import {
   getCoordinates,
   getDistanceM,
   type Coordinates,
-} from '../../domain/geography';
-import { CHECK_IN_RADIUS_M } from '../../domain/getCheckInWarning';
+} from '../../domain/visits/geography';
+import { CHECK_IN_RADIUS_M } from '../../domain/visits/getCheckInWarning';
+import { getSiteName } from '../../domain/visits/getSiteName';
 import type { PositionedContact } from '../../repositories/contactPositionRepository';
 import type { NamedVisit } from '../../repositories/visitRepository';
 import type { MapMarker } from '../../services/StreetMapProps';
-import { getSiteName } from './getSiteName';
 import { ContactPin, SelectedPin, UserPin, VisitPin } from './MapPins';
 
 const Z_INDEXES = { user: 1, contact: 2, visit: 3, selected: 4 };

@@ -1,10 +1,11 @@
 import type { Contact } from '@afterdial/contracts';
 import { compact } from 'es-toolkit';
-import { getCoordinates } from '../../domain/geography';
+import { getCoordinates } from '../../domain/visits/geography';
 import {
   getCheckInWarning,
   type CheckInWarning,
-} from '../../domain/getCheckInWarning';
+} from '../../domain/visits/getCheckInWarning';
+import { getSiteName } from '../../domain/visits/getSiteName';
 import { useCrmName } from '../../hooks/useAccount';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
@@ -15,7 +16,6 @@ import { ensurePermission } from '../../usecases/permissions/ensurePermission';
 import { checkIn } from '../../usecases/visits/checkIn';
 import { hasRecentVisitChange } from '../../usecases/visits/hasRecentVisitChange';
 import { PERMISSION_DESCRIPTIONS } from '../permissions/permissionDescriptions';
-import { getSiteName } from './getSiteName';
 
 /** Checks in at once when the user is at the contact's site. Otherwise it states the reason and asks. */
 export function useCheckIn(): Action<[contact: Contact]> {

@@ -1,4 +1,4 @@
-import { formatDuration } from '../../domain/formatText';
+import { formatDuration } from '../../domain/formatting/formatText';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFeedback } from '../../hooks/useFeedback';

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { LocationFix } from '../../domain/geography';
+import type { LocationFix } from '../../domain/visits/geography';
 import { useDependencies } from '../../hooks/useDependencies';
 import { usePermission } from '../../hooks/usePermission';
 import { waitForDelay } from '../../usecases/app/waitForDelay';

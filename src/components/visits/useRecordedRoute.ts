@@ -1,6 +1,6 @@
 import { startOfMinute } from 'date-fns';
 import { useEffect } from 'react';
-import type { Coordinates } from '../../domain/geography';
+import type { Coordinates } from '../../domain/visits/geography';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useNow } from '../../hooks/useNow';

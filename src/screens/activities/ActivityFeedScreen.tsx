@@ -11,7 +11,7 @@ import { FilterChips } from '../../components/ui/FilterChips';
 import { Column } from '../../components/ui/Flex';
 import { PagedList } from '../../components/ui/PagedList';
 import { SectionTitle } from '../../components/ui/Section';
-import { formatCalendarDate } from '../../domain/formatCalendarDate';
+import { formatCalendarDate } from '../../domain/formatting/formatCalendarDate';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDependencies } from '../../hooks/useDependencies';

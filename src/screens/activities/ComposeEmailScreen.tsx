@@ -5,7 +5,7 @@ import {
 } from '../../components/emails/ComposeEmailForm';
 import { RecordPlaceholder } from '../../components/ui/RecordPlaceholder';
 import type { SqlReader } from '../../database/Database';
-import { acceptTypedAddresses } from '../../domain/emailForm.schema';
+import { acceptTypedAddresses } from '../../domain/activities/emailForm.schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { findActivity } from '../../repositories/activityRepository';
 import { findContact } from '../../repositories/contactRepository';

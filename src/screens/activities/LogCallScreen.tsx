@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ActivityForm } from '../../components/activities/ActivityForm';
-import { buildActivityFields } from '../../domain/buildActivityFields';
+import { buildActivityFields } from '../../domain/activities/buildActivityFields';
 import { useDependencies } from '../../hooks/useDependencies';
 import type { ScreenProps } from '../../types/navigation';
 import { logCall } from '../../usecases/activities/logCall';

@@ -13,7 +13,7 @@ import { Notice } from '../../components/ui/Notice';
 import {
   ENTITLEMENT_CACHE_HOURS,
   hasEntitlementEnded,
-} from '../../domain/getAccessState';
+} from '../../domain/account/getAccessState';
 import { useAccount, useCrmName } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';

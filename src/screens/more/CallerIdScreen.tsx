@@ -13,7 +13,7 @@ import { PushedScreen } from '../../components/ui/PushedScreen';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { MAX_CALLER_ID_ENTRY_COUNT } from '../../domain/buildCallerIdEntries';
+import { MAX_CALLER_ID_ENTRY_COUNT } from '../../domain/contacts/buildCallerIdEntries';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFormatter } from '../../hooks/useFormatter';

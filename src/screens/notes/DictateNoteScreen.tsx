@@ -6,7 +6,7 @@ import { DictationField } from '../../components/dictation/DictationField';
 import { useNoteLayout } from '../../components/dictation/useNoteLayout';
 import { Button } from '../../components/ui/Button';
 import { PushedScreen } from '../../components/ui/PushedScreen';
-import { noteFormSchema } from '../../domain/noteForm.schema';
+import { noteFormSchema } from '../../domain/activities/noteForm.schema';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';

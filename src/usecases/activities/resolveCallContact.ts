@@ -1,6 +1,6 @@
 import type { ActivityFields } from '@afterdial/contracts';
 import type { SqlReader } from '../../database/Database';
-import { buildSubject } from '../../domain/buildSubject';
+import { buildSubject } from '../../domain/activities/buildSubject';
 import { UserError } from '../../domain/UserError';
 import { findCurrentContact } from '../../repositories/contactRepository';
 

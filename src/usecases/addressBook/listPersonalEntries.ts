@@ -1,6 +1,6 @@
 import { getFullName } from '@afterdial/contracts';
 import { deburr, sortBy, uniqBy } from 'es-toolkit';
-import { isAppCopy } from '../../domain/addressBookCopy';
+import { isAppCopy } from '../../domain/contacts/addressBookCopy';
 import { UserError } from '../../domain/UserError';
 import type { AddressBookEntry } from '../../types/AddressBookEntry';
 import type { AppDependencies } from '../AppDependencies';

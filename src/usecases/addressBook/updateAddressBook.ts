@@ -1,7 +1,7 @@
 import {
   planAddressBookChanges,
   type AddressBookChange,
-} from '../../domain/planAddressBookChanges';
+} from '../../domain/contacts/planAddressBookChanges';
 import { getAccountState } from '../../repositories/accountStateRepository';
 import { listRecentlyActiveContacts } from '../../repositories/contactRepository';
 import type { AddressBook } from '../../services/AddressBook';

@@ -1,4 +1,4 @@
-import { getAccessState } from '../../domain/getAccessState';
+import { getAccessState } from '../../domain/account/getAccessState';
 import type { AppDependencies } from '../AppDependencies';
 
 /** True while a user is signed in, entitled and connected to a CRM. */

@@ -1,5 +1,5 @@
 import { differenceInMinutes } from 'date-fns';
-import { getAccessState } from '../../domain/getAccessState';
+import { getAccessState } from '../../domain/account/getAccessState';
 import { hasDueRetry } from '../../repositories/unsentItemRepository';
 import { makeScheduledWritesDue } from '../../repositories/writeQueueRepository';
 import type { Unsubscribe } from '../../types/Unsubscribe';

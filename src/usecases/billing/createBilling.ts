@@ -1,6 +1,6 @@
 import type { Entitlement } from '@afterdial/contracts';
 import { hasBackendErrorKind } from '../../api/BackendError';
-import { STORE_TITLES } from '../../domain/storeTitles';
+import { STORE_TITLES } from '../../domain/account/storeTitles';
 import { UserError } from '../../domain/UserError';
 import type { Billing } from '../../services/Billing';
 import type { DeviceServices } from '../../services/DeviceServices';

@@ -1,6 +1,6 @@
 import { addYears } from 'date-fns';
 import { xorBy } from 'es-toolkit';
-import { formatCalendarDate } from '../../domain/formatCalendarDate';
+import { formatCalendarDate } from '../../domain/formatting/formatCalendarDate';
 import {
   getCalendarCopyState,
   resetCalendarCopyState,

@@ -1,4 +1,4 @@
-import { buildCallerIdEntries } from '../../domain/buildCallerIdEntries';
+import { buildCallerIdEntries } from '../../domain/contacts/buildCallerIdEntries';
 import {
   clearWrittenRevision,
   EMPTY_DIRECTORY_REVISION,

@@ -7,11 +7,11 @@ import {
 } from '@afterdial/contracts';
 import { addMinutes } from 'date-fns';
 import type { SqlWriter } from '../../database/Database';
-import { buildActivityFields } from '../../domain/buildActivityFields';
+import { buildActivityFields } from '../../domain/activities/buildActivityFields';
 import {
   AUTO_LOG_DELAY_MINUTES,
   getDefaultOutcome,
-} from '../../domain/callRules';
+} from '../../domain/activities/callRules';
 import { getAccountState } from '../../repositories/accountStateRepository';
 import {
   deleteDialedCall,

@@ -1,6 +1,6 @@
 import { MAX_RETRY_DELAY_MINUTES } from '@afterdial/contracts';
 import { addMinutes } from 'date-fns';
-import { AUTO_LOG_DELAY_MINUTES } from '../../domain/callRules';
+import { AUTO_LOG_DELAY_MINUTES } from '../../domain/activities/callRules';
 import {
   getAccountState,
   getCaptureStart,

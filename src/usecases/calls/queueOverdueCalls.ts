@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns';
 import type { SqlReader } from '../../database/Database';
-import { buildSubject } from '../../domain/buildSubject';
-import { AUTO_LOG_DELAY_MINUTES } from '../../domain/callRules';
+import { buildSubject } from '../../domain/activities/buildSubject';
+import { AUTO_LOG_DELAY_MINUTES } from '../../domain/activities/callRules';
 import {
   listPendingCalls,
   saveActivities,

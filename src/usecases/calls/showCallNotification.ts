@@ -1,5 +1,5 @@
 import { getFullName } from '@afterdial/contracts';
-import { AUTO_LOG_DELAY_MINUTES } from '../../domain/callRules';
+import { AUTO_LOG_DELAY_MINUTES } from '../../domain/activities/callRules';
 import { findContact } from '../../repositories/contactRepository';
 import type { LocalActivity } from '../../types/LocalActivity';
 import type { AppDependencies } from '../AppDependencies';

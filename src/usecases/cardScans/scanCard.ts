@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import { v4 as uuidv4 } from 'uuid';
 import { findCardPhones } from '../../domain/businessCard/findCardPhones';
-import { parseBusinessCard } from '../../domain/parseBusinessCard';
+import { parseBusinessCard } from '../../domain/businessCard/parseBusinessCard';
 import {
   insertCardScan,
   setCardScanText,

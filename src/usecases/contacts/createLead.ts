@@ -1,6 +1,9 @@
 import type { ContactFormValues } from '@afterdial/contracts';
 import { v4 as uuidv4 } from 'uuid';
-import { applyFormValues, EMPTY_LEAD } from '../../domain/contactFormValues';
+import {
+  applyFormValues,
+  EMPTY_LEAD,
+} from '../../domain/contacts/contactFormValues';
 import { findActivity } from '../../repositories/activityRepository';
 import { setCardScanLead } from '../../repositories/cardScanRepository';
 import { queueCreate, type WriteTransaction } from '../../sync/queueWrites';

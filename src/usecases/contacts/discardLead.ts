@@ -1,5 +1,5 @@
 import { getFullName, type Contact } from '@afterdial/contracts';
-import { buildSubject } from '../../domain/buildSubject';
+import { buildSubject } from '../../domain/activities/buildSubject';
 import { UserError } from '../../domain/UserError';
 import { findActivity } from '../../repositories/activityRepository';
 import {

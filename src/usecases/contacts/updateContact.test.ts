@@ -1,6 +1,6 @@
 import { buildContact } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
-import { buildFormValues } from '../../domain/contactFormValues';
+import { buildFormValues } from '../../domain/contacts/contactFormValues';
 import { findContact } from '../../repositories/contactRepository';
 import { syncWithServer } from '../sync/runSyncCycle';
 import { updateContact } from './updateContact';

@@ -1,6 +1,6 @@
 import type { ContactFormValues } from '@afterdial/contracts';
 import { omit, pickBy } from 'es-toolkit';
-import { applyFormValues } from '../../domain/contactFormValues';
+import { applyFormValues } from '../../domain/contacts/contactFormValues';
 import { UserError } from '../../domain/UserError';
 import { findCurrentContact } from '../../repositories/contactRepository';
 import { queueUpdate } from '../../sync/queueWrites';

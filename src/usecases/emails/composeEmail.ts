@@ -1,5 +1,5 @@
 import { PENDING_DELIVERY } from '@afterdial/contracts';
-import { buildActivityFields } from '../../domain/buildActivityFields';
+import { buildActivityFields } from '../../domain/activities/buildActivityFields';
 import { saveActivities } from '../../repositories/activityRepository';
 import type { ComposeResult, EmailMessage } from '../../services/MailComposer';
 import { deleteActivity } from '../activities/deleteActivity';

@@ -1,6 +1,6 @@
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { waitUntil } from '../../../dev/testing/waitUntil';
-import { getTranscriptText } from '../../domain/transcript';
+import { getTranscriptText } from '../../domain/activities/transcript';
 import { createDictation } from './createDictation';
 
 describe.each(['android', 'ios'])('on %s', platform => {

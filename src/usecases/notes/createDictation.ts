@@ -5,7 +5,7 @@ import {
   getTranscriptText,
   revisePhrase,
   type Transcript,
-} from '../../domain/transcript';
+} from '../../domain/activities/transcript';
 import type {
   SpeechEvent,
   SpeechFailure,

@@ -1,7 +1,7 @@
 import type { Contact } from '@afterdial/contracts';
 import { v4 as uuidv4 } from 'uuid';
-import { buildActivityFields } from '../../domain/buildActivityFields';
-import { buildSubject } from '../../domain/buildSubject';
+import { buildActivityFields } from '../../domain/activities/buildActivityFields';
+import { buildSubject } from '../../domain/activities/buildSubject';
 import { UserError } from '../../domain/UserError';
 import { findCurrentContact } from '../../repositories/contactRepository';
 import { queueCreate, type WriteTransaction } from '../../sync/queueWrites';

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns';
 import { v4 as uuidv4 } from 'uuid';
-import { buildSubject } from '../../domain/buildSubject';
-import { formatCalendarDate } from '../../domain/formatCalendarDate';
+import { buildSubject } from '../../domain/activities/buildSubject';
+import { formatCalendarDate } from '../../domain/formatting/formatCalendarDate';
 import { UserError } from '../../domain/UserError';
 import { findActivity } from '../../repositories/activityRepository';
 import { findContact } from '../../repositories/contactRepository';

@@ -1,8 +1,8 @@
 import { v4 as uuidv4 } from 'uuid';
-import { buildActivityFields } from '../../domain/buildActivityFields';
-import { buildSubject } from '../../domain/buildSubject';
-import type { Coordinates } from '../../domain/geography';
+import { buildActivityFields } from '../../domain/activities/buildActivityFields';
+import { buildSubject } from '../../domain/activities/buildSubject';
 import { UserError } from '../../domain/UserError';
+import type { Coordinates } from '../../domain/visits/geography';
 import { findContact } from '../../repositories/contactRepository';
 import { findOpenVisit, saveVisit } from '../../repositories/visitRepository';
 import { queueCreate } from '../../sync/queueWrites';

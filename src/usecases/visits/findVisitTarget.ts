@@ -1,6 +1,6 @@
 import type { Contact } from '@afterdial/contracts';
 import type { SqlReader } from '../../database/Database';
-import type { Coordinates } from '../../domain/geography';
+import type { Coordinates } from '../../domain/visits/geography';
 import { listContactsByDistance } from '../../repositories/contactPositionRepository';
 import { findContact } from '../../repositories/contactRepository';
 import {

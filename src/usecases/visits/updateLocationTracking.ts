@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns';
-import { isWithinWorkHours } from '../../domain/isWithinWorkHours';
+import { isWithinWorkHours } from '../../domain/visits/isWithinWorkHours';
 import {
   deleteLocationPointsBefore,
   saveLocationPoints,

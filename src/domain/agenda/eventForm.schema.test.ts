@@ -1,4 +1,4 @@
-import { buildEventFields } from '../../dev/testing/builders';
+import { buildEventFields } from '../../../dev/testing/builders';
 import { buildEventValues, createEventFormSchema } from './eventForm.schema';
 import { setAllDay } from './eventPeriod';
 

@@ -1,6 +1,6 @@
 import { getPhoneMatchKey, listPresentedNumbers } from '@afterdial/contracts';
 import { groupBy, uniq } from 'es-toolkit';
-import { formatCount, joinDetails } from './formatText';
+import { formatCount, joinDetails } from '../formatting/formatText';
 
 export const MAX_CALLER_ID_ENTRY_COUNT = 50_000;
 

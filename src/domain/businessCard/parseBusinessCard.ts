@@ -1,29 +1,25 @@
 import type { CountryCode } from '@afterdial/contracts';
 import { difference } from 'es-toolkit';
-import type { OcrLine } from '../types/OcrLine';
-import {
-  findCardEmail,
-  getLocalPart,
-  listCardDomains,
-} from './businessCard/findCardEmail';
-import { findCardName } from './businessCard/findCardName';
-import { findCardPhones } from './businessCard/findCardPhones';
-import { findBestCandidate } from './businessCard/scoring';
+import type { OcrLine } from '../../types/OcrLine';
+import { findCardEmail, getLocalPart, listCardDomains } from './findCardEmail';
+import { findCardName } from './findCardName';
+import { findCardPhones } from './findCardPhones';
+import { findBestCandidate } from './scoring';
 import {
   hasCompanyEvidence,
   hasLegalForm,
   hasRole,
   isSlogan,
   scoreDomainMatch,
-} from './businessCard/textEvidence';
-import { listTextItems, type TextItem } from './businessCard/textItems';
+} from './textEvidence';
+import { listTextItems, type TextItem } from './textItems';
 import {
   ADDRESS_WORDS,
   DEPARTMENT_WORDS,
   ORGANIZATION_WORDS,
   PUBLIC_DOMAIN_NAMES,
-} from './businessCard/vocabulary';
-import { hasWordFrom, isUpperCase, joinWords } from './businessCard/words';
+} from './vocabulary';
+import { hasWordFrom, isUpperCase, joinWords } from './words';
 
 const MIN_TITLE_SCORE = 2.5;
 const MIN_COMPANY_SCORE = 1.5;

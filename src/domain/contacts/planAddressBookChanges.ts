@@ -14,7 +14,7 @@ import {
 import type {
   AddressBookEntry,
   AddressBookFields,
-} from '../types/AddressBookEntry';
+} from '../../types/AddressBookEntry';
 import { buildCopy, findCopiedContactId, isAppCopy } from './addressBookCopy';
 
 export type AddressBookChange =

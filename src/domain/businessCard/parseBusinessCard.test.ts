@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { readCards } from '../../dev/testing/businessCards/readCards';
+import { readCards } from '../../../dev/testing/businessCards/readCards';
 import { parseBusinessCard } from './parseBusinessCard';
 
 function parseLines(lines, regionCode = 'US') {

@@ -1,4 +1,4 @@
-import type { ContactFields } from '@afterdial/contracts';
+import type { ContactFields, ContactPhone } from '@afterdial/contracts';
 import { deburr } from 'es-toolkit';
 
 // "(0)" is the trunk prefix in a number such as +49 (0) 30 23125010.
@@ -14,13 +14,20 @@ function normalizeText(text: string): string {
     .replace(IGNORED_PUNCTUATION, '');
 }
 
+interface SearchableFields extends Pick<
+  ContactFields,
+  'firstName' | 'lastName' | 'company'
+> {
+  phones: Pick<ContactPhone, 'e164' | 'text'>[];
+}
+
 /** A space precedes every word, so a term that starts with one matches only the start of a word. */
 export function buildSearchText({
   firstName,
   lastName,
   company,
   phones,
-}: ContactFields): string {
+}: SearchableFields): string {
   const numbers = phones.map(phone =>
     (phone.e164 ?? phone.text).replace(/\D/g, ''),
   );

@@ -1,4 +1,4 @@
-import type { LocalActivity } from '../types/LocalActivity';
+import type { LocalActivity } from '../../types/LocalActivity';
 
 /** True for an email that went to a mail app but is not known to be sent. Sending gives it a direction. */
 export function isEmailDraft({

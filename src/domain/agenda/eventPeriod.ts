@@ -13,7 +13,7 @@ import {
 import { millisecondsInMinute } from 'date-fns/constants';
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
-import { formatCalendarDate } from './formatCalendarDate';
+import { formatCalendarDate } from '../formatting/formatCalendarDate';
 
 const DEFAULT_START_HOUR = 9;
 const LAST_HOUR = 23;

@@ -1,4 +1,4 @@
-import { buildCallFields } from '../../dev/testing/builders';
+import { buildCallFields } from '../../../dev/testing/builders';
 import { createActivityChangesSchema } from './activityForm.schema';
 import { buildDurationInput } from './duration.schema';
 

@@ -1,6 +1,6 @@
 import { parse } from 'date-fns';
-import type { Formatter } from '../../domain/createFormatter';
-import type { WorkHours } from '../../domain/isWithinWorkHours';
+import type { Formatter } from '../formatting/createFormatter';
+import type { WorkHours } from './isWithinWorkHours';
 
 /** Returns "HH:mm" on a date without a daylight-saving change, on which every time of day exists. */
 export function parseTimeOfDay(timeOfDay: string): Date {

@@ -4,7 +4,7 @@ import { v5 as uuidv5 } from 'uuid';
 import type {
   AddressBookEntry,
   AddressBookFields,
-} from '../types/AddressBookEntry';
+} from '../../types/AddressBookEntry';
 
 // A copy has one URL, the marker: <prefix><contact id>/<content digest>/<numbers and emails digest>.
 // The address book alone therefore tells which entries are the app's, which are outdated and which

@@ -1,4 +1,4 @@
-import { formatCalendarDate } from './formatCalendarDate';
+import { formatCalendarDate } from '../formatting/formatCalendarDate';
 
 type DueGroup = 'Overdue' | 'Today' | 'Upcoming' | 'No date';
 
