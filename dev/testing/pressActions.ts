@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { invariant } from 'es-toolkit';
 
 /** Presses the element that shows `text`, once there is one. */
 export async function pressText(text: string | RegExp): Promise<void> {
@@ -14,6 +15,7 @@ export async function pressControl(
   name: string | RegExp,
 ): Promise<void> {
   const control = (await screen.findAllByRole(role, { name })).at(-1);
+  invariant(control, `No element has role "${role}" and name ${String(name)}`);
   await act(async () => {
     fireEvent.press(control);
   });

@@ -12,7 +12,7 @@ export interface PagedQueryResult<Row> extends QueryResult<Row[]> {
 export function usePagedQuery<Filters extends unknown[], Row>(
   query: (
     database: SqlReader,
-    ...queryArguments: [...NoInfer<Filters>, limit: number]
+    ...queryArguments: [...Filters, limit: number]
   ) => Promise<Row[]>,
   ...filters: Filters
 ): PagedQueryResult<Row> {

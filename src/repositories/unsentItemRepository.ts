@@ -42,7 +42,7 @@ export async function countUnsentItems(
 ): Promise<UnsentCounts> {
   const [counts] = await database.query<UnsentCounts>(
     `SELECT count(*) AS unsent_count,
-            count(*) FILTER (WHERE log_state = 'failed' AND next_attempt_at IS NULL) AS stopped_count,
+            count(*) FILTER (WHERE log_state = 'failed' AND next_attempt_at IS NULL) AS permanent_failure_count,
             (SELECT count(*) FROM activities WHERE log_state = 'pending') AS pending_count
      FROM (${UNSENT_ITEMS})`,
   );

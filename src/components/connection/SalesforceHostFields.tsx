@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { z } from 'zod';
-import { salesforceHostFormSchema } from '../../domain/connection/salesforceHostForm.schema';
+import type { z } from 'zod';
+import type { salesforceHostFormSchema } from '../../domain/connection/salesforceHostForm.schema';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { EXAMPLE_FIXES } from '../../../dev/device/createFakeGeolocation';
 import { buildContact, MINUTE_MS } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
