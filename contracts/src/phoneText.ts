@@ -1,7 +1,7 @@
 import { parseDigits } from 'libphonenumber-js/max';
 
 /** Digits and punctuation that hold one or more numbers, and the extension written after them. */
-export interface DigitSequence {
+interface DigitSequence {
   text: string;
   extension?: string;
 }

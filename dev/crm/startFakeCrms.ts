@@ -71,7 +71,7 @@ export function createDevCrmProviders(crms: FakeCrmAddresses): CrmProviders {
   return {
     sfCloud: createSalesforceProvider({
       ...FAKE_SALESFORCE_APP,
-      getOrigin: () => crms.sfCloud.url,
+      getBaseUrl: () => crms.sfCloud.url,
     }),
     dynCloud: createCloudProvider({
       ...FAKE_ENTRA_APP,

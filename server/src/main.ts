@@ -37,7 +37,7 @@ async function startServer(): Promise<void> {
       sfCloud: createSalesforceProvider({
         clientId: config.SALESFORCE_CLIENT_ID,
         clientSecret: config.SALESFORCE_CLIENT_SECRET,
-        getOrigin: host => `https://${host}`,
+        getBaseUrl: host => `https://${host}`,
       }),
       dynCloud: createCloudProvider({
         clientId: config.DYNAMICS_CLIENT_ID,

@@ -40,8 +40,8 @@ export interface CrmRecordWriter<Fields> {
   delete(crmId: string, fields: Fields): Promise<void>;
 }
 
-/** Activities only travel to the CRM, so an edit needs no conflict check. */
-export interface CrmActivityClient extends CrmRecordWriter<ActivityFields> {
+/** Activities are never pulled from the CRM, so an edit needs no conflict check. */
+interface CrmActivityClient extends CrmRecordWriter<ActivityFields> {
   overwrite(crmId: string, write: CrmWrite<ActivityFields>): Promise<void>;
 }
 

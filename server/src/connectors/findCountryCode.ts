@@ -55,7 +55,7 @@ const COUNTRY_CODES_BY_NAME = new Map(
 
 /** Reads a CRM's free-text country field, such as "U.S.A.", "DE" or "Österreich". */
 export function findCountryCode(
-  countryText: string | null | undefined,
+  countryText: string | null,
 ): CountryCode | undefined {
   return countryText
     ? COUNTRY_CODES_BY_NAME.get(normalizeCountryName(countryText))

@@ -5,7 +5,7 @@ import {
 } from '@afterdial/contracts';
 import { uniqBy } from 'es-toolkit';
 
-export interface CrmPhoneField {
+interface CrmPhoneField {
   label: ContactPhone['label'];
   text: string | null;
 }

@@ -82,9 +82,9 @@ export function createDynamicsSession(
             (await reloadMaxLengths(tableName)),
         );
       } catch (error) {
-        if (!(
-          error instanceof TextTooLongError || isApiError(error, 'textTooLong')
-        )) {
+        const isTooLong =
+          error instanceof TextTooLongError || isApiError(error, 'textTooLong');
+        if (!isTooLong) {
           throw error;
         }
         await write(await reloadMaxLengths(tableName));

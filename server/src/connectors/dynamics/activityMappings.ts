@@ -5,7 +5,7 @@ import { buildActivityDescription } from '../buildActivityDescription.ts';
 import {
   buildAppointmentParties,
   buildParty,
-  buildUnresolvedParty,
+  buildUnresolvedRecipient,
 } from './activityParties.ts';
 import { fitDescription, truncateText } from './fitTexts.ts';
 import { formatTimestamp, type RowValues } from './odata.ts';
@@ -70,7 +70,7 @@ function buildParties(
     buildParty(userRole, { tableName: 'systemuser', id: crmUserId }),
     ...(person
       ? [buildParty(personRole, person)]
-      : recipients.map(address => buildUnresolvedParty('recipient', address))),
+      : recipients.map(buildUnresolvedRecipient)),
   ];
 }
 

@@ -15,12 +15,9 @@ export function buildParty(role: PartyRole, party: RowReference): RowValues {
 }
 
 /** Returns a party for an email address that belongs to no CRM record. */
-export function buildUnresolvedParty(
-  role: PartyRole,
-  emailAddress: string,
-): RowValues {
+export function buildUnresolvedRecipient(emailAddress: string): RowValues {
   return {
-    participationtypemask: PARTICIPATION_TYPES[role],
+    participationtypemask: PARTICIPATION_TYPES.recipient,
     addressused: emailAddress,
   };
 }

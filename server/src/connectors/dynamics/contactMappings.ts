@@ -16,7 +16,7 @@ import { restoreDescriptions } from './overflowNotes.ts';
 import {
   ACTIVE_PERSON_STATE,
   linkQualifiedLeads,
-  SUCCESSOR_COLUMNS,
+  REPLACEMENT_COLUMNS,
 } from './personReferences.ts';
 import type { ReadMapping, WriteMapping } from './RecordMapping.ts';
 import type { PersonTableName } from './tables.ts';
@@ -78,7 +78,7 @@ function listPersonColumns(tableName: PersonTableName): string[] {
     ...EMAIL_COLUMNS,
     ...Object.values(PHONE_COLUMNS[tableName]).flat(),
     ...ADDRESS_COLUMNS,
-    ...SUCCESSOR_COLUMNS[tableName],
+    ...REPLACEMENT_COLUMNS[tableName],
   ];
 }
 

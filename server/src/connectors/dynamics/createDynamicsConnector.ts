@@ -58,6 +58,7 @@ function createContactClient(
   return {
     ...client,
     async create(write) {
+      // Throwing inside `runWithMetadata` checks whether access has been granted meanwhile.
       await session.runWithMetadata(async ({ readableTableNames }) => {
         if (!readableTableNames.includes('lead')) {
           throw new CrmError(

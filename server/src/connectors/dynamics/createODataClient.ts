@@ -38,7 +38,7 @@ export interface RowPage {
   nextPath: string | null;
   totalCount: number | undefined;
   /** The response's Date header. */
-  serverTime: string | null;
+  crmTime: string | null;
 }
 
 /** Paths are relative to the service root. Every method throws a CrmError for a failed request. */
@@ -122,7 +122,7 @@ export function createODataClient(transport: DynamicsTransport): ODataClient {
         ? getEntitySet(tableName) + nextLink.slice(nextLink.indexOf('?'))
         : null,
       totalCount: collection['@odata.count'],
-      serverTime: headers.get('Date'),
+      crmTime: headers.get('Date'),
     };
   }
 

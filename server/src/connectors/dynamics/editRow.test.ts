@@ -169,7 +169,7 @@ describe('an edit of a logged activity', () => {
     expect(getValues('email').statuscode).toBe(3);
   });
 
-  it('leaves a call canceled that was canceled in the CRM', async () => {
+  it('leaves a call cancelled that was cancelled in the CRM', async () => {
     await activities.create(buildWrite());
     dataverse.updateRow(ACTIVITY_ID, { statecode: 2, statuscode: 3 });
 

@@ -50,7 +50,7 @@ async function updateOverflowNote(
   }
 }
 
-/** Makes the row equal to `write`, whatever it holds now. A canceled activity stays canceled. */
+/** Makes the row equal to `write`, whatever it holds now. A cancelled activity stays cancelled. */
 export async function overwriteRow(
   session: DynamicsSession,
   write: RowWrite,
@@ -62,7 +62,7 @@ export async function overwriteRow(
   }
   const { statecode, statuscode } = storedRow.values;
   const needsCompletion =
-    statecode !== ACTIVITY_STATES.canceled &&
+    statecode !== ACTIVITY_STATES.cancelled &&
     statuscode !== draft.completionValues?.statuscode;
   const values = {
     ...draft.values,

@@ -1,7 +1,7 @@
 import type { EventFields } from '@afterdial/contracts';
 import { z } from 'zod';
 import { crmTextSchema } from '../crmText.schema.ts';
-import { getHistoryStart } from '../getHistoryStart.ts';
+import { getHistoryStart } from '../pullWindows.ts';
 import { VISIT_CATEGORY } from './activityMappings.ts';
 import { buildAppointmentParties } from './activityParties.ts';
 import { getAllDayDates, getAllDayTimestamps } from './calendarDates.ts';
@@ -69,7 +69,7 @@ export const eventReadMapping: ReadMapping<EventFields> = {
     ];
   },
   getScopeConditions: ({ getNow }) => [
-    `statecode ne ${ACTIVITY_STATES.canceled}`,
+    `statecode ne ${ACTIVITY_STATES.cancelled}`,
     `scheduledend ge ${formatTimestamp(getHistoryStart(getNow()))}`,
     `(category eq null or category ne '${VISIT_CATEGORY}')`,
   ],
@@ -77,7 +77,7 @@ export const eventReadMapping: ReadMapping<EventFields> = {
     const appointment = appointmentRowSchema.parse(values);
     const { scheduledstart, scheduledend } = appointment;
     if (
-      appointment.statecode === ACTIVITY_STATES.canceled ||
+      appointment.statecode === ACTIVITY_STATES.cancelled ||
       appointment.category === VISIT_CATEGORY ||
       scheduledend < getHistoryStart(getNow())
     ) {

@@ -7,14 +7,13 @@ import { maxLengthsSchema } from './fetchMaxLengths.ts';
 import { buildIdCondition, buildQueryPath } from './odata.ts';
 import type { TableName } from './tables.ts';
 
-const PULLED_TABLE_NAMES = [
+export const pulledTableNameSchema = z.enum([
   'account',
   'contact',
   'lead',
   'task',
   'appointment',
-] as const;
-export const pulledTableNameSchema = z.enum(PULLED_TABLE_NAMES);
+]);
 export type PulledTableName = z.infer<typeof pulledTableNameSchema>;
 
 export const metadataSchema = z.object({
@@ -58,7 +57,7 @@ export async function fetchMetadata(
   { crmUserId, getNow }: CrmConnectorContext,
 ): Promise<Metadata> {
   const readableTableNames: PulledTableName[] = [];
-  for (const tableName of PULLED_TABLE_NAMES) {
+  for (const tableName of pulledTableNameSchema.options) {
     if (await isQueryAccepted(client, tableName)) {
       readableTableNames.push(tableName);
     }

@@ -18,10 +18,10 @@ export type PersonReference = RowReference<PersonTableName>;
 /** The `statecode` of an active contact and of an open lead. */
 export const ACTIVE_PERSON_STATE = 0;
 const QUALIFIED_LEAD_STATE = 1;
-const MAX_SUCCESSOR_DEPTH = 10;
+const MAX_MERGE_DEPTH = 10;
 
-/** The columns that `getSuccessorId` reads. */
-export const SUCCESSOR_COLUMNS: Record<PersonTableName, string[]> = {
+/** The columns that `getReplacementId` reads. */
+export const REPLACEMENT_COLUMNS: Record<PersonTableName, string[]> = {
   contact: ['statecode', '_masterid_value'],
   lead: ['statecode', '_masterid_value', '_parentcontactid_value'],
 };
@@ -51,7 +51,7 @@ export function buildPersonBinding(
 }
 
 /** Returns the record that a person was merged into, or the contact that a lead was qualified as. */
-export function getSuccessorId(values: RowValues): string | null {
+export function getReplacementId(values: RowValues): string | null {
   if (values.statecode === ACTIVE_PERSON_STATE) {
     return null;
   }
@@ -59,8 +59,8 @@ export function getSuccessorId(values: RowValues): string | null {
     values.statecode === QUALIFIED_LEAD_STATE
       ? values._parentcontactid_value
       : null;
-  const successorId = values._masterid_value ?? contactId;
-  return typeof successorId === 'string' ? successorId : null;
+  const replacementId = values._masterid_value ?? contactId;
+  return typeof replacementId === 'string' ? replacementId : null;
 }
 
 /** Fills in the contact of each qualified lead that is linked only from the contact's side. */
@@ -70,7 +70,7 @@ export async function linkQualifiedLeads(
 ): Promise<Row[]> {
   const unlinkedLeads = leads.filter(
     ({ values }) =>
-      values.statecode === QUALIFIED_LEAD_STATE && !getSuccessorId(values),
+      values.statecode === QUALIFIED_LEAD_STATE && !getReplacementId(values),
   );
   const contacts = await client.fetchRowsByIds(
     {
@@ -101,11 +101,11 @@ export async function linkQualifiedLeads(
 export async function resolvePerson(
   client: ODataClient,
   person: PersonReference,
-  depth = 0,
+  remainingDepth = MAX_MERGE_DEPTH,
 ): Promise<PersonReference> {
   const storedRow = await client.findRow(
     person,
-    SUCCESSOR_COLUMNS[person.tableName],
+    REPLACEMENT_COLUMNS[person.tableName],
   );
   if (!storedRow) {
     throw new CrmError(
@@ -117,10 +117,14 @@ export async function resolvePerson(
     person.tableName === 'lead'
       ? await linkQualifiedLeads(client, [storedRow])
       : [];
-  const successorId = getSuccessorId(row.values);
-  if (!successorId || depth === MAX_SUCCESSOR_DEPTH) {
+  const replacementId = getReplacementId(row.values);
+  if (!replacementId || remainingDepth === 0) {
     return person;
   }
   const tableName = row.values._masterid_value ? person.tableName : 'contact';
-  return resolvePerson(client, { tableName, id: successorId }, depth + 1);
+  return resolvePerson(
+    client,
+    { tableName, id: replacementId },
+    remainingDepth - 1,
+  );
 }

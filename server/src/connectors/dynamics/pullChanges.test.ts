@@ -142,8 +142,12 @@ describe('a delta pull', () => {
       () => dataverse.addPerson({ ...PRIYA, crmKind: 'lead' }),
       2,
     ],
-    ['a canceled task', () => dataverse.addTask(buildTaskFields()), 2],
-    ['a canceled appointment', () => dataverse.addEvent(buildEventFields()), 2],
+    ['a cancelled task', () => dataverse.addTask(buildTaskFields()), 2],
+    [
+      'a cancelled appointment',
+      () => dataverse.addEvent(buildEventFields()),
+      2,
+    ],
   ])('removes %s', async (_name, addRecord, statecode) => {
     const crmId = addRecord();
     const { cursor } = await connector.pullPage(null);

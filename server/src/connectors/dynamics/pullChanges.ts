@@ -1,8 +1,9 @@
-import { subMinutes } from 'date-fns';
 import { chunk, isEqual, sum } from 'es-toolkit';
 import { z } from 'zod';
 import type { CrmChanges, CrmPullPage } from '../CrmConnector.ts';
 import type { CrmConnectorContext } from '../CrmProvider.ts';
+import type { ParsedRows } from '../parseEachRow.ts';
+import { getDeltaStart } from '../pullWindows.ts';
 import { contactReadMapping, leadReadMapping } from './contactMappings.ts';
 import {
   MAX_IDS_PER_QUERY,
@@ -19,17 +20,14 @@ import {
 import { buildIdCondition, buildQueryPath, formatTimestamp } from './odata.ts';
 import {
   buildRecordQuery,
-  filterReadable,
+  filterReadableMappings,
   parseRows,
   pendingPageSchema,
-  type ParsedRows,
   type PendingPage,
 } from './readRecords.ts';
 import type { ReadMapping } from './RecordMapping.ts';
 import { taskReadMapping } from './taskMappings.ts';
 
-/** A row can become visible this long after its `modifiedon`. */
-const OVERLAP_MINUTES = 10;
 const ROWS_PER_REQUEST = 1000;
 const QUERIES_PER_PAGE = 5;
 
@@ -62,7 +60,7 @@ function planFullPull(
   context: CrmConnectorContext,
   metadata: Metadata,
 ): PendingPage[] {
-  return filterReadable(READ_MAPPINGS, metadata).map(mapping => ({
+  return filterReadableMappings(READ_MAPPINGS, metadata).map(mapping => ({
     tableName: mapping.tableName,
     path: buildQueryPath({
       ...buildRecordQuery(
@@ -81,15 +79,15 @@ function planDeltaPull(
   metadata: Metadata,
   since: string,
 ): PendingPage[] {
-  const conditions = [
-    `modifiedon ge ${formatTimestamp(subMinutes(since, OVERLAP_MINUTES))}`,
-  ];
-  const pendingPages = filterReadable(READ_MAPPINGS, metadata).map(mapping => ({
-    tableName: mapping.tableName,
-    path: buildQueryPath(
-      buildRecordQuery(mapping, context, metadata, conditions),
-    ),
-  }));
+  const conditions = [`modifiedon ge ${formatTimestamp(getDeltaStart(since))}`];
+  const pendingPages = filterReadableMappings(READ_MAPPINGS, metadata).map(
+    mapping => ({
+      tableName: mapping.tableName,
+      path: buildQueryPath(
+        buildRecordQuery(mapping, context, metadata, conditions),
+      ),
+    }),
+  );
   const { readableTableNames } = metadata;
   if (
     readableTableNames.includes('account') &&
@@ -197,7 +195,7 @@ export async function pullChanges(
   const hasMore = pendingPages.length > 0;
   const startedAt =
     progress?.startedAt ??
-    new Date(pages[0]?.serverTime ?? context.getNow()).toISOString();
+    new Date(pages[0]?.crmTime ?? context.getNow()).toISOString();
   const cursor: Cursor = hasMore
     ? { since, progress: { startedAt, readableTableNames, pendingPages } }
     : { since: startedAt, progress: null };

@@ -1,8 +1,8 @@
 import { difference } from 'es-toolkit';
 import { z } from 'zod';
-import type { CrmIdPage, CrmRecord, CrmRemoval } from '../CrmConnector.ts';
+import type { CrmIdPage, CrmRecord } from '../CrmConnector.ts';
 import type { CrmConnectorContext } from '../CrmProvider.ts';
-import { iterateWithoutBlocking } from '../iterateWithoutBlocking.ts';
+import { parseEachRow, type ParsedRows } from '../parseEachRow.ts';
 import { MAX_PAGE_SIZE } from './createODataClient.ts';
 import type { DynamicsSession } from './DynamicsSession.ts';
 import { pulledTableNameSchema, type Metadata } from './metadata.ts';
@@ -12,7 +12,7 @@ import {
   type Query,
   type Row,
 } from './odata.ts';
-import { getSuccessorId } from './personReferences.ts';
+import { getReplacementId } from './personReferences.ts';
 import type { ReadMapping } from './RecordMapping.ts';
 import { runOptionalStep } from './runOptionalStep.ts';
 
@@ -28,12 +28,7 @@ export const pendingPageSchema = z.object({
 });
 export type PendingPage = z.infer<typeof pendingPageSchema>;
 
-export interface ParsedRows<Fields> {
-  records: CrmRecord<Fields>[];
-  removals: CrmRemoval[];
-}
-
-export function filterReadable<Mapping extends ReadMapping<unknown>>(
+export function filterReadableMappings<Mapping extends ReadMapping<unknown>>(
   mappings: Mapping[],
   { readableTableNames }: Metadata,
 ): Mapping[] {
@@ -59,7 +54,6 @@ export function buildRecordQuery(
   };
 }
 
-/** Skips a row that cannot be parsed, so that one record never stops a pull. */
 export async function parseRows<Fields>(
   session: DynamicsSession,
   mapping: ReadMapping<Fields>,
@@ -74,28 +68,19 @@ export async function parseRows<Fields>(
       )) ?? rows;
   }
 
-  const parsedRows: ParsedRows<Fields> = { records: [], removals: [] };
-  for await (const { id: crmId, values } of iterateWithoutBlocking(rows)) {
-    try {
+  return parseEachRow<Row, Fields>(
+    rows,
+    'id',
+    context.logger,
+    ({ id: crmId, values }) => {
       const { modifiedon: updatedAt, '@odata.etag': revision } =
         systemColumnsSchema.parse(values);
       const fields = mapping.parseFields(values, context);
-      if (fields) {
-        parsedRows.records.push({ crmId, fields, updatedAt, revision });
-      } else {
-        parsedRows.removals.push({
-          crmId,
-          mergedIntoCrmId: getSuccessorId(values),
-        });
-      }
-    } catch (error) {
-      context.logger.warn(
-        { err: error, crmId },
-        'Skipped an unreadable CRM record',
-      );
-    }
-  }
-  return parsedRows;
+      return fields
+        ? { crmId, fields, updatedAt, revision }
+        : { crmId, mergedIntoCrmId: getReplacementId(values) };
+    },
+  );
 }
 
 /** An id does not reveal its table, so each table is asked for the ids that are still missing. */
@@ -107,7 +92,7 @@ export async function readRecords<Fields>(
 ): Promise<CrmRecord<Fields>[]> {
   const records: CrmRecord<Fields>[] = [];
   let missingIds = crmIds;
-  for (const mapping of filterReadable(mappings, metadata)) {
+  for (const mapping of filterReadableMappings(mappings, metadata)) {
     const rows = await session.client.fetchRowsByIds(
       buildRecordQuery(mapping, session.context, metadata, []),
       missingIds,
@@ -130,7 +115,7 @@ export async function listRecordIds(
 ): Promise<CrmIdPage> {
   const pendingPages = pageToken
     ? z.array(pendingPageSchema).parse(JSON.parse(pageToken))
-    : filterReadable(mappings, metadata).map(mapping => ({
+    : filterReadableMappings(mappings, metadata).map(mapping => ({
         tableName: mapping.tableName,
         path: buildQueryPath({
           tableName: mapping.tableName,

@@ -15,7 +15,7 @@ export type TableName =
 export const ACTIVITY_STATES = {
   open: 0,
   completed: 1,
-  canceled: 2,
+  cancelled: 2,
   scheduled: 3,
 };
 
@@ -34,7 +34,7 @@ export function isActivityTable(tableName: TableName): boolean {
 export function isClosedState(statecode: unknown): boolean {
   return (
     statecode === ACTIVITY_STATES.completed ||
-    statecode === ACTIVITY_STATES.canceled
+    statecode === ACTIVITY_STATES.cancelled
   );
 }
 

@@ -2,7 +2,7 @@ import type { TaskFields } from '@afterdial/contracts';
 import { findKey } from 'es-toolkit';
 import { z } from 'zod';
 import { crmTextSchema } from '../crmText.schema.ts';
-import { getHistoryStart } from '../getHistoryStart.ts';
+import { getHistoryStart } from '../pullWindows.ts';
 import { formatLocalDate, getDueTimestamp } from './calendarDates.ts';
 import { buildIdCondition, dateTimeSchema, formatTimestamp } from './odata.ts';
 import { parseParentPerson } from './personReferences.ts';
@@ -41,12 +41,12 @@ export const taskReadMapping: ReadMapping<TaskFields> = {
     buildIdCondition('_ownerid_value', [crmUserId]),
   ],
   getScopeConditions: ({ getNow }) => [
-    `statecode ne ${ACTIVITY_STATES.canceled}`,
+    `statecode ne ${ACTIVITY_STATES.cancelled}`,
     `(statecode eq ${ACTIVITY_STATES.open} or modifiedon ge ${formatTimestamp(getHistoryStart(getNow()))})`,
   ],
   parseFields(values, { timeZone }) {
     const task = taskRowSchema.parse(values);
-    if (task.statecode === ACTIVITY_STATES.canceled) {
+    if (task.statecode === ACTIVITY_STATES.cancelled) {
       return null;
     }
     return {

@@ -14,7 +14,7 @@ async function runRowWrite<Fields extends RecordFields>(
   session: DynamicsSession,
   mapping: WriteMapping<Fields>,
   { id, fields, contactKind }: CrmWrite<Fields>,
-  sendRow: (session: DynamicsSession, write: RowWrite) => Promise<void>,
+  sendRow: (rowWrite: RowWrite) => Promise<void>,
 ): Promise<void> {
   const tableName = mapping.getTableName(fields);
   const personId = getContactId(fields);
@@ -26,7 +26,7 @@ async function runRowWrite<Fields extends RecordFields>(
         })
       : null;
   await session.runWithMaxLengths(tableName, maxLengths =>
-    sendRow(session, {
+    sendRow({
       row: { tableName, id },
       draft: mapping.buildDraft(fields, {
         ...session.context,
@@ -45,7 +45,9 @@ export function createRecordWriter<Fields extends RecordFields>(
 ): CrmRecordWriter<Fields> {
   return {
     async create(write) {
-      await runRowWrite(session, mapping, write, createRow);
+      await runRowWrite(session, mapping, write, rowWrite =>
+        createRow(session, rowWrite),
+      );
       return write.id;
     },
 
@@ -65,7 +67,7 @@ export function createRecordWriter<Fields extends RecordFields>(
             session,
             mapping,
             { id, fields, contactKind: null },
-            finishRow,
+            rowWrite => finishRow(session, rowWrite),
           );
         }
         return storedRow ? [id] : [];
@@ -92,7 +94,9 @@ export function overwriteRecord<Fields extends RecordFields>(
   crmId: string,
   write: CrmWrite<Fields>,
 ): Promise<void> {
-  return runRowWrite(session, mapping, { ...write, id: crmId }, overwriteRow);
+  return runRowWrite(session, mapping, { ...write, id: crmId }, rowWrite =>
+    overwriteRow(session, rowWrite),
+  );
 }
 
 export function updateRecord<Fields extends RecordFields>(
@@ -105,7 +109,7 @@ export function updateRecord<Fields extends RecordFields>(
     session,
     mapping,
     { ...write, id: current.crmId },
-    (_session, rowWrite) =>
+    rowWrite =>
       updateChangedColumns(session, rowWrite, {
         previousDraft: mapping.buildDraft(current.fields, {
           ...session.context,

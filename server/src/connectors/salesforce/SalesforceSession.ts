@@ -1,6 +1,6 @@
 import { differenceInHours } from 'date-fns';
 import type { CrmConnectorContext } from '../CrmProvider.ts';
-import { hasErrorCode } from './classifyError.ts';
+import { hasErrorCode } from './classifySalesforceError.ts';
 import { createRestClient, type RestClient } from './createRestClient.ts';
 import { fetchMetadata, metadataSchema, type Metadata } from './metadata.ts';
 import type { SalesforceApp } from './oauth.ts';
@@ -17,7 +17,7 @@ const OUTDATED_METADATA_CODES = [
 
 export interface SalesforceSession {
   context: CrmConnectorContext;
-  rest: RestClient;
+  client: RestClient;
   reloadMetadata(): Promise<Metadata>;
   reloadExpiredMetadata(): Promise<void>;
   /** Runs `operation`, and once more with new metadata if an administrator has changed the schema. */
@@ -30,18 +30,18 @@ export function createSalesforceSession(
   app: SalesforceApp,
   context: CrmConnectorContext,
 ): SalesforceSession {
-  const rest = createRestClient(app, context);
+  const client = createRestClient(app, context);
   let metadata = metadataSchema.safeParse(context.metadata).data;
 
   async function reloadMetadata(): Promise<Metadata> {
-    metadata = await fetchMetadata(rest, context.crmUserId, context.getNow());
+    metadata = await fetchMetadata(client, context.crmUserId, context.getNow());
     await context.saveMetadata(metadata);
     return metadata;
   }
 
   return {
     context,
-    rest,
+    client,
     reloadMetadata,
     async reloadExpiredMetadata() {
       if (

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CrmError } from '../CrmError.ts';
 import type { CrmConnectorContext } from '../CrmProvider.ts';
 import { fetchJson, type JsonResponse } from '../fetchJson.ts';
-import { classifyApiError } from './classifyError.ts';
+import { classifyApiError } from './classifySalesforceError.ts';
 import {
   credentialsSchema,
   refreshTokens,
@@ -23,7 +23,7 @@ const subresponseSchema = z.object({
   httpStatusCode: z.number(),
   body: z.unknown(),
 });
-export type Subresponse = z.infer<typeof subresponseSchema>;
+type Subresponse = z.infer<typeof subresponseSchema>;
 const compositeResponseSchema = z.object({
   compositeResponse: z.array(subresponseSchema),
 });
@@ -31,8 +31,8 @@ const compositeResponseSchema = z.object({
 export interface RestClient {
   /** Refreshes an expired access token once. Throws a CrmError for any other status than 2xx. */
   sendRequest(request: RestRequest): Promise<JsonResponse>;
-  /** Sends GET requests, keyed by reference id, as one call against the organization's allowance. */
-  getComposite(
+  /** Sends GET requests, keyed by reference id, as one call against the organization's API quota. */
+  fetchComposite(
     pathsByReferenceId: Record<string, string>,
   ): Promise<{ subresponses: Subresponse[]; crmTime: Date }>;
 }
@@ -59,7 +59,7 @@ export function createRestClient(
     body,
     headers,
   }: RestRequest): Promise<JsonResponse> {
-    return fetchJson('Salesforce', app.getOrigin(credentials.apiHost) + path, {
+    return fetchJson('Salesforce', app.getBaseUrl(credentials.apiHost) + path, {
       method,
       body: body && JSON.stringify(body),
       headers: {
@@ -92,7 +92,7 @@ export function createRestClient(
 
   return {
     sendRequest,
-    async getComposite(pathsByReferenceId) {
+    async fetchComposite(pathsByReferenceId) {
       const compositeRequest = Object.entries(pathsByReferenceId).map(
         ([referenceId, url]) => ({ method: 'GET', url, referenceId }),
       );

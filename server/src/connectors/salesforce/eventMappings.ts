@@ -1,7 +1,7 @@
 import type { EventFields } from '@afterdial/contracts';
 import { z } from 'zod';
 import { crmTextSchema } from '../crmText.schema.ts';
-import { getHistoryStart } from '../getHistoryStart.ts';
+import { getHistoryStart } from '../pullWindows.ts';
 import type { ReadMapping, WriteMapping } from './RecordMapping.ts';
 import { formatSoqlLiteral } from './soql.ts';
 

@@ -21,7 +21,7 @@ function normalizeText(text: unknown): string | undefined {
 
 /** Returns the ids of the records with `identifyingValues` that the user has created since `firstSentAt`. */
 export async function findCreatedIds(
-  { rest, context }: SalesforceSession,
+  { client, context }: SalesforceSession,
   objectName: ObjectName,
   identifyingValues: FieldValues,
   firstSentAt: Date,
@@ -45,7 +45,7 @@ export async function findCreatedIds(
     ],
   );
   const { records } = await fetchQueryResult(
-    rest,
+    client,
     buildQueryPath('queryAll', soql),
   );
   const candidates = records.filter(
@@ -55,7 +55,7 @@ export async function findCreatedIds(
   const currentPersonId =
     typeof sentPersonId === 'string' &&
     candidates.some(row => row.WhoId !== sentPersonId)
-      ? await findCurrentPersonId(rest, sentPersonId)
+      ? await findCurrentPersonId(client, sentPersonId)
       : sentPersonId;
   return candidates
     .filter(row => row.WhoId === sentPersonId || row.WhoId === currentPersonId)

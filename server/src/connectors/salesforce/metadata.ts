@@ -57,16 +57,16 @@ const usersSchema = z.object({
   records: z.tuple([z.object({ Name: z.string() })]),
 });
 
-/** Returns `stockName` where the organization still has it, else its default or first value. */
-function chooseValue(
+/** Returns `standardName` where the organization still has it, else its default or first value. */
+function selectPicklistValue(
   values: z.infer<typeof picklistValueSchema>[],
-  stockName: string,
+  standardName: string,
 ): string {
   const value =
-    values.find(({ ApiName }) => ApiName === stockName) ??
+    values.find(({ ApiName }) => ApiName === standardName) ??
     values.find(({ IsDefault }) => IsDefault) ??
     values[0];
-  return value?.ApiName ?? stockName;
+  return value?.ApiName ?? standardName;
 }
 
 function parseFieldAccess(
@@ -85,11 +85,11 @@ function parseFieldAccess(
 }
 
 export async function fetchMetadata(
-  rest: RestClient,
+  client: RestClient,
   crmUserId: string,
   now: Date,
 ): Promise<Metadata> {
-  const { subresponses } = await rest.getComposite({
+  const { subresponses } = await client.fetchComposite({
     ...Object.fromEntries(
       objectNameSchema.options.map(name => [
         name,
@@ -136,19 +136,19 @@ export async function fetchMetadata(
         .map(name => [name, parseFieldAccess(bodies.get(name))]),
     ),
     taskStatuses: {
-      open: chooseValue(
+      open: selectPicklistValue(
         statuses.filter(status => !status.IsClosed),
         'Not Started',
       ),
-      done: chooseValue(
+      done: selectPicklistValue(
         statuses.filter(status => status.IsClosed),
         'Completed',
       ),
     },
     taskPriorities: {
-      low: chooseValue(priorities, 'Low'),
-      normal: chooseValue(priorities, 'Normal'),
-      high: chooseValue(
+      low: selectPicklistValue(priorities, 'Low'),
+      normal: selectPicklistValue(priorities, 'Normal'),
+      high: selectPicklistValue(
         highPriorities.length > 0 ? highPriorities : priorities,
         'High',
       ),

@@ -3,7 +3,7 @@ import { buildAuthorizationUrl } from './oauth.ts';
 const app = {
   clientId: 'client-id',
   clientSecret: 'client-secret',
-  getOrigin: host => `https://${host}`,
+  getBaseUrl: host => `https://${host}`,
 };
 
 it.each([

@@ -6,7 +6,7 @@ import type {
   CrmGrant,
 } from '../CrmProvider.ts';
 import { fetchJson } from '../fetchJson.ts';
-import { classifyTokenError } from './classifyError.ts';
+import { classifyTokenError } from './classifySalesforceError.ts';
 
 const DEFAULT_LOGIN_HOST = 'login.salesforce.com';
 
@@ -14,8 +14,8 @@ const DEFAULT_LOGIN_HOST = 'login.salesforce.com';
 export interface SalesforceApp {
   clientId: string;
   clientSecret: string;
-  /** Returns the origin at which a Salesforce host is reached. */
-  getOrigin(host: string): string;
+  /** Returns the URL at which a Salesforce host is reached, without a trailing slash. */
+  getBaseUrl(host: string): string;
 }
 
 export const credentialsSchema = z.object({
@@ -41,7 +41,7 @@ async function requestTokens(
 ): Promise<z.infer<typeof tokenResponseSchema>> {
   const response = await fetchJson(
     'Salesforce',
-    `${app.getOrigin(loginHost)}/services/oauth2/token`,
+    `${app.getBaseUrl(loginHost)}/services/oauth2/token`,
     {
       method: 'POST',
       body: new URLSearchParams({
@@ -72,7 +72,7 @@ export function buildAuthorizationUrl(
     code_challenge: codeChallenge,
     code_challenge_method: 'S256',
   });
-  return `${app.getOrigin(loginHost ?? DEFAULT_LOGIN_HOST)}/services/oauth2/authorize?${query.toString()}`;
+  return `${app.getBaseUrl(loginHost ?? DEFAULT_LOGIN_HOST)}/services/oauth2/authorize?${query.toString()}`;
 }
 
 export async function exchangeCode(
@@ -130,7 +130,7 @@ export async function revokeTokens(
 ): Promise<void> {
   const { status } = await fetchJson(
     'Salesforce',
-    `${app.getOrigin(credentials.loginHost)}/services/oauth2/revoke`,
+    `${app.getBaseUrl(credentials.loginHost)}/services/oauth2/revoke`,
     {
       method: 'POST',
       body: new URLSearchParams({ token: credentials.refreshToken }),

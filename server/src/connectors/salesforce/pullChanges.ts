@@ -1,15 +1,16 @@
-import { subMinutes } from 'date-fns';
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { CrmPullPage } from '../CrmConnector.ts';
 import type { CrmConnectorContext } from '../CrmProvider.ts';
-import { hasErrorCode } from './classifyError.ts';
+import { getDeltaStart } from '../pullWindows.ts';
+import { hasErrorCode } from './classifySalesforceError.ts';
 import { contactReadMapping, leadReadMapping } from './contactMappings.ts';
 import { getSubresponseBody } from './createRestClient.ts';
 import { eventReadMapping } from './eventMappings.ts';
 import { isFieldReadable, type Metadata } from './metadata.ts';
 import {
   buildRecordSelect,
+  filterReadableMappings,
   getFullReadConditions,
   parseRows,
 } from './readRecords.ts';
@@ -21,9 +22,6 @@ import {
   queryResultSchema,
 } from './soql.ts';
 import { taskReadMapping } from './taskMappings.ts';
-
-/** A row can become visible this long after its timestamp. */
-const LOOKBACK_MINUTES = 10;
 
 const READ_MAPPINGS = [
   contactReadMapping,
@@ -49,13 +47,9 @@ const cursorSchema = z.object({
 });
 type Cursor = z.infer<typeof cursorSchema>;
 
-function listReadableMappings(metadata: Metadata): ReadMapping<unknown>[] {
-  return READ_MAPPINGS.filter(({ objectName }) => metadata.objects[objectName]);
-}
-
 function buildSelects(metadata: Metadata): Cursor['selects'] {
   return Object.fromEntries(
-    listReadableMappings(metadata).map(mapping => [
+    filterReadableMappings(READ_MAPPINGS, metadata).map(mapping => [
       mapping.objectName,
       buildRecordSelect(mapping, metadata, []),
     ]),
@@ -70,7 +64,7 @@ function buildFirstPagePaths(
 ): Record<string, string> {
   const paths: Record<string, string> = {};
   if (since === null) {
-    for (const mapping of listReadableMappings(metadata)) {
+    for (const mapping of filterReadableMappings(READ_MAPPINGS, metadata)) {
       const conditions = getFullReadConditions(mapping, context);
       paths[mapping.objectName] = buildQueryPath(
         'query',
@@ -80,9 +74,9 @@ function buildFirstPagePaths(
     return paths;
   }
 
-  const sinceLiteral = formatSoqlLiteral(subMinutes(since, LOOKBACK_MINUTES));
+  const sinceLiteral = formatSoqlLiteral(getDeltaStart(since));
   const currentSelects = buildSelects(metadata);
-  for (const mapping of listReadableMappings(metadata)) {
+  for (const mapping of filterReadableMappings(READ_MAPPINGS, metadata)) {
     const { objectName } = mapping;
     const conditions = mapping.getScopeConditions(context);
     // Showing or hiding a field moves no timestamp, so then every row is read again.
@@ -108,12 +102,12 @@ function buildFirstPagePaths(
 }
 
 async function fetchPage(
-  { rest, context }: SalesforceSession,
+  { client, context }: SalesforceSession,
   metadata: Metadata,
   cursor: Cursor,
 ): Promise<CrmPullPage> {
   const { since, progress } = cursor;
-  const { subresponses, crmTime } = await rest.getComposite(
+  const { subresponses, crmTime } = await client.fetchComposite(
     progress?.paths ?? buildFirstPagePaths(context, metadata, cursor),
   );
   const results = subresponses.map(subresponse => ({
@@ -122,18 +116,10 @@ async function fetchPage(
   }));
 
   const rows = results.flatMap(result => result.records);
-  const parseObject = <Fields>(
-    mapping: ReadMapping<Fields>,
-  ): ReturnType<typeof parseRows<Fields>> =>
-    parseRows(
-      mapping,
-      rows.filter(row => row.Id.startsWith(mapping.idPrefix)),
-      context,
-    );
-  const contacts = await parseObject(contactReadMapping);
-  const leads = await parseObject(leadReadMapping);
-  const tasks = await parseObject(taskReadMapping);
-  const events = await parseObject(eventReadMapping);
+  const contacts = await parseRows(context, contactReadMapping, rows);
+  const leads = await parseRows(context, leadReadMapping, rows);
+  const tasks = await parseRows(context, taskReadMapping, rows);
+  const events = await parseRows(context, eventReadMapping, rows);
 
   const paths = Object.fromEntries(
     results.flatMap(({ queryName, nextRecordsUrl }) =>
@@ -143,6 +129,9 @@ async function fetchPage(
   const hasMore = Object.keys(paths).length > 0;
   const startedAt = progress?.startedAt ?? crmTime.toISOString();
   const selects = progress?.selects ?? buildSelects(metadata);
+  const nextCursor: Cursor = hasMore
+    ? { ...cursor, progress: { startedAt, selects, paths } }
+    : { since: startedAt, selects, progress: null };
   const personResults = results.filter(
     ({ queryName }) => queryName === 'Contact' || queryName === 'Lead',
   );
@@ -153,9 +142,7 @@ async function fetchPage(
     removals: [contacts, leads, tasks, events].flatMap(
       ({ removals }) => removals,
     ),
-    cursor: (hasMore
-      ? { ...cursor, progress: { startedAt, selects, paths } }
-      : { since: startedAt, selects, progress: null }) satisfies Cursor,
+    cursor: nextCursor,
     hasMore,
     expectedContactCount:
       since || progress

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { CrmIdPage, CrmRecord, CrmRemoval } from '../CrmConnector.ts';
+import type { CrmIdPage, CrmRecord } from '../CrmConnector.ts';
 import type { CrmConnectorContext } from '../CrmProvider.ts';
-import { iterateWithoutBlocking } from '../iterateWithoutBlocking.ts';
+import { parseEachRow, type ParsedRows } from '../parseEachRow.ts';
 import { isFieldReadable, type Metadata } from './metadata.ts';
 import type { ReadMapping } from './RecordMapping.ts';
 import type { SalesforceSession } from './SalesforceSession.ts';
@@ -24,6 +24,13 @@ const idPageTokenSchema = z.object({
   mappingIndex: z.number(),
   path: z.string().optional(),
 });
+
+export function filterReadableMappings<Mapping extends ReadMapping<unknown>>(
+  mappings: Mapping[],
+  { objects }: Metadata,
+): Mapping[] {
+  return mappings.filter(({ objectName }) => objects[objectName]);
+}
 
 export function buildRecordSelect(
   mapping: ReadMapping<unknown>,
@@ -50,56 +57,41 @@ export function getFullReadConditions(
     : mapping.getScopeConditions(context);
 }
 
-/** Skips a row that cannot be parsed, so that one record never stops a pull. */
-export async function parseRows<Fields>(
+/** Ignores the rows of other objects than that of `mapping`. */
+export function parseRows<Fields>(
+  context: CrmConnectorContext,
   mapping: ReadMapping<Fields>,
   rows: QueryRow[],
-  context: CrmConnectorContext,
-): Promise<{ records: CrmRecord<Fields>[]; removals: CrmRemoval[] }> {
-  const records: CrmRecord<Fields>[] = [];
-  const removals: CrmRemoval[] = [];
-  for await (const row of iterateWithoutBlocking(rows)) {
-    try {
+): Promise<ParsedRows<Fields>> {
+  const objectRows = rows.filter(row => row.Id.startsWith(mapping.idPrefix));
+  return parseEachRow<QueryRow, Fields>(
+    objectRows,
+    'Id',
+    context.logger,
+    row => {
+      const crmId = row.Id;
       const {
         IsDeleted,
-        LastModifiedDate,
+        LastModifiedDate: updatedAt,
         MasterRecordId,
-        ConvertedContactId,
+        ConvertedContactId = null,
       } = systemFieldsSchema.parse(row);
       const fields = IsDeleted ? null : mapping.parseFields(row, context);
-      if (fields) {
-        records.push({
-          crmId: row.Id,
-          fields,
-          updatedAt: LastModifiedDate,
-          revision: LastModifiedDate.toUTCString(),
-        });
-      } else {
-        removals.push({
-          crmId: row.Id,
-          mergedIntoCrmId: MasterRecordId ?? ConvertedContactId ?? null,
-        });
-      }
-    } catch (error) {
-      context.logger.warn(
-        { err: error, crmId: row.Id },
-        'Skipped an unreadable CRM record',
-      );
-    }
-  }
-  return { records, removals };
+      return fields
+        ? { crmId, fields, updatedAt, revision: updatedAt.toUTCString() }
+        : { crmId, mergedIntoCrmId: MasterRecordId ?? ConvertedContactId };
+    },
+  );
 }
 
 export async function readRecords<Fields>(
-  { rest, context }: SalesforceSession,
+  { client, context }: SalesforceSession,
   metadata: Metadata,
   mappings: ReadMapping<Fields>[],
   crmIds: string[],
 ): Promise<CrmRecord<Fields>[]> {
   const records: CrmRecord<Fields>[] = [];
-  for (const mapping of mappings.filter(
-    ({ objectName }) => metadata.objects[objectName],
-  )) {
+  for (const mapping of filterReadableMappings(mappings, metadata)) {
     const idLiterals = crmIds
       .filter(crmId => crmId.startsWith(mapping.idPrefix))
       .map(formatSoqlLiteral);
@@ -108,10 +100,10 @@ export async function readRecords<Fields>(
         `Id IN (${idLiterals.join(',')})`,
       ]);
       const result = await fetchQueryResult(
-        rest,
+        client,
         buildQueryPath('queryAll', soql),
       );
-      const parsedRows = await parseRows(mapping, result.records, context);
+      const parsedRows = await parseRows(context, mapping, result.records);
       records.push(...parsedRows.records);
     }
   }
@@ -120,7 +112,7 @@ export async function readRecords<Fields>(
 
 /** Lists the objects of `mappings` one after another. */
 export async function listRecordIds(
-  { rest, context }: SalesforceSession,
+  { client, context }: SalesforceSession,
   metadata: Metadata,
   mappings: ReadMapping<unknown>[],
   pageToken: string | null,
@@ -142,7 +134,7 @@ export async function listRecordIds(
     getFullReadConditions(mapping, context),
   );
   const { records, nextRecordsUrl } = await fetchQueryResult(
-    rest,
+    client,
     path ?? buildQueryPath('query', soql),
   );
   return {

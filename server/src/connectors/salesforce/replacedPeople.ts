@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CrmError } from '../CrmError.ts';
-import { hasErrorCode } from './classifyError.ts';
+import { hasErrorCode } from './classifySalesforceError.ts';
 import { leadReadMapping } from './contactMappings.ts';
 import type { RestClient } from './createRestClient.ts';
 import {
@@ -27,7 +27,7 @@ const personRowSchema = z.object({
 
 /** Follows merges and conversions from `crmId`. Returns null for a person who is deleted or not visible. */
 export async function findCurrentPersonId(
-  rest: RestClient,
+  client: RestClient,
   crmId: string,
   remainingDepth = MAX_MERGE_DEPTH,
 ): Promise<string | null> {
@@ -37,21 +37,21 @@ export async function findCurrentPersonId(
     ? buildSelect([...fieldNames, 'ConvertedContactId'], 'Lead', conditions)
     : buildSelect(fieldNames, 'Contact', conditions);
   const { records } = await fetchQueryResult(
-    rest,
+    client,
     buildQueryPath('queryAll', soql),
   );
   const person = personRowSchema.optional().parse(records[0]);
 
   const replacementId = person?.MasterRecordId ?? person?.ConvertedContactId;
   if (replacementId && remainingDepth > 0) {
-    return findCurrentPersonId(rest, replacementId, remainingDepth - 1);
+    return findCurrentPersonId(client, replacementId, remainingDepth - 1);
   }
   return person && !person.IsDeleted ? crmId : null;
 }
 
 /** Sends `values`, and once more with the replacement when `WhoId` was merged or converted since the last pull. */
 export async function sendWithCurrentPerson<Result>(
-  rest: RestClient,
+  client: RestClient,
   values: FieldValues,
   sendValues: (values: FieldValues) => Promise<Result>,
 ): Promise<Result> {
@@ -64,7 +64,7 @@ export async function sendWithCurrentPerson<Result>(
     ) {
       throw error;
     }
-    const currentId = await findCurrentPersonId(rest, values.WhoId);
+    const currentId = await findCurrentPersonId(client, values.WhoId);
     if (currentId === values.WhoId) {
       throw error;
     }

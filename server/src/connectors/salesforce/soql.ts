@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { API_ROOT, type RestClient } from './createRestClient.ts';
 
-export type FieldValue = string | number | boolean | Date | null;
+type FieldValue = string | number | boolean | Date | null;
 export type FieldValues = Record<string, FieldValue>;
 
 const ESCAPE_SEQUENCES: Record<string, string> = {
@@ -46,9 +46,9 @@ export function buildSelect(
 }
 
 export async function fetchQueryResult(
-  rest: RestClient,
+  client: RestClient,
   path: string,
 ): Promise<z.infer<typeof queryResultSchema>> {
-  const { body } = await rest.sendRequest({ method: 'GET', path });
+  const { body } = await client.sendRequest({ method: 'GET', path });
   return queryResultSchema.parse(body);
 }

@@ -5,7 +5,7 @@ import {
   getActivityDate,
 } from '../buildActivityDescription.ts';
 import { crmTextSchema } from '../crmText.schema.ts';
-import { getHistoryStart } from '../getHistoryStart.ts';
+import { getHistoryStart } from '../pullWindows.ts';
 import type { ReadMapping, WriteMapping } from './RecordMapping.ts';
 import { formatSoqlLiteral } from './soql.ts';
 

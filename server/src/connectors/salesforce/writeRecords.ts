@@ -2,7 +2,7 @@ import { intersection, isEqual, pick, union } from 'es-toolkit';
 import { z } from 'zod';
 import type { CrmRecord, CrmRecordWriter, CrmWrite } from '../CrmConnector.ts';
 import { CrmRecordDeletedError } from '../CrmRecordDeletedError.ts';
-import { hasErrorCode, SalesforceApiError } from './classifyError.ts';
+import { hasErrorCode, SalesforceApiError } from './classifySalesforceError.ts';
 import { API_ROOT } from './createRestClient.ts';
 import { findCreatedIds } from './findCreatedIds.ts';
 import type { Metadata, ObjectName } from './metadata.ts';
@@ -58,15 +58,15 @@ function buildPermittedValues<Fields>(
 }
 
 async function patchRecord(
-  { rest }: SalesforceSession,
+  { client }: SalesforceSession,
   objectName: ObjectName,
   crmId: string,
   values: FieldValues,
   headers: Record<string, string> = {},
 ): Promise<void> {
   try {
-    await sendWithCurrentPerson(rest, values, body =>
-      rest.sendRequest({
+    await sendWithCurrentPerson(client, values, body =>
+      client.sendRequest({
         method: 'PATCH',
         path: `${API_ROOT}/sobjects/${objectName}/${crmId}`,
         body,
@@ -88,10 +88,10 @@ export function createRecordWriter<Fields>(
     create: write =>
       session.runWithMetadata(async metadata => {
         const response = await sendWithCurrentPerson(
-          session.rest,
+          session.client,
           buildPermittedValues(mapping, write, metadata, 'createable'),
           body =>
-            session.rest.sendRequest({
+            session.client.sendRequest({
               method: 'POST',
               path: `${API_ROOT}/sobjects/${mapping.getObjectName(write.fields)}`,
               body,
@@ -126,7 +126,7 @@ export function createRecordWriter<Fields>(
 
     async delete(crmId, fields) {
       try {
-        await session.rest.sendRequest({
+        await session.client.sendRequest({
           method: 'DELETE',
           path: `${API_ROOT}/sobjects/${mapping.getObjectName(fields)}/${crmId}`,
         });

@@ -4,7 +4,7 @@ import { classifyDynamicsError } from '../classifyDynamicsError.ts';
 import { sendFilteredRequest, type NetworkPolicy } from './filteredHttps.ts';
 import { buildWhoAmIRequest } from './whoAmI.ts';
 
-export type Authentication =
+type Authentication =
   | { scheme: 'NTLM' | 'Negotiate' }
   | { scheme: 'Bearer'; tokenUrl: string; resource: string };
 

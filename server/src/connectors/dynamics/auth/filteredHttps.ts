@@ -24,7 +24,7 @@ export interface NetworkPolicy {
   rootCertificates?: string[];
 }
 
-export interface HttpsResponse extends JsonResponse {
+interface HttpsResponse extends JsonResponse {
   /** The server's certificate in DER. */
   certificate: Buffer;
   /** True when the request used the connection of the agent's previous request. */

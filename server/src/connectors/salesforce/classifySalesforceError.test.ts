@@ -1,4 +1,7 @@
-import { classifyApiError, classifyTokenError } from './classifyError.ts';
+import {
+  classifyApiError,
+  classifyTokenError,
+} from './classifySalesforceError.ts';
 
 it.each([
   [401, 'INVALID_SESSION_ID', 'needsReauth'],

@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { generateCertificate } from '../../../../../dev/crm/dynamics/auth/generateCertificate.ts';
-import { hashCertificate } from './channelBinding.ts';
+import { hashCertificate } from './hashCertificate.ts';
 
 it.each([
   ['sha1', 32],
