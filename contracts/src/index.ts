@@ -11,6 +11,7 @@ export * from './event.schema.ts';
 export * from './getNextAttemptAt.ts';
 export * from './media.schema.ts';
 export * from './onPremisesLogin.schema.ts';
+export * from './phoneMatching.ts';
 export * from './phoneNumber.ts';
 export * from './phoneNumberMetadata.ts';
 export * from './record.schema.ts';

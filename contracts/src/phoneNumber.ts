@@ -6,7 +6,7 @@ import {
   type PhoneNumber,
 } from 'libphonenumber-js/max';
 import { z } from 'zod';
-import { findDigitSequences, normalizePhoneText } from './phoneText.ts';
+import { findDigitSequences, replaceRetiredFormat } from './phoneText.ts';
 
 export type { CountryCode };
 
@@ -44,13 +44,6 @@ const CALLER_ID_PREFIXES: Partial<Record<CountryCode, RegExp>> = {
   JP: /^18[46](?=0)/,
   NZ: /^019[67]/,
 };
-
-/** Mexico retired the prefixes 1, 01, 044 and 045, and Brazil gave mobile numbers a ninth digit. */
-function replaceRetiredFormat(e164: string): string {
-  return e164
-    .replace(/^\+52(?:0?1|04[45])(\d{10})$/, '+52$1')
-    .replace(/^\+55\d{2}(?=(?:[689]\d|7[1-6])\d{6}$)/, '$&9');
-}
 
 function parseValidNumber(
   digits: string,
@@ -91,12 +84,15 @@ function parseInRegion(
 }
 
 /** Reads `digits` as written, and without a caller-ID prefix or with "00" as "+". In Singapore "002" is a prefix too. */
-function listReadings(digits: string, regionCode: CountryCode): PhoneNumber[] {
+function listCandidates(
+  digits: string,
+  regionCode: CountryCode,
+): PhoneNumber[] {
   const digitsWithoutPrefix = digits
     .replace(CALLER_ID_PREFIXES[regionCode] ?? '', '')
     .replace(/^\+?00/, '+');
   return uniq([digits, digitsWithoutPrefix]).flatMap(
-    reading => parseInRegion(reading, regionCode) ?? [],
+    candidate => parseInRegion(candidate, regionCode) ?? [],
   );
 }
 
@@ -107,7 +103,7 @@ function parseSingleNumber(
 ): PhoneNumber | undefined {
   const digits = text.replace(/[^+\d]/g, '');
   const numbers = uniqBy(
-    regionCodes.flatMap(regionCode => listReadings(digits, regionCode)),
+    regionCodes.flatMap(regionCode => listCandidates(digits, regionCode)),
     ({ number }) => number,
   );
   return numbers.length === 1 ? numbers[0] : undefined;
@@ -209,41 +205,6 @@ export function findLocalNumber(phoneText: string): {
     }
   }
   return { digits: '' };
-}
-
-/** Returns `dialedText` without per-call codes, punctuation and the tones after a pause. */
-function getDialedNumber(dialedText: string): string {
-  return normalizePhoneText(dialedText)
-    .replace(/[ ()./-]/g, '')
-    .replace(/^([+*#\d]+)[,;pw][\d*#,;pw]*$/, '$1');
-}
-
-/** Returns a key that is equal for two formats of one number. `phone` is E.164, or text that did not parse. */
-export function getPhoneMatchKey(phone: string): string {
-  const number = /^\+\d+$/.test(phone) ? phone : getDialedNumber(phone);
-  // An Argentine mobile number is written with and without the 9.
-  return replaceRetiredFormat(number).replace(/^\+549/, '+54');
-}
-
-/** Returns each E.164 form in which a network can present the number with `matchKey`. */
-export function listPresentedNumbers(matchKey: string): string[] {
-  return matchKey.startsWith('+54')
-    ? [matchKey, matchKey.replace('+54', '+549')]
-    : [matchKey];
-}
-
-/** Returns a key that is equal for an extension with and without menu choices: "1,136#" and "136". */
-export function getExtensionMatchKey(extension: string): string {
-  return extension.replace(/^(?:[\d*#],+)+(?=\d{2})/, '').replace(/[#,]+$/, '');
-}
-
-/** True for emergency numbers, short codes and carrier commands such as `*86` or `**21*2025550142#`. */
-export function isServiceNumber(dialedText: string): boolean {
-  // Android reports a hidden caller as a negative number.
-  return (
-    !dialedText.startsWith('-') &&
-    /^(?:\+?\d{1,6}#?|[*#][\d*#+]*)$/.test(getDialedNumber(dialedText))
-  );
 }
 
 /** Formats `phone` nationally inside `regionCode`. Text that is not E.164 is returned unchanged. */

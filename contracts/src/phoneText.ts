@@ -96,3 +96,10 @@ export function findDigitSequences(phoneText: string): DigitSequence[] {
     }),
   );
 }
+
+/** Mexico retired the prefixes 1, 01, 044 and 045, and Brazil gave mobile numbers a ninth digit. */
+export function replaceRetiredFormat(e164: string): string {
+  return e164
+    .replace(/^\+52(?:0?1|04[45])(\d{10})$/, '+52$1')
+    .replace(/^\+55\d{2}(?=(?:[689]\d|7[1-6])\d{6}$)/, '$&9');
+}

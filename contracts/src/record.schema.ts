@@ -4,7 +4,7 @@ import { getFullName, type ContactFields } from './contact.schema.ts';
 import type { EventFields } from './event.schema.ts';
 import type { TaskFields } from './task.schema.ts';
 
-/** The four kinds of record that travel between the phone and the CRM. */
+/** The four kinds of record that are synced between the phone and the CRM. */
 export interface FieldsByRecordType {
   activity: ActivityFields;
   contact: ContactFields;

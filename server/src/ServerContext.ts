@@ -24,7 +24,7 @@ export interface ServerOptions {
   appReturnUrls: string[];
   /** 32 bytes. */
   encryptionKey: Buffer;
-  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is believed. */
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
   logger: Logger;
   mailer: Mailer;

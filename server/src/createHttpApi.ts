@@ -73,7 +73,10 @@ export async function createHttpApi(
       registerConnectionRoutes(entitledApi, context);
       registerRecordRoutes(entitledApi, context);
       registerSyncRoutes(entitledApi, context);
-      await registerMediaRoutes(entitledApi, context);
+      // In a scope of their own, so that no other route accepts multipart bodies.
+      await entitledApi.register(mediaApi =>
+        registerMediaRoutes(mediaApi, context),
+      );
     });
   });
 

@@ -79,9 +79,9 @@ export function readConfig(
   if (result.success) {
     return result.data;
   }
-  const problems = result.error.issues.map(issue => {
+  const issueLines = result.error.issues.map(issue => {
     const variableName = String(issue.path[0]);
     return `  ${variableName} ${environment[variableName] ? issue.message : 'is missing'}`;
   });
-  throw new ConfigError(['Invalid configuration:', ...problems].join('\n'));
+  throw new ConfigError(['Invalid configuration:', ...issueLines].join('\n'));
 }

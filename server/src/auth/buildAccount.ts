@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit';
 import { getEntitlement } from '../billing/entitlement.ts';
 import type { Session } from './findSession.ts';
 
-/** Returns what the app may know of a session. Credentials never leave the server. */
+/** Returns the part of a session that the app receives. Credentials never leave the server. */
 export function buildAccount(
   { user, connection, subscription }: Session,
   now: Date,

@@ -89,7 +89,7 @@ export async function sendSignInCode(
   }
 }
 
-/** Uses up the code of `email`, or throws when `code` is wrong, used or expired. */
+/** Invalidates the code of `email`, or throws when `code` is wrong, used or expired. */
 export async function consumeSignInCode(
   context: ServerContext,
   email: string,

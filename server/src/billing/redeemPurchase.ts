@@ -3,7 +3,7 @@ import { withTimeout } from 'es-toolkit';
 import { HttpError } from '../http/HttpError.ts';
 import type { ServerContext } from '../ServerContext.ts';
 import { STORE_TIMEOUT_MS } from './StoreVerifier.ts';
-import { saveSubscription } from './subscriptionQueries.ts';
+import { saveSubscription } from './saveSubscription.ts';
 
 /** Asks the store about a receipt and stores its subscription. Throws when that belongs to another user. */
 export async function redeemPurchase(

@@ -7,7 +7,7 @@ import { STORE_TIMEOUT_MS, type StoreSubscription } from './StoreVerifier.ts';
 import {
   MIN_REFRESH_INTERVAL_MINUTES,
   saveSubscription,
-} from './subscriptionQueries.ts';
+} from './saveSubscription.ts';
 
 /** A subscription that its store no longer recognizes ends with the period that was paid for. */
 async function readFromStore(

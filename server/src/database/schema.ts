@@ -87,7 +87,7 @@ interface ConnectionsTable {
   encryptedCredentials: string;
   /** Incremented by each reconnect, so that a job with the old credentials changes nothing. */
   credentialsRevision: Generated<number>;
-  /** What the connector has learned about the organization's schema. */
+  /** The connector's cache of the organization's schema. */
   metadata: object | null;
   status: CrmConnection['status'];
   error: string | null;

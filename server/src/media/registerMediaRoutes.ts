@@ -11,7 +11,12 @@ import { HttpError } from '../http/HttpError.ts';
 import type { ServerContext } from '../ServerContext.ts';
 import { readUploadedImage } from './readUploadedImage.ts';
 
-function addRoutes(api: HttpApi, { database, getNow }: ServerContext): void {
+export async function registerMediaRoutes(
+  api: HttpApi,
+  { database, getNow }: ServerContext,
+): Promise<void> {
+  await api.register(multipart);
+
   api.post(
     '/media',
     {
@@ -57,22 +62,8 @@ function addRoutes(api: HttpApi, { database, getNow }: ServerContext): void {
       }
       return reply
         .type(image.contentType)
-        .headers({
-          'Cache-Control': 'no-store',
-          'X-Content-Type-Options': 'nosniff',
-        })
+        .header('X-Content-Type-Options', 'nosniff')
         .send(image.content);
     },
   );
-}
-
-export async function registerMediaRoutes(
-  api: HttpApi,
-  context: ServerContext,
-): Promise<void> {
-  // In a scope of their own, so that no other route accepts multipart bodies.
-  await api.register(async mediaApi => {
-    await mediaApi.register(multipart);
-    addRoutes(mediaApi, context);
-  });
 }

@@ -2,7 +2,8 @@ import { getContactId } from '@afterdial/contracts';
 import type { Database, TypedStoredRecord } from '../database/schema.ts';
 import {
   findRecord,
-  listRecordsByContactId,
+  listDependentRecords,
+  selectRecords,
   updateRecord,
   type RecordKey,
 } from './recordQueries.ts';
@@ -34,10 +35,10 @@ export async function followMerges<Fields extends object>(
 /** Points what refers to a merged or converted person at its replacement. */
 export async function moveDependentRecords(
   transaction: Database,
-  { connectionId, id }: RecordKey,
+  contactKey: RecordKey,
 ): Promise<void> {
-  const records = await listRecordsByContactId(transaction, connectionId, id);
-  for (const record of records) {
+  const { connectionId } = contactKey;
+  for (const record of await listDependentRecords(transaction, contactKey)) {
     const fields = await followMerges(transaction, connectionId, record.fields);
     const unsentEdit = record.unsentEdit && {
       ...record.unsentEdit,
@@ -56,11 +57,7 @@ export function findMergedContact(
   database: Database,
   { connectionId, id }: RecordKey,
 ): Promise<TypedStoredRecord | undefined> {
-  return database
-    .selectFrom('records')
-    .selectAll()
-    .where('connectionId', '=', connectionId)
+  return selectRecords(database, connectionId)
     .where('mergedIntoId', '=', id)
-    .$castTo<TypedStoredRecord>()
     .executeTakeFirst();
 }

@@ -1,6 +1,7 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type {
   Database,
+  DatabaseSchema,
   StoredRecord,
   TypedStoredRecord,
 } from '../database/schema.ts';
@@ -42,16 +43,24 @@ export async function lockRecords(
   return connection !== undefined;
 }
 
-export function findRecord(
+/** Starts a query that is limited to one connection, and so to one user. */
+export function selectRecords(
   database: Database,
-  { connectionId, id }: RecordKey,
-): Promise<TypedStoredRecord | undefined> {
+  connectionId: string,
+): SelectQueryBuilder<DatabaseSchema, 'records', TypedStoredRecord> {
   return database
     .selectFrom('records')
     .selectAll()
     .where('connectionId', '=', connectionId)
+    .$castTo<TypedStoredRecord>();
+}
+
+export function findRecord(
+  database: Database,
+  { connectionId, id }: RecordKey,
+): Promise<TypedStoredRecord | undefined> {
+  return selectRecords(database, connectionId)
     .where('id', '=', id)
-    .$castTo<TypedStoredRecord>()
     .executeTakeFirst();
 }
 
@@ -60,40 +69,30 @@ export async function findRecordsByCrmId(
   connectionId: string,
   crmIds: string[],
 ): Promise<Map<string | null, StoredRecord>> {
-  const records = await database
-    .selectFrom('records')
-    .selectAll()
-    .where('connectionId', '=', connectionId)
+  const records = await selectRecords(database, connectionId)
     .where('crmId', '=', sql<string>`any(${crmIds})`)
     .execute();
   return new Map(records.map(record => [record.crmId, record]));
 }
 
 /** Lists the records whose create was sent to the CRM and has not succeeded. */
-export async function listUnfinishedCreateIds(
+export function listInterruptedCreates(
   database: Database,
   connectionId: string,
-): Promise<Set<string>> {
-  const records = await database
-    .selectFrom('records')
-    .select('id')
-    .where('connectionId', '=', connectionId)
+): Promise<StoredRecord[]> {
+  return selectRecords(database, connectionId)
     .where('logState', '<>', 'logged')
     .where('createAttempt', 'is not', null)
     .execute();
-  return new Set(records.map(record => record.id));
 }
 
-export function listRecordsByContactId(
+/** Lists the records whose `contactId` is `id`. */
+export function listDependentRecords(
   database: Database,
-  connectionId: string,
-  contactId: string,
+  { connectionId, id }: RecordKey,
 ): Promise<StoredRecord[]> {
-  return database
-    .selectFrom('records')
-    .selectAll()
-    .where('connectionId', '=', connectionId)
-    .where(sql`fields ->> 'contactId'`, '=', contactId)
+  return selectRecords(database, connectionId)
+    .where(sql`fields ->> 'contactId'`, '=', id)
     .orderBy('version')
     .execute();
 }

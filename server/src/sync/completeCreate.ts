@@ -9,7 +9,7 @@ import { enqueueIfQueued } from '../records/recordJobs.ts';
 import { moveDependentRecords } from '../records/mergedContacts.ts';
 import {
   findRecord,
-  listRecordsByContactId,
+  listDependentRecords,
   updateRecord,
 } from '../records/recordQueries.ts';
 import { deriveAppId } from './contactReferences.ts';
@@ -74,11 +74,7 @@ export function completeCreate(
 
     const dependentRecords =
       record.type === 'contact'
-        ? await listRecordsByContactId(
-            transaction,
-            record.connectionId,
-            record.id,
-          )
+        ? await listDependentRecords(transaction, record)
         : [];
     for (const waitingRecord of [linkedRecord, ...dependentRecords]) {
       await enqueueIfQueued(transaction, waitingRecord);

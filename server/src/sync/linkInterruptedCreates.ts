@@ -1,6 +1,7 @@
 import type { CrmChanges } from '../connectors/CrmConnector.ts';
 import { CrmError } from '../connectors/CrmError.ts';
 import type { StoredRecord } from '../database/schema.ts';
+import { listInterruptedCreates } from '../records/recordQueries.ts';
 import type { JobContext } from './JobContext.ts';
 import { linkCreatedRecord } from './sendCreate.ts';
 
@@ -25,14 +26,7 @@ export async function linkInterruptedCreates(
   if ([contacts, tasks, events, removals].every(list => list.length === 0)) {
     return;
   }
-  const records = await job.database
-    .selectFrom('records')
-    .selectAll()
-    .where('connectionId', '=', job.connection.id)
-    .where('logState', '<>', 'logged')
-    .where('createAttempt', 'is not', null)
-    .execute();
-
+  const records = await listInterruptedCreates(job.database, job.connection.id);
   for (const record of records) {
     try {
       await linkCreatedRecord(job, record);

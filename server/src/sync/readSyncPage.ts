@@ -1,11 +1,8 @@
 import type { SyncedRecordMetadata, SyncPage } from '@afterdial/contracts';
 import { sql } from 'kysely';
 import type { SessionConnection } from '../auth/findSession.ts';
-import type {
-  Database,
-  StoredRecord,
-  TypedStoredRecord,
-} from '../database/schema.ts';
+import type { Database, StoredRecord } from '../database/schema.ts';
+import { selectRecords } from '../records/recordQueries.ts';
 
 const PAGE_SIZE = 1000;
 
@@ -82,14 +79,10 @@ export async function readSyncPage(
     (connection.isPulling && !isRateLimited) ||
     (connection.status === 'connected' &&
       (await hasDueWrite(database, connection.id, now)));
-  const records = await database
-    .selectFrom('records')
-    .selectAll()
-    .where('connectionId', '=', connection.id)
+  const records = await selectRecords(database, connection.id)
     .where('version', '>', since)
     .orderBy('version')
     .limit(PAGE_SIZE)
-    .$castTo<TypedStoredRecord>()
     .execute();
 
   return {

@@ -13,26 +13,27 @@ const WRITTEN_BY_APP = '';
 interface ConflictResult<Fields> {
   winningChanges: Partial<Fields>;
   lostFieldNames: string[];
+  changedAt: Record<string, string>;
 }
 
 /**
  * Returns for each field the latest time at which someone else can have set its value. A CRM has
  * one `crmUpdatedAt` for the whole record, which the app's own `lastAttempt` also moves.
  */
-export function getChangeTimes<Fields extends object>(
+function getChangeTimes<Fields extends object>(
   crmFields: Fields,
   crmUpdatedAt: Date,
   lastAttempt: UpdateAttempt<Fields> | null,
 ): Record<string, string> {
-  const changeTimes: Record<string, string> = { ...lastAttempt?.changedAt };
+  const changedAt: Record<string, string> = { ...lastAttempt?.changedAt };
   for (const name of getFieldNames(crmFields)) {
     if (isEqual(crmFields[name], lastAttempt?.changes[name])) {
-      changeTimes[name] = WRITTEN_BY_APP;
+      changedAt[name] = WRITTEN_BY_APP;
     } else if (!isEqual(crmFields[name], lastAttempt?.fields[name])) {
-      changeTimes[name] = crmUpdatedAt.toISOString();
+      changedAt[name] = crmUpdatedAt.toISOString();
     }
   }
-  return changeTimes;
+  return changedAt;
 }
 
 /** Decides which changes of `edit` reach the CRM. Where both sides changed a field, the later one wins. */
@@ -40,16 +41,16 @@ export function resolveConflict<Fields extends object>(
   edit: RecordEdit<Fields>,
   crmFields: Fields,
   crmUpdatedAt: Date,
-  lastAttempt: UpdateAttempt<Fields> | null = null,
+  lastAttempt: UpdateAttempt<Fields> | null,
 ): ConflictResult<Fields> {
-  const changeTimes = getChangeTimes(crmFields, crmUpdatedAt, lastAttempt);
+  const changedAt = getChangeTimes(crmFields, crmUpdatedAt, lastAttempt);
   const editedNames = getFieldNames(edit.changes);
   const conflictingNames = editedNames.filter(name => {
     const isChangedInCrm =
       !isEqual(crmFields[name], edit.previous[name]) &&
       !isEqual(crmFields[name], edit.changes[name]);
     return (
-      isChangedInCrm && (changeTimes[name] ?? '') > (edit.editedAt[name] ?? '')
+      isChangedInCrm && (changedAt[name] ?? '') > (edit.editedAt[name] ?? '')
     );
   });
   const lostFieldNames = includeLinkedFields(conflictingNames, editedNames);
@@ -57,5 +58,6 @@ export function resolveConflict<Fields extends object>(
     winningChanges:
       pickEdit(edit, difference(editedNames, lostFieldNames))?.changes ?? {},
     lostFieldNames,
+    changedAt,
   };
 }

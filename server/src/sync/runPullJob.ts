@@ -8,7 +8,7 @@ import { enqueueJob } from '../database/enqueueJob.ts';
 import type { Database, StoredConnection } from '../database/schema.ts';
 import type { ServerContext } from '../ServerContext.ts';
 import type { JobContext } from './JobContext.ts';
-import { recordConnectionFailure } from './recordConnectionFailure.ts';
+import { storeConnectionFailure } from './storeConnectionFailure.ts';
 
 /** The next `POST /crm/pull` continues from the stored cursor. */
 export async function endPull(
@@ -23,12 +23,12 @@ export async function endPull(
 }
 
 /** A rate limit postpones the pull, and any other failure ends it. */
-async function recordPullFailure(
+async function storePullFailure(
   context: ServerContext,
   connection: StoredConnection,
   error: unknown,
 ): Promise<void> {
-  const crmError = await recordConnectionFailure(context, connection, error);
+  const crmError = await storeConnectionFailure(context, connection, error);
   if (!crmError) {
     return;
   }
@@ -67,6 +67,6 @@ export async function runPullJob(
     const connector = openConnector(context, connection);
     await runStep({ ...context, connection, connector });
   } catch (error) {
-    await recordPullFailure(context, connection, error);
+    await storePullFailure(context, connection, error);
   }
 }

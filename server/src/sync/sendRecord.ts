@@ -8,10 +8,10 @@ import { findRecord, updateRecord } from '../records/recordQueries.ts';
 import type { ServerContext } from '../ServerContext.ts';
 import { LeadNotCreatedError } from './contactReferences.ts';
 import { getWriter, type JobContext } from './JobContext.ts';
-import { recordConnectionFailure } from './recordConnectionFailure.ts';
+import { storeConnectionFailure } from './storeConnectionFailure.ts';
 import { sendCreate } from './sendCreate.ts';
 import { sendUpdate } from './sendUpdate.ts';
-import { deferRecord, recordWriteFailure } from './writeFailures.ts';
+import { deferRecord, storeWriteFailure } from './writeFailures.ts';
 
 async function sendWrite(
   job: JobContext,
@@ -67,9 +67,9 @@ export async function sendRecord(
     if (error instanceof LeadNotCreatedError) {
       return deferRecord(context, record, null);
     }
-    const crmError = await recordConnectionFailure(context, connection, error);
+    const crmError = await storeConnectionFailure(context, connection, error);
     if (crmError) {
-      await recordWriteFailure(context, record, crmError);
+      await storeWriteFailure(context, record, crmError);
     }
   }
 }

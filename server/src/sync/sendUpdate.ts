@@ -19,13 +19,13 @@ import {
 } from '../records/recordQueries.ts';
 import { convertToAppFields, convertToCrmWrite } from './contactReferences.ts';
 import { CLIENT_NAMES, type JobContext } from './JobContext.ts';
-import { getChangeTimes, resolveConflict } from './resolveConflict.ts';
+import { resolveConflict } from './resolveConflict.ts';
 
 /** Marks the edit of `sentRecord` as sent. A write that arrived meanwhile has its own job. */
 async function completeUpdate(
   { database }: JobContext,
   sentRecord: StoredRecord,
-  outcome: Partial<StoredRecord>,
+  values: Partial<StoredRecord>,
 ): Promise<void> {
   await database.transaction().execute(transaction =>
     updateRecord(transaction, sentRecord, current => {
@@ -35,8 +35,8 @@ async function completeUpdate(
       );
       return {
         ...(unsentEdit || current.deleted ? QUEUED_DELIVERY : LOGGED_DELIVERY),
-        ...outcome,
-        fields: applyChanges(outcome.fields ?? current.fields, unsentEdit),
+        ...values,
+        fields: applyChanges(values.fields ?? current.fields, unsentEdit),
         unsentEdit,
       };
     }),
@@ -91,7 +91,7 @@ async function sendSyncedRecordUpdate<Fields extends RecordFields>(
     return completeUpdate(job, record, { fields: currentFields });
   }
 
-  const { winningChanges, lostFieldNames } = resolveConflict(
+  const { winningChanges, lostFieldNames, changedAt } = resolveConflict(
     record.unsentEdit,
     currentFields,
     crmRecord.updatedAt,
@@ -100,11 +100,7 @@ async function sendSyncedRecordUpdate<Fields extends RecordFields>(
   const write = await convertToCrmWrite(job, record.id, winningChanges);
   const updateAttempt = {
     fields: currentFields,
-    changedAt: getChangeTimes(
-      currentFields,
-      crmRecord.updatedAt,
-      record.updateAttempt,
-    ),
+    changedAt,
     changes: winningChanges,
   };
   await setRecordValues(job.database, record, { updateAttempt });

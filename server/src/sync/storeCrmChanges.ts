@@ -7,10 +7,10 @@ import {
 import { max } from 'date-fns';
 import { compact, isEqual } from 'es-toolkit';
 import type { CrmChanges, CrmRecord } from '../connectors/CrmConnector.ts';
-import type { Database } from '../database/schema.ts';
+import type { Database, StoredRecord } from '../database/schema.ts';
 import {
   findRecordsByCrmId,
-  listUnfinishedCreateIds,
+  listInterruptedCreates,
   lockRecords,
 } from '../records/recordQueries.ts';
 import {
@@ -19,6 +19,13 @@ import {
 } from '../records/upsertPulledRecords.ts';
 import { convertToAppFields, getAppId } from './contactReferences.ts';
 import { storeRemovals } from './storeRemovals.ts';
+
+function needsUpdate(stored: StoredRecord, fields: RecordFields): boolean {
+  const isLoggedActivity = stored.type === 'activity';
+  const hasUnsentDelete = stored.deleted && stored.logState !== 'logged';
+  const isUnchanged = !stored.deleted && isEqual(fields, stored.fields);
+  return !isLoggedActivity && !hasUnsentDelete && !isUnchanged;
+}
 
 async function storeRecords(
   transaction: Database,
@@ -38,43 +45,37 @@ async function storeRecords(
     crmIds,
   );
 
+  // A page can repeat a record, and its last copy is the newest.
+  const crmRecordsById = new Map(
+    crmRecords.map(record => [record.crmId, record]),
+  );
   // In Dynamics the app's id is the CRM id, and a refused create can leave an unfinished row.
-  const unfinishedIds = await listUnfinishedCreateIds(
+  for (const { id } of await listInterruptedCreates(
     transaction,
     connectionId,
-  );
-  const latestRecords = [
-    ...new Map(crmRecords.map(record => [record.crmId, record])).values(),
-  ].filter(record => !unfinishedIds.has(record.crmId));
-  const changedRecords = latestRecords.flatMap(
-    ({ crmId, fields: crmFields, updatedAt }): PulledRecord[] => {
-      const stored = storedRecords.get(crmId);
-      const fields = applyChanges(
-        convertToAppFields(connectionId, crmFields, storedRecords),
-        stored?.unsentEdit ?? null,
-      );
-      if (stored) {
-        const isLoggedActivity = stored.type === 'activity';
-        const hasUnsentDelete = stored.deleted && stored.logState !== 'logged';
-        const isUnchanged = !stored.deleted && isEqual(fields, stored.fields);
-        if (isLoggedActivity || hasUnsentDelete || isUnchanged) {
-          return [];
-        }
-      }
-      const id = getAppId(connectionId, crmId, storedRecords);
-      return [
-        {
-          id,
-          type,
-          crmId,
-          fields,
-          updatedAt: max([updatedAt, stored?.updatedAt ?? updatedAt]),
-          deleted: false,
-          mergedIntoId: null,
-        },
-      ];
-    },
-  );
+  )) {
+    crmRecordsById.delete(id);
+  }
+
+  const changedRecords: PulledRecord[] = [];
+  for (const [crmId, { fields: crmFields, updatedAt }] of crmRecordsById) {
+    const stored = storedRecords.get(crmId);
+    const fields = applyChanges(
+      convertToAppFields(connectionId, crmFields, storedRecords),
+      stored?.unsentEdit ?? null,
+    );
+    if (!stored || needsUpdate(stored, fields)) {
+      changedRecords.push({
+        id: getAppId(connectionId, crmId, storedRecords),
+        type,
+        crmId,
+        fields,
+        updatedAt: max([updatedAt, stored?.updatedAt ?? updatedAt]),
+        deleted: false,
+        mergedIntoId: null,
+      });
+    }
+  }
   await upsertPulledRecords(transaction, connectionId, changedRecords);
 }
 

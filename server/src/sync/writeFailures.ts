@@ -78,7 +78,7 @@ function getFailureValues(
 }
 
 /** Stores what `error` means for `sentRecord`, and schedules its next attempt if it gets one. */
-export async function recordWriteFailure(
+export async function storeWriteFailure(
   context: ServerContext,
   sentRecord: StoredRecord,
   error: CrmError,

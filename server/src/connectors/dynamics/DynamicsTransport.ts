@@ -8,7 +8,7 @@ export interface DynamicsRequest {
   body?: string;
 }
 
-/** Carries Web API requests to one organization as one user. */
+/** Sends Web API requests to one organization as one user. */
 export interface DynamicsTransport {
   /** Ends in a slash, such as "https://crm.example.com/Sales/api/data/v9.1/". */
   serviceRoot: string;

@@ -6,7 +6,7 @@ import { getParentProperty } from './tables.ts';
 
 // An overflow note is an annotation that holds the whole text of a truncated description.
 
-const OVERFLOW_NOTE_SUBJECT = 'Full text';
+export const OVERFLOW_NOTE_SUBJECT = 'Full text';
 const ENDING_LENGTH = 40;
 
 /** Derived from the parent's id, so that a repeated write finds the same note. */

@@ -12,7 +12,7 @@ import type { ServerContext } from '../ServerContext.ts';
  * Classifies a job's failure and stores what it means for the whole connection.
  * Returns null when the connection was deleted during the job.
  */
-export async function recordConnectionFailure(
+export async function storeConnectionFailure(
   { database, logger, getNow }: ServerContext,
   connection: StoredConnection,
   error: unknown,
