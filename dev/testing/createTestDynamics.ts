@@ -25,13 +25,10 @@ interface TestDynamics {
 }
 
 /** Connects the Dynamics connector to a fake on-premises Dataverse in this process, with no sign-in. */
-export function createTestDynamics(
-  timeZone = 'America/Los_Angeles',
-): TestDynamics {
+export function createTestDynamics(): TestDynamics {
   let clockOffsetMs = 0;
   const getNow = (): Date => new Date(Date.now() + clockOffsetMs);
   const dataverse = createFakeDataverse({ getNow, edition: 'onPremises' });
-  dataverse.state.timeZone = timeZone;
   const http = Fastify();
   dataverse.registerRoutes(http, SERVICE_ROOT_PATH);
 
@@ -63,7 +60,7 @@ export function createTestDynamics(
         credentials: null,
         metadata: null,
         regionCode: 'US',
-        timeZone,
+        timeZone: dataverse.state.timeZone,
         logger: createLogger('error'),
         getNow,
         saveCredentials: () => Promise.resolve(),

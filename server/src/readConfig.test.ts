@@ -12,7 +12,7 @@ it.each([
   expect(() => readConfig({})).toThrow(`${variableName} is missing`);
 });
 
-it('says what is wrong with an invalid variable', () => {
+it('states the requirement that an invalid variable breaks', () => {
   expect(() =>
     readConfig({ DATABASE_URL: 'mysql://localhost/afterdial' }),
   ).toThrow('DATABASE_URL must be a URL that starts with postgres://');

@@ -1,34 +1,37 @@
+import { randomUUID } from 'node:crypto';
 import { ApiUser } from '../../../dev/testing/ApiUser.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../dev/testing/builders.ts';
 import { startTestBackend } from '../../../dev/testing/startTestBackend.ts';
 
-const EMAIL = 'rep@example.com';
 let backend;
 let user;
+let email;
 
-beforeEach(async () => {
+beforeAll(async () => {
   backend = await startTestBackend();
+});
+beforeEach(() => {
+  email = `rep-${randomUUID()}@example.com`;
   user = new ApiUser(backend);
 });
-afterEach(() => backend.close());
+afterAll(() => backend.close());
 
 async function requestCode() {
-  await user.http.post('/auth/code', { email: EMAIL });
-  return backend.inbox.getSignInCode(EMAIL);
+  await user.http.post('/auth/code', { email });
+  return backend.inbox.getSignInCode(email);
 }
 
-const verifyCode = code =>
-  user.http.post('/auth/verify', { email: EMAIL, code });
+const verifyCode = code => user.http.post('/auth/verify', { email, code });
 const getWrongCode = code => (code === '000000' ? '000001' : '000000');
 
 describe('sign-in codes', () => {
   it('treats addresses that differ in case and spaces as one account', async () => {
     const first = await verifyCode(await requestCode());
 
-    await user.http.post('/auth/code', { email: ' Rep@Example.com ' });
+    await user.http.post('/auth/code', { email: ` ${email} ` });
     const second = await user.http.post('/auth/verify', {
-      email: 'REP@example.com ',
-      code: backend.inbox.getSignInCode(EMAIL),
+      email: email.toUpperCase(),
+      code: backend.inbox.getSignInCode(email),
     });
 
     expect(second.data.account.user.id).toBe(first.data.account.user.id);
@@ -89,9 +92,9 @@ describe('sign-in codes', () => {
       await Promise.all(Array.from({ length: 5 }, requestCode));
       await backend.advanceClock(elapsedMs);
 
-      expect(
-        (await user.http.post('/auth/code', { email: EMAIL })).status,
-      ).toBe(expectedStatus);
+      expect((await user.http.post('/auth/code', { email })).status).toBe(
+        expectedStatus,
+      );
     },
   );
 });

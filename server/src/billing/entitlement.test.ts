@@ -70,8 +70,6 @@ describe('in the minute after the trial', () => {
   });
 
   it('reports the entitlement as expired', async () => {
-    const response = await user.http.get('/account');
-
-    expect(response.data.entitlement.state).toBe('expired');
+    expect((await getEntitlement(user)).state).toBe('expired');
   });
 });

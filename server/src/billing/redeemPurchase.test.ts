@@ -33,7 +33,7 @@ it('returns the active entitlement of a verified purchase', async () => {
   });
 });
 
-it('opens the feature routes', async () => {
+it('allows the feature routes', async () => {
   await postReceipt(user, receipt);
 
   expect((await user.http.get('/sync?since=0')).status).toBe(200);

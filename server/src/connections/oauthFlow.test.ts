@@ -25,6 +25,9 @@ beforeEach(() => {
   dynamics.state.tokenError = null;
 });
 
+// A pull that outlives its test would request tokens during the next one.
+afterEach(() => user.waitUntilIdle());
+
 function connectWithoutEnvironment(parameters = {}) {
   return connectCrm(user, 'dynCloud', {
     ...parameters,
@@ -175,7 +178,7 @@ describe('a Dynamics 365 connection', () => {
     expect(result).toEqual({ status: 'needsConfirmation' });
   });
 
-  it('is gone after disconnecting', async () => {
+  it('is deleted by a disconnect', async () => {
     await user.http.delete('/crm/connection');
 
     expect((await user.http.get('/account')).data.connection).toBeNull();

@@ -4,24 +4,26 @@ import {
   authorizeInBrowser,
   connectCrm,
 } from '../../../dev/testing/connectCrm.ts';
-import { startTestBackend } from '../../../dev/testing/startTestBackend.ts';
+import { startSalesforceBackend } from '../../../dev/testing/startSalesforceBackend.ts';
 import { waitUntil } from '../../../dev/testing/waitUntil.ts';
 import { createLogger } from '../http/createLogger.ts';
 
+const logLines = [];
 let backend;
 let salesforce;
 let user;
-let logLines;
 
-beforeEach(async () => {
-  logLines = [];
-  backend = await startTestBackend({
+beforeAll(async () => {
+  backend = await startSalesforceBackend({
     logger: createLogger('debug', { write: line => logLines.push(line) }),
   });
   salesforce = backend.crms.sfCloud;
+});
+beforeEach(async () => {
+  await backend.resetSalesforce();
   user = await new ApiUser(backend).signIn();
 });
-afterEach(() => backend.close());
+afterAll(() => backend.close());
 
 it('reports the organization and the CRM user after connecting', async () => {
   const result = await connectCrm(user);

@@ -199,7 +199,7 @@ describeEachCrm(getClient => {
       ]);
     });
 
-    it('is followed into the CRM by a note that waited for it', async () => {
+    it('gets a note that was queued before the lead reached the CRM', async () => {
       crm.faults.failNext('serverError', WRITE_REQUEST);
       const { id } = await client.createRecord('contact', buildLeadFields());
       await client.createRecord(
@@ -214,7 +214,7 @@ describeEachCrm(getClient => {
       ]);
     });
 
-    it('leaves the CRM when it is deleted in the app', async () => {
+    it('is deleted in the CRM when it is deleted in the app', async () => {
       const { id } = await client.createRecord('contact', buildLeadFields());
 
       await client.deleteRecord('contact', id);

@@ -69,7 +69,7 @@ describeEachCrm((getClient, crmType) => {
       ]);
     });
 
-    it('can lose its due date and its person', async () => {
+    it('clears its due date and its person', async () => {
       const task = await createTask({
         ...DETAILS,
         status,

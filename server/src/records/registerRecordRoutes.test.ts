@@ -1,4 +1,4 @@
-import { buildCallFields } from '../../../dev/testing/builders.ts';
+import { buildCallFields, MINUTE_MS } from '../../../dev/testing/builders.ts';
 import { createConnectedUser } from '../../../dev/testing/connectCrm.ts';
 import { startTestBackend } from '../../../dev/testing/startTestBackend.ts';
 
@@ -90,19 +90,11 @@ describe('repeated and late requests', () => {
 
   it('ignores an edit that is older than the stored one', async () => {
     const call = await createLoggedCall();
-    await user.patchRecord(
-      'activity',
-      call,
-      { body: 'Newer' },
-      new Date(Date.now() + 2000),
-    );
+    const olderTime = backend.getNow();
+    await backend.advanceClock(MINUTE_MS);
+    await user.patchRecord('activity', call, { body: 'Newer' });
 
-    await user.patchRecord(
-      'activity',
-      call,
-      { body: 'Older' },
-      new Date(Date.now() + 1000),
-    );
+    await user.patchRecord('activity', call, { body: 'Older' }, olderTime);
 
     expect((await user.waitUntilIdle()).activities[0].body).toBe('Newer');
   });

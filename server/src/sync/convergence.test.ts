@@ -8,8 +8,10 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '../../../dev/testing/builders.ts';
+import { WRITE_REQUEST } from '../../../dev/testing/ConformanceClient.ts';
 import { startAppOnBackend } from '../../../dev/testing/startAppOnBackend.ts';
 import { startTestBackend } from '../../../dev/testing/startTestBackend.ts';
+import { syncStepArbitrary } from '../../../dev/testing/syncStepArbitrary.ts';
 import { waitUntil } from '../../../dev/testing/waitUntil.ts';
 import { findRecord } from '../../../src/repositories/recordRepository';
 import { listQueuedWrites } from '../../../src/repositories/writeQueueRepository';
@@ -44,51 +46,18 @@ const RECORD_TYPES = {
   },
 };
 
-const WEIGHTED_ACTIONS = [
-  [createInApp, 3],
-  [editInApp, 8],
-  [deleteInApp, 1],
-  [createInCrm, 1],
-  [editInCrm, 4],
-  [deleteInCrm, 1],
-  [goOffline, 2],
-  [goOnlineAndSync, 4],
-  [dropServerResponse, 3],
-  [dropCrmResponse, 3],
-];
-
-const dayArbitrary = fc
-  .integer({ min: 10, max: 28 })
-  .map(day => `2040-02-${day}`);
-const stepArbitrary = fc.record({
-  actionName: fc.oneof(
-    ...WEIGHTED_ACTIONS.map(([{ name }, weight]) => ({
-      weight,
-      arbitrary: fc.constant(name),
-    })),
-  ),
-  type: fc.constantFrom('task', 'event'),
-  recordIndex: fc.nat(5),
-  changesByType: fc.record({
-    task: fc.oneof(
-      dayArbitrary.map(dueDate => ({ dueDate })),
-      fc.record({ priority: fc.constantFrom('low', 'normal', 'high') }),
-      fc.record({ status: fc.constantFrom('open', 'done') }),
-    ),
-    event: fc.oneof(
-      fc.nat(99).map(roomNumber => ({ location: `Room ${roomNumber}` })),
-      dayArbitrary.map(day => ({ isAllDay: true, start: day, end: day })),
-      dayArbitrary.map(day => ({
-        isAllDay: false,
-        start: `${day}T17:00:00.000Z`,
-        end: `${day}T18:00:00.000Z`,
-      })),
-    ),
-  }),
-  method: fc.constantFrom('PATCH', 'POST', 'DELETE', 'GET'),
-  /** With 0, the next step starts while this one's requests and jobs are in progress. */
-  pauseMinutes: fc.constantFrom(0, 0.1, 2),
-});
+const ACTIONS = {
+  createInApp,
+  editInApp,
+  deleteInApp,
+  createInCrm,
+  editInCrm,
+  deleteInCrm,
+  goOffline,
+  goOnlineAndSync,
+  dropServerResponse,
+  dropCrmResponse,
+};
 
 let backend;
 let crm;
@@ -208,7 +177,7 @@ function dropServerResponse({ method }) {
 
 function dropCrmResponse() {
   crm.faults.selectFault = requestLine => {
-    if (/^GET|\/composite$/.test(requestLine)) {
+    if (!WRITE_REQUEST.test(requestLine)) {
       return undefined;
     }
     crm.faults.selectFault = () => undefined;
@@ -233,10 +202,7 @@ async function runSteps(crmType, steps) {
   app = await startAppOnBackend(backend, crmType);
 
   for (const step of steps) {
-    const [runAction] = WEIGHTED_ACTIONS.find(
-      ([{ name }]) => name === step.actionName,
-    );
-    await runAction(step);
+    await ACTIONS[step.actionName](step);
     if (step.pauseMinutes > 0) {
       await waitUntilIdle();
       await backend.advanceClock(step.pauseMinutes * MINUTE_MS);
@@ -272,7 +238,7 @@ it.each(['sfCloud', 'dynCloud', 'dynOnPrem'])(
   'ends with the phone, the server and %s equal after any edits, deletes, offline periods and lost responses',
   async crmType => {
     const property = fc.asyncProperty(
-      fc.array(stepArbitrary, { minLength: 30, maxLength: 40 }),
+      fc.array(syncStepArbitrary, { minLength: 30, maxLength: 40 }),
       async steps => {
         await runSteps(crmType, steps);
         const serverPage = await finishSync();

@@ -25,7 +25,7 @@ async function logCall(contactId = null) {
   return (await user.waitUntilIdle()).activities[0];
 }
 
-describe('behind a refused lead', () => {
+describe('while its lead is refused', () => {
   let lead;
 
   beforeEach(async () => {
@@ -48,7 +48,7 @@ describe('behind a refused lead', () => {
     });
   });
 
-  it('a call follows the corrected lead into the CRM', async () => {
+  it('a call is sent once the lead is corrected', async () => {
     await logCall(lead.id);
 
     const { contacts } = await correctLead();
@@ -58,7 +58,7 @@ describe('behind a refused lead', () => {
     ]);
   });
 
-  it('an edit that has failed once follows the corrected lead', async () => {
+  it('an edit that has failed once is sent once the lead is corrected', async () => {
     crm.tasks.insertRow(buildTaskFields());
     const [task] = (await user.pullFromCrm()).tasks;
     crm.failNext('tasks.read', 'transient');
@@ -147,7 +147,7 @@ describe('a call that the user deletes', () => {
     expect(crm.activities.rowsByCrmId.size).toBe(0);
   });
 
-  it('leaves the CRM after an outage that is longer than the retry schedule', async () => {
+  it('is deleted in the CRM after an outage that is longer than the retry schedule', async () => {
     crm.dropNextResponse('activities.create');
     const call = await logCall();
     crm.failNext('activities.recoverCreate', 'transient', 5);

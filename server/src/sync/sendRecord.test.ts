@@ -3,24 +3,21 @@ import {
   connectCrm,
   createConnectedUser,
 } from '../../../dev/testing/connectCrm.ts';
-import { startTestBackend } from '../../../dev/testing/startTestBackend.ts';
+import { startSalesforceBackend } from '../../../dev/testing/startSalesforceBackend.ts';
 
 const CREATE_TASK = /^POST .*\/sobjects\/Task$/;
 let backend;
 let salesforce;
-let initialState;
 let user;
 let contact;
 
 beforeAll(async () => {
-  backend = await startTestBackend();
+  backend = await startSalesforceBackend();
   salesforce = backend.crms.sfCloud;
-  salesforce.addPerson({ firstName: 'Priya', lastName: 'Raman' });
-  initialState = structuredClone(salesforce.state);
 });
 beforeEach(async () => {
-  Object.assign(salesforce.state, structuredClone(initialState));
-  salesforce.faults.selectFault = () => undefined;
+  await backend.resetSalesforce();
+  salesforce.addPerson({ firstName: 'Priya', lastName: 'Raman' });
   user = await createConnectedUser(backend);
   [contact] = (await user.getSyncPage()).contacts;
   salesforce.faults.requestLines.length = 0;
@@ -183,7 +180,7 @@ describe('failures', () => {
 });
 
 describe('tokens', () => {
-  it('refreshes once when a pull and three writes meet an expired token', async () => {
+  it('refreshes once when a pull and three writes have an expired token', async () => {
     salesforce.expireAccessTokens();
 
     await Promise.all([user.pullFromCrm(), logCall(), logCall(), logCall()]);

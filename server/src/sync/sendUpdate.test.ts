@@ -130,7 +130,7 @@ describe('a record that is no longer visible', () => {
   });
 });
 
-it('does not recreate an edited call that was deleted in the CRM', async () => {
+it('deletes an edited call in the app when it was deleted in the CRM', async () => {
   await user.createRecord('activity', buildCallFields());
   const [call] = (await user.waitUntilIdle()).activities;
   crm.activities.deleteRow(call.crmId);

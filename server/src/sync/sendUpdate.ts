@@ -43,7 +43,7 @@ async function completeUpdate(
   );
 }
 
-/** Also discards a write that arrived meanwhile, whose job would take `deleted` for the user's delete. */
+/** Also discards a write that arrived meanwhile, whose job would treat `deleted` as the user's delete. */
 async function discardEditOfDeletedRecord(
   { database, connection, getNow }: JobContext,
   record: StoredRecord,

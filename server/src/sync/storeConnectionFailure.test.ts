@@ -44,7 +44,7 @@ function waitUntilPullIsPostponed() {
 }
 
 describe('when a rate limit ends', () => {
-  it('the pull that met it resumes', async () => {
+  it('the pull that it interrupted resumes', async () => {
     crm.failNext('pullPage', 'rateLimited');
     await pullFromCrm();
     await waitUntilPullIsPostponed();
@@ -79,7 +79,7 @@ describe('with credentials that cannot be decrypted', () => {
     expect((await pullFromCrm()).isCrmBusy).toBe(false);
   });
 
-  it('a call fails visibly', async () => {
+  it('a call is marked as failed', async () => {
     expect(await logCall()).toMatchObject({ logState: 'failed', attempts: 1 });
   });
 });

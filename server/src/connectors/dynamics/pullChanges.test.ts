@@ -181,7 +181,7 @@ describe('scope and mapping', () => {
     expect((await connector.pullPage(null)).tasks).toEqual([]);
   });
 
-  it('omits an appointment in which the user takes no part', async () => {
+  it('omits an appointment in which the user is not a party', async () => {
     dataverse.insertRow('appointment', {
       _ownerid_value: OTHER_USER_ID,
       scheduledstart: '2040-01-14T21:30:00Z',

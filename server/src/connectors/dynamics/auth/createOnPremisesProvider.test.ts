@@ -78,19 +78,19 @@ it.each(['', 'unregistered'])(
   },
 );
 
-it('says when the address names no organization', async () => {
+it('reports an address that names no organization', async () => {
   await expect(signIn({ serverUrl: `${dynamics.url}/Other` })).rejects.toThrow(
     'No Dynamics 365 organization',
   );
 });
 
-it('says when the organization is disabled', async () => {
+it('reports a disabled organization', async () => {
   dynamics.state.dataverse.accessErrorCode = '0x8004a104';
 
   await expect(signIn()).rejects.toThrow('organization is disabled');
 });
 
-it('says when the server is unreachable', async () => {
+it('reports an unreachable server', async () => {
   await dynamics.close();
 
   await expect(signIn()).rejects.toThrow('The server couldn’t be reached.');

@@ -60,7 +60,7 @@ it('follows no redirect', async () => {
   expect(stub.requests.map(request => request.url)).not.toContain('/sign-in');
 });
 
-it('does not take a sign-in page with status 200 for a connection', async () => {
+it('refuses a sign-in page with status 200', async () => {
   stub.handleRequest = (_request, response) =>
     response.end('<html>Sign in</html>');
 
@@ -83,7 +83,7 @@ it('opens no connection to an AD FS address that the operator has not allowed', 
   expect(stub.connectionCount).toBe(1);
 });
 
-it('says when the server offers only an outdated TLS version', async () => {
+it('reports a server that offers only an outdated TLS version', async () => {
   await stub.close();
   stub = await startHttpsStub({ minVersion: 'TLSv1', maxVersion: 'TLSv1.1' });
 

@@ -48,7 +48,7 @@ it.each([
   },
 );
 
-it('does not take a connection closed after the challenge for a wrong password', async () => {
+it('does not report a connection closed after the challenge as a wrong password', async () => {
   serveChallenge(0x00880201, { Connection: 'close' });
 
   await expect(sendRequest()).rejects.toThrow(

@@ -1,17 +1,17 @@
 /** @jest-environment ./dev/testing/nodeSqliteEnvironment.cjs */
 import { crmTypeSchema } from '@afterdial/contracts';
-import { startAppOnBackend } from '../../dev/testing/startAppOnBackend.ts';
-import { startTestBackend } from '../../dev/testing/startTestBackend.ts';
+import { startAppOnBackend } from '../../../dev/testing/startAppOnBackend.ts';
+import { startTestBackend } from '../../../dev/testing/startTestBackend.ts';
 import {
   findContact,
   listContactsByEmail,
-} from '../../src/repositories/contactRepository';
-import { listUnsentItems } from '../../src/repositories/unsentItemRepository';
-import { createLead } from '../../src/usecases/contacts/createLead';
-import { discardLead } from '../../src/usecases/contacts/discardLead';
-import { updateContact } from '../../src/usecases/contacts/updateContact';
-import { createNote } from '../../src/usecases/notes/createNote';
-import { syncWithServer } from '../../src/usecases/sync/runSyncCycle';
+} from '../../../src/repositories/contactRepository';
+import { listUnsentItems } from '../../../src/repositories/unsentItemRepository';
+import { createLead } from '../../../src/usecases/contacts/createLead';
+import { discardLead } from '../../../src/usecases/contacts/discardLead';
+import { updateContact } from '../../../src/usecases/contacts/updateContact';
+import { createNote } from '../../../src/usecases/notes/createNote';
+import { syncWithServer } from '../../../src/usecases/sync/runSyncCycle';
 
 const REFUSAL_MESSAGE = 'This company is already a customer.';
 
@@ -44,7 +44,7 @@ describe.each(crmTypeSchema.options)('a lead that %s refuses', crmType => {
   let crm;
   let user;
   let dependencies;
-  let priyaCrmId;
+  let contactCrmId;
   let leadId;
 
   async function syncUntilIdle() {
@@ -53,19 +53,19 @@ describe.each(crmTypeSchema.options)('a lead that %s refuses', crmType => {
     await syncWithServer(dependencies);
   }
 
-  async function moveToPriya() {
-    const [priya] = await listContactsByEmail(
+  async function replaceLeadWithContact() {
+    const [contact] = await listContactsByEmail(
       dependencies.database,
       'priya@example.com',
     );
-    await discardLead(dependencies, leadId, priya.id);
+    await discardLead(dependencies, leadId, contact.id);
     await syncUntilIdle();
   }
 
   beforeAll(async () => {
     crm = backend.crms[crmType];
     refuseLeadsOfCompany(crmType, 'Halden');
-    priyaCrmId = crm.addPerson({
+    contactCrmId = crm.addPerson({
       firstName: 'Priya',
       lastName: 'Raman',
       company: 'Halden',
@@ -108,15 +108,15 @@ describe.each(crmTypeSchema.options)('a lead that %s refuses', crmType => {
   });
 
   it('gives its note to the contact that replaces it', async () => {
-    await moveToPriya();
+    await replaceLeadWithContact();
 
     expect(crm.listLoggedActivities()).toMatchObject([
-      { subject: 'Note about Priya Raman', personCrmId: priyaCrmId },
+      { subject: 'Note about Priya Raman', personCrmId: contactCrmId },
     ]);
   });
 
   it('leaves no unsent item once it is replaced', async () => {
-    await moveToPriya();
+    await replaceLeadWithContact();
 
     expect(await listUnsentItems(dependencies.database, 10)).toEqual([]);
   });
