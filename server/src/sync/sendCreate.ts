@@ -108,8 +108,9 @@ export async function sendCreate(
       const hasCreatedNothing =
         error.kind === 'rejected' && !(error instanceof UnfinishedCreateError);
       await setRecordValues(database, record, {
+        // An earlier attempt can have left an unfinished row, so that attempt is restored.
         createAttempt: hasCreatedNothing
-          ? null
+          ? record.createAttempt
           : { ...createAttempt, inFlightUntil: null },
       });
     }

@@ -51,4 +51,17 @@ describe('a Dynamics row that the user may neither finish nor delete', () => {
 
     expect(call.notice.message).toContain('couldn’t be deleted');
   });
+
+  it('is still reported to that user after a refused Retry', async () => {
+    const { id } = await client.createRecord(
+      'activity',
+      buildCallFields({ body: LONG_TEXT }),
+    );
+    await client.user.http.post('/retry', { recordId: id });
+    await client.user.waitUntilIdle();
+
+    const call = await client.deleteRecord('activity', id);
+
+    expect(call.notice.message).toContain('couldn’t be deleted');
+  });
 });
