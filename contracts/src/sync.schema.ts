@@ -55,7 +55,9 @@ export const syncQuerySchema = z.object({
 
 export const syncPageSchema = z.object({
   account: accountSchema,
-  activities: z.array(activityFieldsSchema.extend(metadataShape)),
+  activities: z.array(
+    activityFieldsSchema.extend({ ...metadataShape, userId: z.string() }),
+  ),
   contacts: z.array(syncedContactSchema),
   tasks: z.array(
     taskFieldsSchema.extend({ ...metadataShape, subject: crmText }),

@@ -108,7 +108,10 @@ export class FakeAccount {
       entries.filter(entry => entry.type === type).map(entry => entry.record);
     return {
       account: this.buildAccount(now),
-      activities: listOfType('activity'),
+      activities: listOfType('activity').map(activity => ({
+        ...activity,
+        userId: this.user.id,
+      })),
       contacts: listOfType('contact'),
       tasks: listOfType('task'),
       events: listOfType('event'),

@@ -42,6 +42,12 @@ describe('a create', () => {
     ['a contact', 'crmKind', 'contact', CONTACT],
     ['a read-only event', 'readOnlyReason', 'event', RECURRING_EVENT],
     [
+      'a lead with an invalid email',
+      'emails',
+      'contact',
+      buildLeadFields({ emails: ['amara@verran'] }),
+    ],
+    [
       'an event that ends before it starts',
       'end',
       'event',
@@ -88,6 +94,7 @@ describe('an edit', () => {
       { kind: 'email' },
     ],
     ['a person’s kind', 'crmKind', 'contact', CONTACT, { crmKind: 'lead' }],
+    ['an invalid email', 'emails', 'contact', CONTACT, { emails: ['amara'] }],
     [
       'a contact’s company',
       'company',
@@ -136,6 +143,19 @@ describe('an edit', () => {
     expect(
       (await user.patchRecord('event', event, { title: 'Other' })).status,
     ).toBe(202);
+  });
+
+  it('may keep an invalid email that came from the CRM', async () => {
+    const contact = await createSyncedRecord('contact', {
+      ...CONTACT,
+      emails: ['n/a'],
+    });
+
+    const response = await user.patchRecord('contact', contact, {
+      emails: ['amara@example.com', 'n/a'],
+    });
+
+    expect(response.status).toBe(202);
   });
 
   it('is accepted when its previous value holds a NUL character', async () => {

@@ -1,11 +1,12 @@
 import {
+  emailSchema,
   EVENT_TIME_FIELDS,
   findEventTimeIssue,
   getFieldNames,
   type CrmType,
   type RecordFields,
 } from '@afterdial/contracts';
-import { isEqual } from 'es-toolkit';
+import { difference, isEqual } from 'es-toolkit';
 
 /** A rule that a write from the app breaks. */
 export interface RuleViolation {
@@ -24,6 +25,11 @@ function findReadOnlyViolation(fields: RecordFields): RuleViolation | null {
     : null;
 }
 
+function findEmailViolation(emails: string[]): RuleViolation | null {
+  const issue = emailSchema.array().safeParse(emails).error?.issues[0];
+  return issue ? { field: 'emails', message: issue.message } : null;
+}
+
 /** No connector writes these fields, so a change would exist on the server only. */
 function listImmutableFieldNames(fields: RecordFields): string[] {
   const commonNames = ['kind', 'crmKind', 'readOnlyReason'];
@@ -40,8 +46,10 @@ export function findCreateViolation(
   fields: RecordFields,
   crmType: CrmType,
 ): RuleViolation | null {
-  if ('crmKind' in fields && fields.crmKind !== 'lead') {
-    return { field: 'crmKind', message: 'Only leads can be created.' };
+  if ('crmKind' in fields) {
+    return fields.crmKind === 'lead'
+      ? findEmailViolation(fields.emails)
+      : { field: 'crmKind', message: 'Only leads can be created.' };
   }
   if ('start' in fields) {
     return findReadOnlyViolation(fields) ?? findEventTimeIssue(fields, crmType);
@@ -63,8 +71,11 @@ export function findEditViolation<Fields extends RecordFields>(
   if (immutableName) {
     return { field: immutableName, message: 'This field can’t be changed.' };
   }
-  // A pulled event can break the time rules, and its other fields stay editable.
+  // A pulled record can break the email and time rules, so only new values are checked.
   const newFields: RecordFields = { ...fields, ...changes };
+  if ('emails' in fields && 'emails' in newFields) {
+    return findEmailViolation(difference(newFields.emails, fields.emails));
+  }
   const hasNewTimes =
     'start' in newFields &&
     changedNames.some(name => EVENT_TIME_FIELDS.includes(name));

@@ -100,6 +100,12 @@ describe('repeated and late requests', () => {
   });
 });
 
+it("returns an activity with its user's id", async () => {
+  const call = await createLoggedCall();
+
+  expect(call.userId).toBe((await user.getSyncPage()).account.user.id);
+});
+
 it('does not delete a logged activity', async () => {
   const call = await createLoggedCall();
 

@@ -88,7 +88,10 @@ export async function readSyncPage(
   return {
     activities: records
       .filter(record => record.type === 'activity')
-      .map(serializeRecord),
+      .map(record => ({
+        ...serializeRecord(record),
+        userId: connection.userId,
+      })),
     contacts: records
       .filter(record => record.type === 'contact')
       .map(serializeRecord),
