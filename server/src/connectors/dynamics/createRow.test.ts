@@ -1,7 +1,6 @@
 import {
   buildCallFields,
   buildLeadFields,
-  buildTaskFields,
 } from '../../../../dev/testing/builders.ts';
 import { createTestDynamics } from '../../../../dev/testing/createTestDynamics.ts';
 

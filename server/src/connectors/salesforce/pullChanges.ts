@@ -14,7 +14,6 @@ import {
   getFullReadConditions,
   parseRows,
 } from './readRecords.ts';
-import type { ReadMapping } from './RecordMapping.ts';
 import type { SalesforceSession } from './SalesforceSession.ts';
 import {
   buildQueryPath,

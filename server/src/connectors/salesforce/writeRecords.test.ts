@@ -3,7 +3,6 @@ import {
   buildEventFields,
   buildLeadFields,
   buildTaskFields,
-  MINUTE_MS,
 } from '../../../../dev/testing/builders.ts';
 import { ConformanceClient } from '../../../../dev/testing/ConformanceClient.ts';
 import {
