@@ -1,7 +1,11 @@
 import { buildContact } from '../../dev/testing/builders';
 import { createTestApp } from '../../dev/testing/createTestApp';
 import { listTableReads } from '../../dev/testing/listTableReads';
-import { listContacts } from './contactRepository';
+import {
+  listContacts,
+  listContactsByPhone,
+  saveContacts,
+} from './contactRepository';
 
 const contacts = [
   buildContact({
@@ -91,3 +95,22 @@ it('searches only the name index', async () => {
 
   expect(reads).toEqual(['SCAN contacts USING INDEX contacts_by_name']);
 });
+
+it.each([
+  ['+12025550142', 0],
+  ['+12025550143', 1],
+])(
+  'matches %s to %i contacts after a number changes from …0142 to …0143',
+  async (phone, expectedCount) => {
+    const contact = buildContact({ phone: '+12025550142' });
+    const { database } = await createTestApp({ contacts: [contact] });
+
+    await saveContacts(database, [
+      buildContact({ id: contact.id, phone: '+12025550143' }),
+    ]);
+
+    expect(await listContactsByPhone(database, phone)).toHaveLength(
+      expectedCount,
+    );
+  },
+);

@@ -176,16 +176,6 @@ export async function countContacts(database: SqlReader): Promise<number> {
   return row?.contactCount ?? 0;
 }
 
-function deleteMatchKeys(
-  database: SqlWriter,
-  contactIds: string[],
-): Promise<void> {
-  return database.execute(
-    'DELETE FROM contact_keys WHERE contact_id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(contactIds)],
-  );
-}
-
 function listMatchKeys({ phones, emails }: MatchableFields): string[] {
   return [
     ...compact(phones.map(phone => phone.e164)).map(getPhoneMatchKey),
@@ -198,11 +188,11 @@ export async function saveContacts(
   contacts: Contact[],
 ): Promise<void> {
   const rows = contacts.map(contact => ({
+    sortKey: buildSortKey(contact),
+    searchText: buildSearchText(contact),
     ...contact,
     phones: JSON.stringify(contact.phones),
     emails: JSON.stringify(contact.emails),
-    sortKey: buildSortKey(contact),
-    searchText: buildSearchText(contact),
   }));
   const keyRows = contacts.flatMap(contact =>
     listMatchKeys(contact).map(matchKey => ({
@@ -211,10 +201,7 @@ export async function saveContacts(
     })),
   );
   await upsertRows(transaction, 'contacts', PROPERTIES, rows);
-  await deleteMatchKeys(
-    transaction,
-    contacts.map(contact => contact.id),
-  );
+  // For a stored contact, a trigger has just deleted the old keys.
   await upsertRows(
     transaction,
     'contact_keys',

@@ -14,11 +14,9 @@ import type { Edition } from './tableDefinitions.ts';
 
 const VENDOR_RESPONSES = {
   serverError: (reply: FastifyReply): FastifyReply =>
-    reply
-      .status(500)
-      .send({
-        error: { code: '0x80040216', message: 'An unexpected error occurred.' },
-      }),
+    reply.status(500).send({
+      error: { code: '0x80040216', message: 'An unexpected error occurred.' },
+    }),
   rateLimit: (reply: FastifyReply): FastifyReply =>
     reply
       .status(429)

@@ -35,6 +35,9 @@ export const RECORDS_MIGRATION = [
   `CREATE TRIGGER delete_contact_keys AFTER DELETE ON contacts BEGIN
     DELETE FROM contact_keys WHERE contact_id = old.id;
   END`,
+  `CREATE TRIGGER delete_outdated_contact_keys AFTER UPDATE OF phones, emails ON contacts BEGIN
+    DELETE FROM contact_keys WHERE contact_id = old.id;
+  END`,
 
   `CREATE TABLE activities (
     ${METADATA_COLUMNS},
