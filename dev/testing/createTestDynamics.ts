@@ -13,6 +13,8 @@ const SERVICE_ROOT_PATH = '/Sales/api/data/v9.1/';
 interface TestDynamics {
   dataverse: ReturnType<typeof createFakeDataverse>;
   connector: CrmConnector;
+  /** Returns another connector, which shares only the saved metadata with `connector`. */
+  createConnector(): CrmConnector;
   requests: DynamicsRequest[];
   advanceClock(durationMs: number): void;
   /** Runs after each request has taken effect. It can replace the response or throw. */
@@ -27,6 +29,7 @@ interface TestDynamics {
 /** Connects the Dynamics connector to a fake on-premises Dataverse in this process, with no sign-in. */
 export function createTestDynamics(): TestDynamics {
   let clockOffsetMs = 0;
+  let metadata: object | null = null;
   const getNow = (): Date => new Date(Date.now() + clockOffsetMs);
   const dataverse = createFakeDataverse({ getNow, edition: 'onPremises' });
   const http = Fastify();
@@ -46,9 +49,8 @@ export function createTestDynamics(): TestDynamics {
     );
   }
 
-  const testDynamics: TestDynamics = {
-    dataverse,
-    connector: createDynamicsConnector(
+  function createConnector(): CrmConnector {
+    return createDynamicsConnector(
       {
         serviceRoot: `https://crm.example.com${SERVICE_ROOT_PATH}`,
         sendRequest,
@@ -58,15 +60,23 @@ export function createTestDynamics(): TestDynamics {
         organizationId: dataverse.state.organizationId,
         crmUserId: dataverse.state.userId,
         credentials: null,
-        metadata: null,
+        metadata,
         regionCode: 'US',
         timeZone: dataverse.state.timeZone,
         logger: createLogger('error'),
         getNow,
         saveCredentials: () => Promise.resolve(),
-        saveMetadata: () => Promise.resolve(),
+        async saveMetadata(newMetadata) {
+          metadata = newMetadata;
+        },
       },
-    ),
+    );
+  }
+
+  const testDynamics: TestDynamics = {
+    dataverse,
+    connector: createConnector(),
+    createConnector,
     requests: [],
     advanceClock(durationMs) {
       clockOffsetMs += durationMs;

@@ -5,7 +5,12 @@ import { createODataClient, type ODataClient } from './createODataClient.ts';
 import type { DynamicsTransport } from './DynamicsTransport.ts';
 import { fetchMaxLengths, type MaxLengths } from './fetchMaxLengths.ts';
 import { TextTooLongError } from './fitTexts.ts';
-import { fetchMetadata, metadataSchema, type Metadata } from './metadata.ts';
+import {
+  fetchMetadata,
+  metadataSchema,
+  type Metadata,
+  type ReopenedRow,
+} from './metadata.ts';
 import type { TableName } from './tables.ts';
 
 /** No request reveals that a privilege was granted, so it takes effect only after this time. */
@@ -24,6 +29,8 @@ export interface DynamicsSession {
     tableName: TableName,
     write: (maxLengths: MaxLengths) => Promise<void>,
   ): Promise<void>;
+  getReopenedRows(): ReopenedRow[];
+  saveReopenedRows(reopenedRows: ReopenedRow[]): Promise<void>;
 }
 
 export function createDynamicsSession(
@@ -39,8 +46,15 @@ export function createDynamicsSession(
     return newMetadata;
   }
 
+  function getReopenedRows(): ReopenedRow[] {
+    return metadata?.reopenedRows ?? [];
+  }
+
   async function reloadMetadata(): Promise<Metadata> {
-    return saveMetadata(await fetchMetadata(client, context));
+    return saveMetadata({
+      ...(await fetchMetadata(client, context)),
+      reopenedRows: getReopenedRows(),
+    });
   }
 
   async function getMetadata(): Promise<Metadata> {
@@ -89,6 +103,10 @@ export function createDynamicsSession(
         }
         await write(await reloadMaxLengths(tableName));
       }
+    },
+    getReopenedRows,
+    async saveReopenedRows(reopenedRows) {
+      await saveMetadata({ ...(await getMetadata()), reopenedRows });
     },
   };
 }

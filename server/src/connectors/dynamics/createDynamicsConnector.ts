@@ -18,6 +18,7 @@ import { eventReadMapping, eventWriteMapping } from './eventMappings.ts';
 import { pullChanges } from './pullChanges.ts';
 import { listRecordIds, readRecords } from './readRecords.ts';
 import type { ReadMapping, WriteMapping } from './RecordMapping.ts';
+import { closeReopenedRows } from './reopenedRows.ts';
 import { taskReadMapping, taskWriteMapping } from './taskMappings.ts';
 import {
   createRecordWriter,
@@ -37,10 +38,12 @@ function createSyncedRecordClient<Fields extends RecordFields>(
     ...createRecordWriter(session, writeMapping),
     update: (current, write) =>
       updateRecord(session, writeMapping, current, write),
-    read: crmIds =>
-      session.runWithMetadata(metadata =>
+    async read(crmIds) {
+      await closeReopenedRows(session, crmIds);
+      return session.runWithMetadata(metadata =>
         readRecords(session, metadata, readMappings, crmIds),
-      ),
+      );
+    },
     listIds: pageToken =>
       session.runWithMetadata(metadata =>
         listRecordIds(session, metadata, readMappings, pageToken),

@@ -4,6 +4,7 @@ import {
   buildTaskFields,
 } from '../../../../dev/testing/builders.ts';
 import { createTestDynamics } from '../../../../dev/testing/createTestDynamics.ts';
+import { CrmError } from '../CrmError.ts';
 
 const LEAD_ID = '0b6f1c9e-52a4-4d37-9c18-7e3a5f2d8b60';
 const ACTIVITY_ID = '5d2e8c6f-3b04-4e68-b1a7-7c1f4a5290d3';
@@ -35,6 +36,18 @@ async function editRecord(client, crmId, changes) {
 
 function getValues(tableName) {
   return dataverse.listRows(tableName)[0].values;
+}
+
+/** Ends `sendEdit` right after it has reopened a row, with an error that allows no further request. */
+async function interruptAfterReopening(sendEdit) {
+  dynamics.interceptResponse = (response, { body }) => {
+    if (body?.includes('"statecode":0')) {
+      throw new CrmError('rateLimited', 'Dynamics 365 is limiting requests.');
+    }
+    return response;
+  };
+  await expect(sendEdit()).rejects.toMatchObject({ kind: 'rateLimited' });
+  dynamics.interceptResponse = response => response;
 }
 
 it('keeps the status "In Progress", the due time and the account of a task whose subject is edited', async () => {
@@ -135,6 +148,63 @@ describe('a completed task that must be reopened for an edit', () => {
 
     expect(getValues('task')).toMatchObject(COMPLETED);
   });
+
+  it('stays open when it is reopened in the CRM after the edit', async () => {
+    await editRecord(tasks, crmId, { subject: 'Book a demo' });
+    dataverse.updateRow(crmId, { statecode: 0, statuscode: 2 });
+
+    const [task] = await tasks.read([crmId]);
+
+    expect(task.fields.status).toBe('open');
+  });
+
+  it('stays open when it is reopened in the CRM during the edit', async () => {
+    dynamics.interceptResponse = response => {
+      if (response.body?.error) {
+        dataverse.updateRow(crmId, { statecode: 0, statuscode: 2 });
+      }
+      return response;
+    };
+    await expect(
+      editRecord(tasks, crmId, { subject: 'Book a demo' }),
+    ).rejects.toMatchObject({ kind: 'stale' });
+
+    const [task] = await tasks.read([crmId]);
+
+    expect(task.fields.status).toBe('open');
+  });
+
+  describe('after an interruption that left it open', () => {
+    const editSubject = () =>
+      editRecord(tasks, crmId, { subject: 'Book a demo' });
+
+    beforeEach(() => interruptAfterReopening(editSubject));
+
+    it('is completed again by the retry', async () => {
+      await editSubject();
+
+      expect(getValues('task')).toMatchObject({
+        ...COMPLETED,
+        subject: 'Book a demo',
+      });
+    });
+
+    it('is completed again when the metadata was reloaded before the retry', async () => {
+      await dynamics.connector.testConnection();
+
+      await editSubject();
+
+      expect(getValues('task')).toMatchObject(COMPLETED);
+    });
+
+    it('is completed again by a retry in another server process', async () => {
+      ({ tasks } = dynamics.createConnector());
+
+      await editSubject();
+
+      expect(getValues('task')).toMatchObject(COMPLETED);
+    });
+  });
 });
 
 describe('an edit of a logged activity', () => {
@@ -174,6 +244,18 @@ describe('an edit of a logged activity', () => {
     dataverse.updateRow(ACTIVITY_ID, { statecode: 2, statuscode: 3 });
 
     await activities.overwrite(ACTIVITY_ID, buildWrite({ body: 'Signed' }));
+
+    expect(getValues('phonecall').statecode).toBe(2);
+  });
+
+  it('cancels a call again that an interrupted edit left open', async () => {
+    await activities.create(buildWrite());
+    dataverse.updateRow(ACTIVITY_ID, { statecode: 2, statuscode: 3 });
+    const editBody = () =>
+      activities.overwrite(ACTIVITY_ID, buildWrite({ body: 'Signed' }));
+    await interruptAfterReopening(editBody);
+
+    await editBody();
 
     expect(getValues('phonecall').statecode).toBe(2);
   });

@@ -13,6 +13,7 @@ import {
 } from './overflowNotes.ts';
 import { buildPersonBinding, parseParentPerson } from './personReferences.ts';
 import type { RowDraft, RowWrite } from './RecordMapping.ts';
+import { closeReopenedRows } from './reopenedRows.ts';
 import { CLOSED_STATE_COLUMNS, sendEditOrReopen } from './sendEditOrReopen.ts';
 import {
   ACTIVITY_STATES,
@@ -56,6 +57,7 @@ export async function overwriteRow(
   write: RowWrite,
 ): Promise<void> {
   const { row, draft, person, maxLengths } = write;
+  await closeReopenedRows(session, [row.id]);
   const storedRow = await findStoredRow(session, write);
   if (!storedRow) {
     throw new CrmRecordDeletedError('Dynamics 365');

@@ -4,7 +4,12 @@ import type { CrmConnectorContext } from '../CrmProvider.ts';
 import { isRejection } from './classifyDynamicsError.ts';
 import type { ODataClient } from './createODataClient.ts';
 import { maxLengthsSchema } from './fetchMaxLengths.ts';
-import { buildIdCondition, buildQueryPath } from './odata.ts';
+import {
+  buildIdCondition,
+  buildQueryPath,
+  type RowReference,
+  type RowValues,
+} from './odata.ts';
 import type { TableName } from './tables.ts';
 
 export const pulledTableNameSchema = z.enum([
@@ -16,6 +21,12 @@ export const pulledTableNameSchema = z.enum([
 ]);
 export type PulledTableName = z.infer<typeof pulledTableNameSchema>;
 
+const reopenedRowSchema = z.object({
+  row: z.custom<RowReference>(),
+  closedState: z.custom<RowValues>(),
+});
+export type ReopenedRow = z.infer<typeof reopenedRowSchema>;
+
 export const metadataSchema = z.object({
   loadedAt: z.string(),
   /** Lacks a table that is not installed, as "lead" can be, or that the user may not read. */
@@ -24,6 +35,8 @@ export const metadataSchema = z.object({
   canFilterByParty: z.boolean(),
   /** By table name. A table is added before the first write to it. */
   maxLengths: z.record(z.string(), maxLengthsSchema),
+  /** The activities that an unfinished edit may have left open. */
+  reopenedRows: z.array(reopenedRowSchema),
 });
 export type Metadata = z.infer<typeof metadataSchema>;
 
@@ -55,7 +68,7 @@ async function isQueryAccepted(
 export async function fetchMetadata(
   client: ODataClient,
   { crmUserId, getNow }: CrmConnectorContext,
-): Promise<Metadata> {
+): Promise<Omit<Metadata, 'reopenedRows'>> {
   const readableTableNames: PulledTableName[] = [];
   for (const tableName of pulledTableNameSchema.options) {
     if (await isQueryAccepted(client, tableName)) {

@@ -4,7 +4,11 @@ import { isPossibleRejection } from './classifyDynamicsError.ts';
 import type { DynamicsSession } from './DynamicsSession.ts';
 import type { Row, RowReference, RowValues } from './odata.ts';
 import type { PersonReference } from './personReferences.ts';
-import { runOptionalStep } from './runOptionalStep.ts';
+import {
+  addReopenedRow,
+  closeReopenedRows,
+  removeReopenedRow,
+} from './reopenedRows.ts';
 import {
   getOpenState,
   getParentProperty,
@@ -15,7 +19,7 @@ import {
 /** What closing an activity sets, and so what is written again after reopening it for an edit. */
 export const CLOSED_STATE_COLUMNS = ['statecode', 'statuscode', 'actualend'];
 
-/** After any other failure the row was not reopened, or no further request may be sent. */
+/** The failures after which the row is closed at once. Others allow no request before the retry. */
 const RESTORABLE_ERROR_KINDS: CrmErrorKind[] = [
   'rejected',
   'transient',
@@ -69,6 +73,9 @@ export async function sendEditOrReopen(
   }
 
   const closedState = pick(storedRow.values, CLOSED_STATE_COLUMNS);
+  if (isClosedState(edit.values.statecode ?? closedState.statecode)) {
+    await addReopenedRow(session, { row, closedState });
+  }
   try {
     await client.updateRow(row, getOpenState(row.tableName), edit.etag);
     await sendEdit(session, row, {
@@ -76,18 +83,17 @@ export async function sendEditOrReopen(
       removedPerson: edit.removedPerson,
     });
   } catch (error) {
-    const mustStayClosed = isClosedState(
-      edit.values.statecode ?? closedState.statecode,
-    );
+    if (error instanceof CrmError && error.kind === 'stale') {
+      // The row was not reopened by this edit, but the newer change may have reopened it.
+      await removeReopenedRow(session, row.id);
+    }
     if (
-      mustStayClosed &&
       error instanceof CrmError &&
       RESTORABLE_ERROR_KINDS.includes(error.kind)
     ) {
-      await runOptionalStep(session, 'closeReopenedRow', () =>
-        client.updateRow(row, closedState),
-      );
+      await closeReopenedRows(session, [row.id]);
     }
     throw error;
   }
+  await removeReopenedRow(session, row.id);
 }
