@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/prerequisites/findChromium';
 
@@ -8,7 +9,8 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/buildPreview.ts',
   fullyParallel: true,
-  workers: 2,
+  // A test's browser and server use two cores between them.
+  workers: availableParallelism() >= 4 ? 2 : 1,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -18,6 +20,10 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: process.env.TZ,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Without a GPU, Chromium emulates one, which is slower than software compositing.
+      args: ['--disable-gpu'],
+    },
   },
 });
