@@ -5,8 +5,9 @@ process.env.TZ = 'America/Los_Angeles';
 
 module.exports = {
   testTimeout: 60_000,
-  // Each server test opens up to 21 connections, and PostgreSQL allows 100 by default.
-  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
+  // Server tests wait for I/O, so there is one more worker than cores. Each opens up to 21
+  // connections, and PostgreSQL allows 100 by default.
+  maxWorkers: Math.min(4, require('node:os').availableParallelism() + 1),
   projects: [
     {
       displayName: 'app',

@@ -20,10 +20,6 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: process.env.TZ,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      // Without a GPU, Chromium emulates one, which is slower than software compositing.
-      args: ['--disable-gpu'],
-    },
+    launchOptions: { executablePath: findChromium() },
   },
 });

@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { ApiUser } from '../dev/testing/ApiUser.ts';
+import { connectCrm as connectCrmThroughApi } from '../dev/testing/connectCrm.ts';
 
 const EMAIL = 'dana.whitlock@example.com';
 
@@ -124,13 +126,24 @@ export class PreviewPage {
     }
   }
 
+  async completePermissionsStep() {
+    await expect(this.getText(/ connected$/)).toBeVisible();
+    await this.allowCallPermissions();
+    await this.pressButton('Continue');
+  }
+
   /** Goes from a fresh install to the Activity tab, with the first sync complete. */
   async completeSetup(crmType = 'sfCloud') {
     await this.signIn();
     await this.connectCrm(crmType);
-    await expect(this.getText(/ connected$/)).toBeVisible();
-    await this.allowCallPermissions();
-    await this.pressButton('Continue');
+    await this.completePermissionsStep();
+  }
+
+  /** Has the result of `completeSetup`, sooner: the account is connected to Salesforce before sign-in. */
+  async signInToConnectedAccount() {
+    await connectCrmThroughApi(await new ApiUser(this.backend).signIn(EMAIL));
+    await this.signIn();
+    await this.completePermissionsStep();
   }
 
   async makeCall(number, buttonName = 'Place call') {

@@ -4,7 +4,7 @@ test('acceptance 2: an expired entitlement leaves only the Paywall, and restore 
   preview,
   page,
 }) => {
-  await preview.completeSetup();
+  await preview.signInToConnectedAccount();
   await preview.pressPanelButton('Set expired');
   await preview.pressPanelButton('Add purchase to restore');
 

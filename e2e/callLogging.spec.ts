@@ -16,7 +16,7 @@ test('acceptance 4: an ignored call logs itself after 10 minutes with no note', 
   preview,
   backend,
 }) => {
-  await preview.completeSetup();
+  await preview.signInToConnectedAccount();
   await preview.makeCall(PRIYA_NUMBER);
   await expect(preview.getText('Logs in 10 min')).toBeVisible();
 
@@ -32,7 +32,7 @@ test('a call saved in airplane mode survives a restart and is logged on reconnec
   preview,
   backend,
 }) => {
-  await preview.completeSetup();
+  await preview.signInToConnectedAccount();
   await preview.panel.getByLabel('Airplane mode').check();
   await preview.makeCall(PRIYA_NUMBER);
   await preview.pressButton('Add note');

@@ -4,7 +4,7 @@ import { PRIYA_NUMBER } from './PreviewPage.ts';
 const PRIYA_LABEL = 'rings as: Priya Raman · Halden Medical Supply';
 
 test.describe('Android', () => {
-  test.beforeEach(({ preview }) => preview.completeSetup());
+  test.beforeEach(({ preview }) => preview.signInToConnectedAccount());
 
   test('acceptance 9: a synced number rings with its name and company', async ({
     preview,
@@ -34,7 +34,7 @@ test.describe('Android', () => {
 test.describe('iOS', () => {
   test.beforeEach(async ({ preview }) => {
     await preview.switchToIos();
-    await preview.completeSetup();
+    await preview.signInToConnectedAccount();
   });
 
   test('acceptance 9: a synced number rings with its name once the system setting is on', async ({

@@ -35,7 +35,7 @@ test('acceptance 6: Apple Mail logs the sent email and not the cancelled one', a
   preview,
 }) => {
   await preview.switchToIos();
-  await preview.completeSetup();
+  await preview.signInToConnectedAccount();
 
   await openInMailApp(preview, SUBJECT);
   await preview.pressPanelButton('Send email');
@@ -49,7 +49,7 @@ test('acceptance 6: Apple Mail logs the sent email and not the cancelled one', a
 test('acceptance 6: Android asks, and logs only the email that the user sent', async ({
   preview,
 }) => {
-  await preview.completeSetup();
+  await preview.signInToConnectedAccount();
 
   await openInMailApp(preview, SUBJECT);
   await preview.pressPanelButton('Send email');
@@ -65,7 +65,7 @@ test('acceptance 6: Android asks, and logs only the email that the user sent', a
 test('an email that was open in the mail app during a restart can still be logged', async ({
   preview,
 }) => {
-  await preview.completeSetup();
+  await preview.signInToConnectedAccount();
   await openInMailApp(preview, SUBJECT);
   await expect(preview.panel.getByText(SUBJECT)).toBeVisible();
   await preview.page.reload();

@@ -6,7 +6,7 @@ test('acceptance 5: a note dictated in airplane mode is queued, and logged on re
   preview,
   backend,
 }) => {
-  await preview.completeSetup();
+  await preview.signInToConnectedAccount();
   await preview.panel.getByLabel('Airplane mode').check();
   await preview.panel.getByLabel('Spoken words').fill(SPOKEN_TEXT);
   await preview.openTab('Contacts');

@@ -49,7 +49,7 @@ for (const deviceClock of ['correct', '1 hour fast']) {
       preview,
     }) => {
       await preview.panel.getByLabel('Device clock').selectOption(deviceClock);
-      await preview.completeSetup();
+      await preview.signInToConnectedAccount();
       await preview.openTab('Tasks');
       await expect(preview.getText(SUBJECT)).toBeVisible();
       const { crmId } = findCrmTask(preview, SUBJECT);

@@ -1,7 +1,7 @@
 import { expect, test } from './fixtures.ts';
 
 test.beforeEach(async ({ preview }) => {
-  await preview.completeSetup();
+  await preview.signInToConnectedAccount();
   await preview.openTab('Contacts');
   await preview.phone.getByRole('searchbox').fill('Priya Raman');
   await preview.pressButton(/^Priya Raman/);
