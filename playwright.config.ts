@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/prerequisites/findChromium';
 
@@ -9,8 +8,7 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/buildPreview.ts',
   fullyParallel: true,
-  // A test's browser and server use two cores between them.
-  workers: availableParallelism() >= 4 ? 2 : 1,
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
