@@ -61,6 +61,8 @@ export function saveConnection(
           // A reconnect during travel must not change how stored numbers and dates are read.
           regionCode: undefined,
           timeZone: undefined,
+          // Replaces the cached schema and keeps the keys that describe unfinished writes.
+          metadata: sql`connections.metadata || excluded.metadata`,
           credentialsRevision: sql`connections.credentials_revision + 1`,
         }),
       )

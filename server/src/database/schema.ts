@@ -87,7 +87,7 @@ interface ConnectionsTable {
   encryptedCredentials: string;
   /** Incremented by each reconnect, so that a job with the old credentials changes nothing. */
   credentialsRevision: Generated<number>;
-  /** The connector's cache of the organization's schema. */
+  /** The connector's cache of the organization's schema, and the state of its unfinished writes. */
   metadata: object | null;
   status: CrmConnection['status'];
   error: string | null;

@@ -46,14 +46,10 @@ export function createDynamicsSession(
     return newMetadata;
   }
 
-  function getReopenedRows(): ReopenedRow[] {
-    return metadata?.reopenedRows ?? [];
-  }
-
   async function reloadMetadata(): Promise<Metadata> {
     return saveMetadata({
       ...(await fetchMetadata(client, context)),
-      reopenedRows: getReopenedRows(),
+      reopenedRows: metadata?.reopenedRows,
     });
   }
 
@@ -104,7 +100,7 @@ export function createDynamicsSession(
         await write(await reloadMaxLengths(tableName));
       }
     },
-    getReopenedRows,
+    getReopenedRows: () => metadata?.reopenedRows ?? [],
     async saveReopenedRows(reopenedRows) {
       await saveMetadata({ ...(await getMetadata()), reopenedRows });
     },

@@ -35,8 +35,8 @@ export const metadataSchema = z.object({
   canFilterByParty: z.boolean(),
   /** By table name. A table is added before the first write to it. */
   maxLengths: z.record(z.string(), maxLengthsSchema),
-  /** The activities that an unfinished edit may have left open. */
-  reopenedRows: z.array(reopenedRowSchema),
+  /** The activities that an unfinished edit may have left open. Absent until the first is added. */
+  reopenedRows: z.array(reopenedRowSchema).optional(),
 });
 export type Metadata = z.infer<typeof metadataSchema>;
 
@@ -68,7 +68,7 @@ async function isQueryAccepted(
 export async function fetchMetadata(
   client: ODataClient,
   { crmUserId, getNow }: CrmConnectorContext,
-): Promise<Omit<Metadata, 'reopenedRows'>> {
+): Promise<Metadata> {
   const readableTableNames: PulledTableName[] = [];
   for (const tableName of pulledTableNameSchema.options) {
     if (await isQueryAccepted(client, tableName)) {
