@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { createTemporaryDatabase } from '../../dev/prerequisites/postgres.ts';
 import { startDevBackend } from '../../dev/backend/startDevBackend.ts';
 import { buildCallFields } from '../../dev/testing/builders.ts';
@@ -35,4 +36,20 @@ it('finishes a CRM write in progress before it closes', async () => {
   expect(
     await database.selectFrom('records').select('logState').execute(),
   ).toEqual([{ logState: 'logged' }]);
+});
+
+it('handles the error of a PostgreSQL connection that is still closing', async () => {
+  const endPool = jest.spyOn(pg.Pool.prototype, 'end');
+  const backend = await startDevBackend({
+    databaseUrl: temporaryDatabase.url,
+    logger,
+  });
+  await backend.close();
+
+  // `emit` throws an error that has no listener.
+  const listenerFlags = endPool.mock.contexts.map(pool =>
+    pool.emit('error', new Error('terminating connection')),
+  );
+
+  expect(listenerFlags).toEqual([true, true]);
 });

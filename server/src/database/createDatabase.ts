@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createPool } from './createPool.ts';
 import type { Database, DatabaseSchema } from './schema.ts';
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
@@ -8,11 +9,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
 
-  const pool = new pg.Pool({ connectionString: databaseUrl, types });
-  // Without these listeners a dropped connection would end the process; the pool replaces it.
-  pool.on('error', error => logger.warn(error));
-  pool.on('connect', client => client.on('error', error => logger.warn(error)));
-
+  const pool = createPool({ connectionString: databaseUrl, types }, logger);
   return new Kysely<DatabaseSchema>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

@@ -8,6 +8,7 @@ import {
 } from 'graphile-worker';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createPool } from './createPool.ts';
 import type { JobPayloads } from './enqueueJob.ts';
 
 /** 200 calls a second keep 120 jobs waiting, at three Dynamics requests of 200 ms each. */
@@ -83,8 +84,10 @@ export async function startJobWorker(
     nudgePeriodically(workerPool, events);
   });
 
+  // graphile-worker would remove the error listeners of a pool of its own before that pool has closed.
+  const pgPool = createPool({ connectionString: databaseUrl }, logger);
   const runner = await run({
-    connectionString: databaseUrl,
+    pgPool,
     concurrency: CONCURRENCY,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
@@ -100,6 +103,7 @@ export async function startJobWorker(
   return {
     async stop() {
       await runner.stop();
+      await pgPool.end();
       await lockClient.end();
     },
   };
