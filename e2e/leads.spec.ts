@@ -152,3 +152,26 @@ test.describe('a lead that Salesforce refuses', () => {
     ]);
   });
 });
+
+test('discarding an edit that Salesforce refuses restores the contact', async ({
+  preview,
+  backend,
+}) => {
+  backend.crms.sfCloud.state.validationRules.push({
+    objectName: 'Contact',
+    fieldName: 'LastName',
+    forbiddenText: 'Sato',
+    message: 'Only the owner can rename a contact.',
+  });
+  await preview.getText('Hana Abe').click();
+  await preview.pressButton('More actions');
+  await preview.getText(/^Edit$/).click();
+  await preview.getField('Last name').fill('Sato');
+  await preview.pressButton('Save changes');
+
+  await preview.pressButton('Discard change');
+  await preview.pressButton('Discard');
+
+  await expect(preview.getText('Hana Abe')).toBeVisible();
+  await expect(preview.getText(/Sato|Only the owner|Queued/)).toHaveCount(0);
+});

@@ -46,6 +46,19 @@ export const recordMetadataSchema = deliverySchema.extend({
 });
 export type RecordMetadata = z.infer<typeof recordMetadataSchema>;
 
+/** True for a record in the CRM whose edit has failed and gets no further automatic attempt. */
+export function hasDiscardableEdit(record: {
+  crmId: string | null;
+  logState: LogState;
+  nextAttemptAt: Date | string | null;
+}): boolean {
+  return (
+    record.crmId !== null &&
+    record.logState === 'failed' &&
+    record.nextAttemptAt === null
+  );
+}
+
 export type RecordOf<Type extends RecordType> = RecordMetadata &
   FieldsByRecordType[Type];
 export type Activity = RecordOf<'activity'>;

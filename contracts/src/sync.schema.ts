@@ -82,3 +82,6 @@ export type SyncPage = z.infer<typeof syncPageSchema>;
 /** Retries one failed write, or all of them when `recordId` is absent. */
 export const retryRequestSchema = z.object({ recordId: idSchema.optional() });
 export type RetryRequest = z.infer<typeof retryRequestSchema>;
+
+export const discardRequestSchema = z.object({ recordId: idSchema });
+export type DiscardRequest = z.infer<typeof discardRequestSchema>;

@@ -80,6 +80,14 @@ export class FakeAccount {
     });
   }
 
+  /** Makes the next sync page include the record again. */
+  incrementVersion(id: string): void {
+    const entry = this.recordsById.get(id);
+    if (entry) {
+      entry.version = ++this.lastVersion;
+    }
+  }
+
   hasRecord(id: string): boolean {
     return this.recordsById.has(id);
   }

@@ -80,6 +80,9 @@ function handleFeatureRequest(
     case 'POST /crm/pull':
     case 'POST /retry':
       return { status: 202 };
+    case 'POST /discard':
+      account.incrementVersion(String(request.values.recordId));
+      return { status: 202 };
     case 'POST /media':
       return {
         status: 201,

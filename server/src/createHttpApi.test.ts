@@ -122,6 +122,7 @@ it.each([
   ['post', '/leads', () => buildWrite(buildLeadFields())],
   ['post', '/tasks', () => buildWrite(buildTaskFields())],
   ['post', '/events', () => buildWrite(buildEventFields())],
+  ['post', '/discard', () => ({ recordId: randomUUID() })],
   ['post', '/retry', () => ({ recordId: randomUUID() })],
 ])(
   'accepts or names each malformed field of %s %s',

@@ -11,6 +11,7 @@ import {
   type CodeRequest,
   type ConnectRequest,
   type ConnectResponse,
+  type DiscardRequest,
   type MediaUploadResponse,
   type PurchaseRequest,
   type RecordEdit,
@@ -65,6 +66,7 @@ export interface BackendClient {
     id: string,
   ): Promise<void>;
   retryWrites(request: RetryRequest): Promise<void>;
+  discardEdit(request: DiscardRequest): Promise<void>;
   uploadMedia(id: string, file: UploadFile): Promise<MediaUploadResponse>;
 }
 
@@ -126,6 +128,7 @@ export function createBackendClient(options: HttpClientOptions): BackendClient {
         }),
       ),
     retryWrites: request => http.post('/retry', request),
+    discardEdit: request => http.post('/discard', request),
     uploadMedia: (id, file) =>
       parseBody(
         mediaUploadResponseSchema,

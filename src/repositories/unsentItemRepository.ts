@@ -7,17 +7,19 @@ export interface UnsentItem extends Delivery {
   recordType: RecordType;
   operation: 'save' | 'delete';
   title: string;
+  /** Null for a delete, and for a record that is not in the CRM. */
+  crmId: string | null;
 }
 
 const DELIVERY_COLUMNS = 'log_state, error, attempts, next_attempt_at';
 const IS_UNSENT = "log_state IN ('queued', 'failed')";
 
 const UNSENT_ITEMS = `
-  SELECT record_id, record_type, operation, title, ${DELIVERY_COLUMNS} FROM write_queue WHERE operation = 'delete'
-  UNION ALL SELECT id, 'activity', 'save', subject, ${DELIVERY_COLUMNS} FROM activities WHERE ${IS_UNSENT}
-  UNION ALL SELECT id, 'contact', 'save', trim(first_name || ' ' || last_name), ${DELIVERY_COLUMNS} FROM contacts WHERE ${IS_UNSENT}
-  UNION ALL SELECT id, 'task', 'save', subject, ${DELIVERY_COLUMNS} FROM tasks WHERE ${IS_UNSENT}
-  UNION ALL SELECT id, 'event', 'save', title, ${DELIVERY_COLUMNS} FROM events WHERE ${IS_UNSENT}`;
+  SELECT record_id, record_type, operation, title, NULL AS crm_id, ${DELIVERY_COLUMNS} FROM write_queue WHERE operation = 'delete'
+  UNION ALL SELECT id, 'activity', 'save', subject, crm_id, ${DELIVERY_COLUMNS} FROM activities WHERE ${IS_UNSENT}
+  UNION ALL SELECT id, 'contact', 'save', trim(first_name || ' ' || last_name), crm_id, ${DELIVERY_COLUMNS} FROM contacts WHERE ${IS_UNSENT}
+  UNION ALL SELECT id, 'task', 'save', subject, crm_id, ${DELIVERY_COLUMNS} FROM tasks WHERE ${IS_UNSENT}
+  UNION ALL SELECT id, 'event', 'save', title, crm_id, ${DELIVERY_COLUMNS} FROM events WHERE ${IS_UNSENT}`;
 
 export function listUnsentItems(
   database: SqlReader,

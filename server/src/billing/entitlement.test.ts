@@ -12,6 +12,7 @@ const FEATURE_ROUTES = [
   ['POST', '/crm/pull'],
   ['GET', '/sync'],
   ['POST', '/retry'],
+  ['POST', '/discard'],
   ['POST', '/media'],
   ['GET', '/media/:id'],
   ...Object.values(RECORD_PATHS).flatMap(paths => [

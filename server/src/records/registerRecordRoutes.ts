@@ -1,4 +1,5 @@
 import {
+  discardRequestSchema,
   getFieldNames,
   idSchema,
   RECORD_PATHS,
@@ -13,6 +14,7 @@ import type { ServerContext } from '../ServerContext.ts';
 import { acceptCreate } from './acceptCreate.ts';
 import { acceptDelete } from './acceptDelete.ts';
 import { acceptEdit } from './acceptEdit.ts';
+import { discardFailedEdit } from './discardFailedEdit.ts';
 import { retryFailedRecords } from './retryFailedRecords.ts';
 import { runWrite } from './runWrite.ts';
 import { buildWriteSchemas, connectionIdSchema } from './write.schema.ts';
@@ -100,6 +102,21 @@ export function registerRecordRoutes(
         .execute(transaction =>
           retryFailedRecords(transaction, connection.id, body.recordId),
         );
+      return reply.status(202).send();
+    },
+  );
+
+  api.post(
+    '/discard',
+    { schema: { body: discardRequestSchema } },
+    async ({ session, body }, reply) => {
+      const key = {
+        connectionId: requireConnection(session).id,
+        id: body.recordId,
+      };
+      await context.database
+        .transaction()
+        .execute(transaction => discardFailedEdit(transaction, key));
       return reply.status(202).send();
     },
   );

@@ -1,4 +1,8 @@
-import { getFullName, type Contact } from '@afterdial/contracts';
+import {
+  getFullName,
+  hasDiscardableEdit,
+  type Contact,
+} from '@afterdial/contracts';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCrmName } from '../../hooks/useAccount';
@@ -11,6 +15,7 @@ import { listMatchingContacts } from '../../repositories/contactRepository';
 import { SPACING } from '../../theme/tokens';
 import { retryWrite } from '../../usecases/sync/retryWrites';
 import { useLeadDiscard } from '../leads/useLeadDiscard';
+import { DiscardEditButton } from '../sync/DiscardEditButton';
 import { UnsentNotice } from '../sync/UnsentNotice';
 import { AlertText } from '../ui/AlertText';
 import { AppText } from '../ui/AppText';
@@ -93,6 +98,9 @@ function FailureCard({ contact }: { contact: Contact }): ReactNode {
           isDisabled={retry.isRunning}
         />
         {isNewLead && <InlineButton label="Discard" onPress={startDiscard} />}
+        {hasDiscardableEdit(contact) && (
+          <DiscardEditButton recordId={contact.id} />
+        )}
       </Row>
       {isNewLead && <ExistingContacts lead={contact} onSelect={replaceLead} />}
       {replacementPicker}

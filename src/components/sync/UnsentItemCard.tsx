@@ -1,13 +1,17 @@
-import type { RecordType } from '@afterdial/contracts';
+import { hasDiscardableEdit, type RecordType } from '@afterdial/contracts';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatCount, joinDetails } from '../../domain/formatting/formatText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { UnsentItem } from '../../repositories/unsentItemRepository';
+import { SPACING } from '../../theme/tokens';
 import type { IconName } from '../../types/IconName';
 import { LOG_STATE_BADGES } from '../activities/activityAppearance';
 import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Flex';
 import { RecordCard } from '../ui/RecordCard';
+import { DiscardEditButton } from './DiscardEditButton';
 import { RetryFooter } from './RetryFooter';
 
 const RECORD_APPEARANCE: Record<RecordType, { label: string; icon: IconName }> =
@@ -45,7 +49,16 @@ export function UnsentItemCard({ item }: { item: UnsentItem }): ReactNode {
       title={item.title}
       badge={LOG_STATE_BADGES[item.logState]}
       onPress={isDeletion ? undefined : openRecord}
-      footer={hasFailed && <RetryFooter recordId={recordId} error={error} />}
+      footer={
+        <>
+          {hasFailed && <RetryFooter recordId={recordId} error={error} />}
+          {hasDiscardableEdit(item) && (
+            <Row style={styles.discardRow}>
+              <DiscardEditButton recordId={recordId} />
+            </Row>
+          )}
+        </>
+      }
     >
       <AppText variant="detail" color="textMuted">
         {joinDetails([
@@ -58,3 +71,11 @@ export function UnsentItemCard({ item }: { item: UnsentItem }): ReactNode {
     </RecordCard>
   );
 }
+
+const styles = StyleSheet.create({
+  discardRow: {
+    justifyContent: 'flex-end',
+    padding: SPACING.md,
+    paddingTop: SPACING.xs,
+  },
+});
