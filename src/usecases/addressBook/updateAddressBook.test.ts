@@ -280,3 +280,26 @@ it('copies the 2,000 most recently active people', async () => {
     ...Array(1999).fill('Newer'),
   ]);
 });
+
+describe('when copying is turned on during a first sync', () => {
+  let testApp;
+
+  beforeEach(async () => {
+    testApp = await createTestApp({ contacts: [priya], isSignedIn: false });
+    testApp.account.connection.lastSyncAt = null;
+    await testApp.signIn();
+    await setCopying(testApp, true);
+  });
+
+  it('copies nothing while the list is incomplete', () => {
+    expect(listLastNames(testApp)).toEqual(PERSONAL_NAMES);
+  });
+
+  it('copies the contacts when that sync ends with an empty page', async () => {
+    testApp.account.connection.lastSyncAt = '2027-01-14T19:00:00.000Z';
+
+    await syncAndCopy(testApp);
+
+    expect(listLastNames(testApp)).toEqual([...PERSONAL_NAMES, 'Raman']);
+  });
+});

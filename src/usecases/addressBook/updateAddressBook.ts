@@ -48,9 +48,10 @@ async function reconcileCopies(dependencies: AppDependencies): Promise<void> {
     return;
   }
   const connectionId = findSourceConnectionId(dependencies);
-  const version = connectionId
-    ? `${connectionId}:${(await getAccountState(database)).cursor}`
-    : NO_COPIES_VERSION;
+  // Each page of a first sync would replace most of the contacts that the previous one has copied.
+  const { cursor, lastSyncedAt } = await getAccountState(database);
+  const needsCopies = connectionId !== undefined && lastSyncedAt !== null;
+  const version = needsCopies ? `${connectionId}:${cursor}` : NO_COPIES_VERSION;
   const storedVersion =
     (await settingsStorage.getItem(VERSION_STORAGE_KEY)) ?? NO_COPIES_VERSION;
   if (version === storedVersion) {
@@ -59,7 +60,7 @@ async function reconcileCopies(dependencies: AppDependencies): Promise<void> {
 
   await settingsStorage.setItem(VERSION_STORAGE_KEY, INCOMPLETE_VERSION);
   const changes = planAddressBookChanges(
-    connectionId
+    needsCopies
       ? await listRecentlyActiveContacts(database, MAX_COPIED_CONTACT_COUNT)
       : [],
     await addressBook.listEntries(),

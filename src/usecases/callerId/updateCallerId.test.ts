@@ -26,6 +26,15 @@ it('writes the name and company after the first sync', () => {
   ]);
 });
 
+it('writes no names until the first sync is complete', async () => {
+  testApp = await createTestApp({ contacts: [contact], isSignedIn: false });
+  testApp.account.connection.lastSyncAt = null;
+
+  await testApp.signIn();
+
+  expect(testApp.callDirectory.store.getState().entries).toEqual([]);
+});
+
 it.each([
   [{ lastName: 'Shah' }, 'Priya Shah · Halden Medical Supply'],
   [{ company: null }, 'Priya Raman'],

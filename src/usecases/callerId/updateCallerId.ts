@@ -1,4 +1,5 @@
 import { buildCallerIdEntries } from '../../domain/contacts/buildCallerIdEntries';
+import { getAccountState } from '../../repositories/accountStateRepository';
 import {
   clearWrittenRevision,
   EMPTY_DIRECTORY_REVISION,
@@ -15,8 +16,12 @@ export async function updateCallerId(
   dependencies: AppDependencies,
 ): Promise<void> {
   const { callDirectory, database } = dependencies;
+  // During a first sync, every save would otherwise rebuild the directory and delay the next save.
+  const { lastSyncedAt } = await getAccountState(database);
   const isEnabled =
-    isAppReady(dependencies) && getUserSettings(dependencies).callerId;
+    lastSyncedAt !== null &&
+    isAppReady(dependencies) &&
+    getUserSettings(dependencies).callerId;
   const { contactRevision, writtenRevision } = await getCallerIdState(database);
   const revision = isEnabled ? contactRevision : EMPTY_DIRECTORY_REVISION;
   if (revision === writtenRevision) {
