@@ -29,7 +29,6 @@ const MAX_AREA_CODE_LENGTH = 6;
 const MIN_LOCAL_NUMBER_LENGTH = 5;
 const MAX_LOCAL_NUMBER_LENGTH = 8;
 const MAX_NATIONAL_NUMBER_LENGTH = 11;
-const MIN_INTERNATIONAL_NUMBER_LENGTH = 10;
 /** As in "+49 (0) 30/2312/5010". */
 const MAX_PARTS_PER_NUMBER = 4;
 const MAX_WORDS_PER_NUMBER = 7;
@@ -97,41 +96,17 @@ function listCandidates(
   );
 }
 
-/** True for "33 6 12 34 56 78" in Germany: its first group is France's code, not the area code 3361. */
-function startsWithForeignCode(
-  text: string,
-  domesticNumber: PhoneNumber,
-): boolean {
-  const firstGroup = /^\(?(\d{1,3})\D/.exec(text)?.[1];
-  const digits = text.replace(/\D/g, '');
-  if (!firstGroup || digits.length < MIN_INTERNATIONAL_NUMBER_LENGTH) {
-    return false;
-  }
-  const [, areaCode] = domesticNumber.formatInternational().split(' ');
-  if ([domesticNumber.countryCallingCode, areaCode].includes(firstGroup)) {
-    return false;
-  }
-  const foreignNumber = parsePhoneNumberFromString(`+${digits}`);
-  return (
-    foreignNumber?.countryCallingCode === firstGroup && foreignNumber.isValid()
-  );
-}
-
 /** Reads all of `text` as one number. Returns undefined when it can be two different numbers. */
 function parseSingleNumber(
   text: string,
   regionCodes: CountryCode[],
 ): PhoneNumber | undefined {
   const digits = text.replace(/[^+\d]/g, '');
-  const [firstReading, secondReading] = uniqBy(
+  const numbers = uniqBy(
     regionCodes.flatMap(regionCode => listCandidates(digits, regionCode)),
     ({ number }) => number,
   );
-  return firstReading &&
-    !secondReading &&
-    !startsWithForeignCode(text, firstReading)
-    ? firstReading
-    : undefined;
+  return numbers.length === 1 ? numbers[0] : undefined;
 }
 
 /** Reads two numbers with only a space between them, if exactly one space can be the boundary. */
