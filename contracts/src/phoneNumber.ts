@@ -29,8 +29,8 @@ const MAX_AREA_CODE_LENGTH = 6;
 const MIN_LOCAL_NUMBER_LENGTH = 5;
 const MAX_LOCAL_NUMBER_LENGTH = 8;
 const MAX_NATIONAL_NUMBER_LENGTH = 11;
-/** As in "+49 (0) 30/2312/5010". */
-const MAX_PARTS_PER_NUMBER = 4;
+/** As in "06/12/34/56/78". */
+const MAX_PARTS_PER_NUMBER = 5;
 const MAX_WORDS_PER_NUMBER = 7;
 
 /** Prefixes that hide or show the caller's number. A number can start with the same digits. */

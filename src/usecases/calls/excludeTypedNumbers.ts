@@ -24,7 +24,8 @@ function parseTypedNumbers(text: string, regionCode: CountryCode): string[] {
   if (!/^\+?\d{7,20}$/.test(digits)) {
     throw new UserError('Enter a phone number with its area code.');
   }
-  return [digits];
+  // Calls are reported without punctuation, and these digits may parse although `text` does not.
+  return [parsePhoneNumbers(digits, regionCode)[0]?.e164 ?? digits];
 }
 
 /** Stops logging each number in `text`. */
