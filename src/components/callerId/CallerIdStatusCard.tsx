@@ -34,7 +34,7 @@ export function CallerIdStatusCard({
       icon: 'sync-outline',
       tone: 'primary',
       title: 'Updating names',
-      detail: `Copying numbers from ${crmName}.`,
+      detail: `They’re ready once the sync with ${crmName} finishes.`,
     },
     needsSetup: {
       icon: 'settings-outline',
