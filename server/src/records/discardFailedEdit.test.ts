@@ -1,6 +1,7 @@
 import {
   buildCallFields,
   buildTaskFields,
+  HOUR_MS,
 } from '../../../dev/testing/builders.ts';
 import { startMemoryBackend } from '../../../dev/testing/startMemoryBackend.ts';
 
@@ -61,17 +62,51 @@ it('sends a later edit without the discarded one', async () => {
   });
 });
 
-it('restores a logged call although the CRM refuses every edit of it', async () => {
-  await user.createRecord('activity', buildCallFields({ body: 'Original' }));
-  const [call] = (await user.waitUntilIdle()).activities;
-  crm.failNext('activities.overwrite', 'rejected', 2);
-  await backend.advanceClock(1);
-  await user.patchRecord('activity', call, { body: 'Edited' });
-  await user.waitUntilIdle();
+it('ends the failure at a second discard when the CRM also refuses the read', async () => {
+  await failTaskEdit('rejected');
+  crm.failNext('tasks.read', 'rejected', 2);
+  await discardEdit(task.id);
 
-  const { activities } = await discardEdit(call.id);
+  const { tasks } = await discardEdit(task.id);
 
-  expect(activities).toMatchObject([{ body: 'Original', logState: 'logged' }]);
+  expect(tasks).toMatchObject([{ subject: 'Original', logState: 'logged' }]);
+});
+
+describe('a logged call', () => {
+  let call;
+
+  beforeEach(async () => {
+    await user.createRecord('activity', buildCallFields({ body: 'Original' }));
+    [call] = (await user.waitUntilIdle()).activities;
+    await backend.advanceClock(HOUR_MS);
+  });
+
+  it('is restored although the CRM refuses every edit of it', async () => {
+    crm.failNext('activities.overwrite', 'rejected', 2);
+    await user.patchRecord('activity', call, { body: 'Edited' });
+    await user.waitUntilIdle();
+
+    const { activities } = await discardEdit(call.id);
+
+    expect(activities).toMatchObject([
+      { body: 'Original', logState: 'logged' },
+    ]);
+  });
+
+  it('is restored in the CRM when an attempt without a response was applied', async () => {
+    crm.dropNextResponse('activities.overwrite');
+    await user.patchRecord('activity', call, { body: 'Edited' });
+    await user.waitUntilIdle();
+    crm.failNext('activities.overwrite', 'transient', 4);
+    for (let retryCount = 0; retryCount < 4; retryCount++) {
+      await backend.advanceClock(3 * HOUR_MS);
+      await user.waitUntilIdle();
+    }
+
+    await discardEdit(call.id);
+
+    expect(crm.activities.getRow(call.crmId).fields.body).toBe('Original');
+  });
 });
 
 it('keeps a call that has never reached the CRM', async () => {

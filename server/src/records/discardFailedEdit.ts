@@ -11,11 +11,13 @@ import { findRecord, lockRecords, type RecordKey } from './recordQueries.ts';
 
 async function getValuesWithoutEdit<Fields extends object>(
   transaction: Database,
-  { connectionId, type, fields, unsentEdit }: StoredRecord<Fields>,
+  { connectionId, type, fields, unsentEdit, attempts }: StoredRecord<Fields>,
 ): Promise<Partial<StoredRecord<Fields>>> {
+  // The job reads a contact, task or event, which pulls have skipped since the edit. It overwrites an
+  // activity that was not refused at once, because an attempt without a response may have been applied.
+  const needsJob = unsentEdit !== null && (type !== 'activity' || attempts > 1);
   return {
-    // Pulls have skipped a contact, task or event since the edit, so its job reads it from the CRM.
-    ...(type === 'activity' ? LOGGED_DELIVERY : QUEUED_DELIVERY),
+    ...(needsJob ? QUEUED_DELIVERY : LOGGED_DELIVERY),
     fields: await followMerges(transaction, connectionId, {
       ...fields,
       ...unsentEdit?.previous,
