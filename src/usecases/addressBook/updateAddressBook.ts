@@ -48,7 +48,7 @@ async function reconcileCopies(dependencies: AppDependencies): Promise<void> {
     return;
   }
   const connectionId = findSourceConnectionId(dependencies);
-  // Each page of a first sync would replace most of the contacts that the previous one has copied.
+  // During a first sync, every save would otherwise replace copies made from the partial list.
   const { cursor, lastSyncedAt } = await getAccountState(database);
   const needsCopies = connectionId !== undefined && lastSyncedAt !== null;
   const version = needsCopies ? `${connectionId}:${cursor}` : NO_COPIES_VERSION;
@@ -82,7 +82,10 @@ async function reconcileCopies(dependencies: AppDependencies): Promise<void> {
   await settingsStorage.setItem(VERSION_STORAGE_KEY, version);
 }
 
-/** Makes the app's copies in the phone's contacts match the CRM, or removes them when copying is off. */
+/**
+ * Makes the app's copies in the phone's contacts match the CRM. Removes them while copying is off
+ * or the first sync is incomplete.
+ */
 export function updateAddressBook(
   dependencies: AppDependencies,
 ): Promise<void> {

@@ -11,7 +11,10 @@ import { isAppReady } from '../app/isAppReady';
 import type { AppDependencies } from '../AppDependencies';
 import { getUserSettings } from '../settings/getUserSettings';
 
-/** Writes the contacts' numbers to the system's call directory, or empties it while caller ID is off. */
+/**
+ * Writes the contacts' numbers to the system's call directory. Empties it while caller ID is off
+ * or the first sync is incomplete.
+ */
 export async function updateCallerId(
   dependencies: AppDependencies,
 ): Promise<void> {
