@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import pg from 'pg';
 import { createTemporaryDatabase } from '../../dev/prerequisites/postgres.ts';
 import { startDevBackend } from '../../dev/backend/startDevBackend.ts';
@@ -11,20 +12,49 @@ const logger = createLogger('error');
 let temporaryDatabase;
 let database;
 
-beforeAll(async () => {
+beforeEach(async () => {
   temporaryDatabase = await createTemporaryDatabase();
   database = createDatabase(temporaryDatabase.url, logger);
 });
-afterAll(async () => {
+afterEach(async () => {
   await database.destroy();
   await temporaryDatabase.drop();
 });
 
-it('finishes a CRM write in progress before it closes', async () => {
-  const backend = await startDevBackend({
-    databaseUrl: temporaryDatabase.url,
-    logger,
+function startBackend() {
+  return startDevBackend({ databaseUrl: temporaryDatabase.url, logger });
+}
+
+/** Returns the lock types that `connectionCount` blocked connections wait for. */
+function waitForBlockedConnections(connectionCount) {
+  return waitUntil(async () => {
+    const { rows } = await sql`
+      select wait_event from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'
+      order by query_start
+    `.execute(database);
+    return rows.length === connectionCount && rows.map(row => row.waitEvent);
   });
+}
+
+it('waits to start while another process migrates the job queue', async () => {
+  // The uncommitted schema blocks the first process inside that migration.
+  const transaction = await database.startTransaction().execute();
+  await sql`create schema graphile_worker`.execute(transaction);
+  const firstStart = startBackend();
+  await waitForBlockedConnections(1);
+
+  const secondStart = startBackend();
+  const [, secondLockType] = await waitForBlockedConnections(2);
+  await transaction.rollback().execute();
+  const backends = await Promise.all([firstStart, secondStart]);
+  await Promise.all(backends.map(backend => backend.close()));
+
+  expect(secondLockType).toBe('advisory');
+});
+
+it('finishes a CRM write in progress before it closes', async () => {
+  const backend = await startBackend();
   const user = await createConnectedUser(backend);
   const { faults } = backend.crms.sfCloud;
   faults.latencyMs = 300;
@@ -40,10 +70,7 @@ it('finishes a CRM write in progress before it closes', async () => {
 
 it('handles the error of a PostgreSQL connection that is still closing', async () => {
   const endPool = jest.spyOn(pg.Pool.prototype, 'end');
-  const backend = await startDevBackend({
-    databaseUrl: temporaryDatabase.url,
-    logger,
-  });
+  const backend = await startBackend();
   await backend.close();
 
   // `emit` throws an error that has no listener.

@@ -13,7 +13,10 @@ const MIGRATIONS = {
   '0004_media': MEDIA_MIGRATION,
 };
 
-/** Applies the missing migrations. Concurrent processes wait for each other. */
+/**
+ * Applies the missing migrations. The caller holds the startup lock: before Kysely takes its own lock,
+ * it reads the columns of every schema, which fails while another process alters one.
+ */
 export async function migrateDatabase(database: Database): Promise<void> {
   const migrations = mapValues(MIGRATIONS, statements => ({
     async up(transaction: Database) {
