@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import {
   buildCallFields,
   buildLeadFields,
@@ -121,6 +122,23 @@ it('does not look for a create that the CRM has refused', async () => {
   await user.waitUntilIdle();
 
   expect(crm.operationNames).toEqual(['activities.create']);
+});
+
+it('creates a call once when the claim of a killed process commits during the next attempt', async () => {
+  crm.failNext('activities.create', 'transient');
+  const call = await logCall();
+  crm.runBeforeNextResponse('activities.recoverCreate', () =>
+    sql`
+      update records
+      set create_attempt = create_attempt || ${{ inFlightUntil: backend.getNow() }}
+      where id = ${call.id}
+    `.execute(backend.server.context.database),
+  );
+
+  await backend.advanceClock(MINUTE_MS);
+  await user.waitUntilIdle();
+
+  expect(crm.activities.listRows()).toHaveLength(1);
 });
 
 describe('a call that the user deletes', () => {

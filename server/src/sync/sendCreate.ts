@@ -2,6 +2,7 @@ import type { RecordFields } from '@afterdial/contracts';
 import { addSeconds } from 'date-fns';
 import { CrmError } from '../connectors/CrmError.ts';
 import { UnfinishedCreateError } from '../connectors/UnfinishedCreateError.ts';
+import { enqueueJob } from '../database/enqueueJob.ts';
 import type {
   CreateAttempt,
   Database,
@@ -95,7 +96,11 @@ export async function sendCreate(
     ).toISOString(),
   };
   if (!(await claimCreate(database, record, createAttempt))) {
-    return;
+    // The competing claim can come from a killed process, which has no other job for this record.
+    return enqueueJob(database, 'sendRecord', {
+      connectionId: record.connectionId,
+      recordId: record.id,
+    });
   }
   try {
     await completeCreate(
