@@ -66,3 +66,13 @@ it('keeps the job of a worker locked while its process is starting', async () =>
 
   expect(await getJob()).toEqual({ attempts: 1, locked_by: otherWorker.id });
 });
+
+it('closes the lock connection when the startup fails', async () => {
+  const failStartup = () => Promise.reject(new Error('Migration failed'));
+
+  await expect(runWithStartupLock(ownLockClient, failStartup)).rejects.toThrow(
+    'Migration failed',
+  );
+
+  await expect(ownLockClient.query('select 1')).rejects.toThrow('was closed');
+});

@@ -1,6 +1,7 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { ServerOptions } from '../ServerContext.ts';
+import { enableKeepalives } from './enableKeepalives.ts';
 
 const STARTUP_LOCK_NAME = 'startup';
 const UNLOCK_INTERVAL_MS = 1000;
@@ -14,9 +15,6 @@ const UNLOCK_KILLED_WORKERS_SQL = `
     and pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))
   having count(*) > 0
 `;
-// Makes PostgreSQL release the locks of a host that has lost power after one minute, not two hours.
-const SET_KEEPALIVES_SQL =
-  'set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3';
 
 /** Opens the connection that holds this process's advisory locks. */
 export async function connectLockClient({
@@ -29,20 +27,23 @@ export async function connectLockClient({
   });
   lockClient.on('error', onFatalError);
   await lockClient.connect();
-  await lockClient.query(SET_KEEPALIVES_SQL);
+  await enableKeepalives(lockClient);
   return lockClient;
 }
 
-/** Runs `startProcess` while no other process on the same database is starting. */
+/** Runs `startProcess` while no other process on the same database is starting. A failure closes `lockClient`. */
 export async function runWithStartupLock<Result>(
   lockClient: pg.Client,
   startProcess: () => Promise<Result>,
 ): Promise<Result> {
   await lockClient.query(LOCK_SQL, [STARTUP_LOCK_NAME]);
   try {
-    return await startProcess();
-  } finally {
+    const result = await startProcess();
     await lockClient.query(UNLOCK_SQL, [STARTUP_LOCK_NAME]);
+    return result;
+  } catch (error) {
+    await lockClient.end();
+    throw error;
   }
 }
 
