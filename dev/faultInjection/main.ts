@@ -22,7 +22,7 @@ const ACTIVITIES_PER_KILL = 600;
 const TICK_INTERVAL_MS = 500;
 const SIMULATED_MS_PER_TICK = 4 * MINUTE_MS;
 const TICKS_PER_TOKEN_EXPIRY = 10;
-const TIMEOUT_MS = 270_000;
+const TIMEOUT_MS = 10 * MINUTE_MS;
 const CRM_TYPES = crmTypeSchema.options;
 
 const countsByEventName = new Map<string, number>();
@@ -161,5 +161,10 @@ async function runFaultInjection(): Promise<void> {
     await database.drop();
   }
 }
+
+// TIMEOUT_MS is checked between ticks, so it does not end a request that is never answered.
+AbortSignal.timeout(TIMEOUT_MS + MINUTE_MS).addEventListener('abort', () =>
+  exitWithError(new Error(`The run exceeded TIMEOUT_MS=${TIMEOUT_MS}`)),
+);
 
 runFaultInjection().catch(exitWithError);
