@@ -22,7 +22,7 @@ const ACTIVITIES_PER_KILL = 600;
 const TICK_INTERVAL_MS = 500;
 const SIMULATED_MS_PER_TICK = 4 * MINUTE_MS;
 const TICKS_PER_TOKEN_EXPIRY = 10;
-const TIMEOUT_MS = 10 * MINUTE_MS;
+const TIMEOUT_MS = 270_000;
 const CRM_TYPES = crmTypeSchema.options;
 
 const countsByEventName = new Map<string, number>();
